@@ -1,0 +1,20 @@
+import { defineConfig } from 'vitest/config';
+
+const wholeServerTests = 'test/**/*.system.test.ts';
+
+export default defineConfig({
+  resolve: { alias: { '@': import.meta.dirname } },
+  test: {
+    execArgv: ['--import', './scripts/typescript.js'],
+    setupFiles: 'test/support/seed-properties.ts',
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+    projects: [
+      { extends: true, test: { name: 'unit', include: ['test/**/*.test.ts'], exclude: [wholeServerTests] } },
+      {
+        extends: true,
+        test: { name: 'system', include: [wholeServerTests], globalSetup: 'test/support/seeded-template.ts' },
+      },
+    ],
+  },
+});

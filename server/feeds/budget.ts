@@ -1,0 +1,66 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { eq, sql } from 'drizzle-orm';
+import { MINUTE_MS, SECOND_MS, toIso, type Clock } from '@/core/time';
+import type { Database } from '@/server/db/connection';
+import { feedBudgets } from '@/server/platform/tables';
+import { FeedError } from './feed-error';
+import type { FeedRequest } from './fetcher';
+
+export const LONGEST_BUDGET_WAIT_MS = 5 * SECOND_MS;
+const DEFAULT_PAUSE_MS = 10 * SECOND_MS;
+const LONGEST_PAUSE_MS = 15 * MINUTE_MS;
+
+/** Sends requests within each agency's token bucket, which all processes share. */
+export function createBudget(db: Database, clock: Clock) {
+  async function takeToken({ agency, purpose }: FeedRequest): Promise<boolean> {
+    const perSecond = agency.requestsPerMinute / 60;
+    const burst = agency.burst ?? Math.ceil(perSecond);
+    const kept = purpose === 'alerts' ? 0 : burst * (agency.alertShare ?? 0);
+    const countedAt = sql`clock_timestamp()`;
+    const refill = sql`extract(epoch from ${countedAt} - ${feedBudgets.countedAt}) * ${perSecond}::float8`;
+    const tokens = sql`least(${burst}::float8, ${feedBudgets.tokens} + ${refill}) - 1`;
+    // Throttling that forecasts caused must not silence warnings.
+    const paused =
+      purpose === 'alerts' ? sql`false` : sql`${feedBudgets.pausedUntil} > ${toIso(clock.now())}`;
+    const taken = await db
+      .insert(feedBudgets)
+      .values({ agency: agency.id, tokens: burst - 1, countedAt })
+      .onConflictDoUpdate({
+        target: feedBudgets.agency,
+        set: { tokens, countedAt },
+        setWhere: sql`${tokens} >= ${kept} and (${paused}) is not true`,
+      });
+    return taken.rowCount === 1;
+  }
+
+  async function waitForToken(request: FeedRequest) {
+    const giveUpAt = performance.now() + (request.purpose === 'person' ? 0 : LONGEST_BUDGET_WAIT_MS);
+    while (!(await takeToken(request))) {
+      if (performance.now() >= giveUpAt) {
+        throw new FeedError({
+          kind: 'budget',
+          message: `The request budget for ${request.agency.id} is spent`,
+        });
+      }
+      await sleep(100 + Math.random() * 200);
+    }
+  }
+
+  async function pauseIfThrottled({ agency }: FeedRequest, error: unknown) {
+    if (!(error instanceof FeedError)) return;
+    const { status = 0, retryAfterMs = DEFAULT_PAUSE_MS } = error.failure;
+    if (status !== 429 && !agency.throttleStatuses?.includes(status)) return;
+    const pausedUntil = clock.now() + Math.min(retryAfterMs, LONGEST_PAUSE_MS);
+    await db.update(feedBudgets).set({ pausedUntil }).where(eq(feedBudgets.agency, agency.id));
+  }
+
+  return async function withinBudget<T>(request: FeedRequest, send: () => Promise<T>): Promise<T> {
+    await waitForToken(request);
+    try {
+      return await send();
+    } catch (error) {
+      await pauseIfThrottled(request, error);
+      throw error;
+    }
+  };
+}

@@ -1,0 +1,48 @@
+import { SECOND_MS, type Clock } from '@/core/time';
+import type { Database } from '@/server/db/connection';
+import { describeError, type Logger } from '@/server/platform/log';
+import { feedHealth } from '@/server/platform/tables';
+
+export type FeedStatus = typeof feedHealth.$inferSelect;
+
+export interface FeedHealth {
+  /** Runs a call to a source and records how it went. The outcome passes through. */
+  watch<T>(feed: string, call: () => Promise<T>): Promise<T>;
+  list(): Promise<FeedStatus[]>;
+}
+
+/** A busy feed's unchanged outcome is written no more often than this. */
+const REWRITE_AFTER_MS = 5 * SECOND_MS;
+
+export function createFeedHealth(db: Database, clock: Clock, log: Logger): FeedHealth {
+  const written = new Map<string, { at: number; failed: boolean }>();
+
+  async function record(feed: string, lastError?: string) {
+    const at = clock.now();
+    const failed = lastError !== undefined;
+    const last = written.get(feed);
+    if (last?.failed === failed && Math.abs(at - last.at) < REWRITE_AFTER_MS) return;
+    written.set(feed, { at, failed });
+    if (failed) log.warn({ feed, reason: lastError }, 'a feed failed');
+    const outcome = failed ? { lastErrorAt: at, lastError } : { lastSuccessAt: at };
+    await db
+      .insert(feedHealth)
+      .values({ feed, ...outcome })
+      .onConflictDoUpdate({ target: feedHealth.feed, set: outcome })
+      .catch((err: unknown) => log.warn({ err, feed }, "a feed's health could not be saved"));
+  }
+
+  return {
+    async watch(feed, call) {
+      try {
+        const result = await call();
+        await record(feed);
+        return result;
+      } catch (error) {
+        await record(feed, describeError(error));
+        throw error;
+      }
+    },
+    list: () => db.select().from(feedHealth).orderBy(feedHealth.feed),
+  };
+}

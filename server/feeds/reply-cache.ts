@@ -1,0 +1,51 @@
+import { eq, sql } from 'drizzle-orm';
+import type { Database } from '@/server/db/connection';
+import { feedReplies } from '@/server/platform/tables';
+import { LONGEST_BUDGET_WAIT_MS } from './budget';
+import { FEED_TIMEOUT_MS } from './http';
+
+export type CachedReply = typeof feedReplies.$inferSelect;
+
+const LEASE_MS = LONGEST_BUDGET_WAIT_MS + FEED_TIMEOUT_MS;
+const CACHE_LIMIT_BYTES = 2 * 2 ** 30;
+
+/** Agencies' replies in PostgreSQL. A lease on a URL keeps other processes from asking for it too. */
+export function createReplyCache(db: Database) {
+  return {
+    async find(url: string): Promise<CachedReply | undefined> {
+      return (await db.select().from(feedReplies).where(eq(feedReplies.url, url)))[0];
+    },
+
+    /** The row as it stands once leased, or nothing while another process holds it. */
+    async lease(url: string, askedAt: number): Promise<CachedReply | undefined> {
+      const lease = { askedAt, leasedUntil: sql`now() + ${LEASE_MS} * interval '1 millisecond'` };
+      const [row] = await db
+        .insert(feedReplies)
+        .values({ url, ...lease })
+        .onConflictDoUpdate({
+          target: feedReplies.url,
+          set: lease,
+          setWhere: sql`(${feedReplies.leasedUntil} > now()) is not true`,
+        })
+        .returning();
+      return row;
+    },
+
+    async release(url: string, changes: Partial<CachedReply>): Promise<void> {
+      await db
+        .update(feedReplies)
+        .set({ ...changes, leasedUntil: null })
+        .where(eq(feedReplies.url, url));
+    },
+  };
+}
+
+/** Drops the replies asked for longest ago, down to the limit. */
+export async function trimReplyCache(db: Database, limitBytes = CACHE_LIMIT_BYTES): Promise<void> {
+  await db.execute(sql`
+    delete from feed_replies where url in (
+      select url from (
+        select url, sum(length(url) + coalesce(pg_column_size(body), 0)) over (order by asked_at desc, url) as total
+        from feed_replies
+      ) newest_first where total > ${limitBytes})`);
+}

@@ -1,0 +1,5 @@
+// SEED
+import type { StandInKit } from '@/dev/server/kit';
+import type { StormSource } from '@/server/storms/source';
+
+export const sampleStormSource = (_kit: StandInKit): StormSource => ({});

@@ -1,0 +1,4 @@
+// SEED
+export interface AlertSource {
+  seed?: never;
+}

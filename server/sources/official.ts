@@ -1,0 +1,38 @@
+import { alertFeedChecks, officialAlertSources } from '@/server/alerts/official';
+import { feedSettings, type FeedCheck, type Fetcher } from '@/server/feeds/fetcher';
+import { createFeedHttp } from '@/server/feeds/http';
+import { createSharedFetcher } from '@/server/feeds/shared-fetcher';
+import { fireFeedChecks, officialFireSources } from '@/server/fires/official';
+import { forecastFeedChecks, officialForecastSources } from '@/server/forecast/official';
+import { gridFeedChecks, officialGridSources } from '@/server/grids/official';
+import type { Platform } from '@/server/platform/platform';
+import { readSettings } from '@/server/platform/settings';
+import { officialStormSource, stormFeedChecks } from '@/server/storms/official';
+import { officialTideSource, tideFeedChecks } from '@/server/tides/official';
+import type { Sources } from './sources';
+
+export function createOfficialSources(platform: Platform): Sources {
+  const fetcher = createSharedFetcher(
+    platform,
+    createFeedHttp(readSettings(feedSettings, platform.environment)),
+  );
+  const { clock } = platform;
+  return {
+    forecast: officialForecastSources(fetcher, clock),
+    grids: officialGridSources(fetcher, clock),
+    alerts: officialAlertSources(fetcher, clock),
+    storms: officialStormSource(fetcher, clock),
+    fires: officialFireSources(fetcher, clock),
+    tides: officialTideSource(fetcher, clock),
+  };
+}
+
+export const officialFeedChecks = (fetcher: Fetcher): FeedCheck[] =>
+  [
+    forecastFeedChecks,
+    gridFeedChecks,
+    alertFeedChecks,
+    stormFeedChecks,
+    fireFeedChecks,
+    tideFeedChecks,
+  ].flatMap((checksOf) => checksOf(fetcher));

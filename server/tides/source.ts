@@ -1,0 +1,4 @@
+// SEED
+export interface TideSource {
+  seed?: never;
+}

@@ -1,0 +1,122 @@
+import type { Quantity } from '@/core/units/quantities';
+import type { ColorScale, ScaleStop } from './scale';
+
+type StopRow = [value: number, color: string, label?: string];
+
+const toStop = ([value, color, label]: StopRow): ScaleStop => ({ value, color, label });
+
+const scale = (
+  quantity: Quantity,
+  [first, ...rest]: [StopRow, ...StopRow[]],
+  { stepped = false, clearBelow = false } = {},
+): ColorScale => ({ quantity, stepped, clearBelow, stops: [toStop(first), ...rest.map(toStop)] });
+
+const falling = (rows: [StopRow, ...StopRow[]]) => scale('rainRate', rows, { clearBelow: true });
+const categories = (rows: [StopRow, ...StopRow[]]) => scale('index', rows, { stepped: true });
+
+/** One scale a quantity, shared by cards, charts, map tiles, legends and widgets. */
+export const SCALES = {
+  temperature: scale('temperature', [
+    [-40, '#B58AD6'],
+    [-25, '#7C62C9'],
+    [-12, '#4468CC'],
+    [0, '#3D9FDB'],
+    [7, '#43BDB8'],
+    [14, '#86C46B'],
+    [20, '#E6C044'],
+    [26, '#EE9738'],
+    [32, '#E2603C'],
+    [38, '#C23446'],
+    [48, '#8C2160'],
+  ]),
+  rain: falling([
+    [0.1, '#8FD3F096', 'Light'],
+    [0.8, '#45B1E2DC'],
+    [2.5, '#1C7FC4F5', 'Moderate'],
+    [5, '#2657B0'],
+    [7.6, '#F2CE3E', 'Heavy'],
+    [16, '#F08C2B'],
+    [30, '#DB3B36', 'Intense'],
+    [60, '#B0268F'],
+    [100, '#F2B8F0'],
+  ]),
+  /** By the rate of melted water. */
+  snow: falling([
+    [0.1, '#CFC8F5A5', 'Light'],
+    [1, '#A08FEAEB', 'Moderate'],
+    [2.5, '#7659D4', 'Heavy'],
+    [8, '#4C2C9E'],
+  ]),
+  mixed: falling([
+    [0.1, '#F7BCD6A5', 'Light'],
+    [2.5, '#E8729FF0', 'Moderate'],
+    [7.6, '#B92F6C', 'Heavy'],
+    [20, '#7F1747'],
+  ]),
+  wind: scale('wind', [
+    [0, '#9CC7E040', 'Calm'],
+    [6, '#7FBFDB80', 'Light'],
+    [20, '#3FB5AEC8', 'Breezy'],
+    [30, '#7FC360DC'],
+    [39, '#E6C044EB', 'Strong'],
+    [62, '#EC7F35', 'Gale'],
+    [89, '#D0384A', 'Storm'],
+    [118, '#9A2C9C', 'Hurricane'],
+    [200, '#F0C4F2'],
+  ]),
+  /** The US EPA's own colours. */
+  aqi: categories([
+    [0, '#00E400', 'Good'],
+    [51, '#FFFF00', 'Moderate'],
+    [101, '#FF7E00', 'Unhealthy for sensitive groups'],
+    [151, '#FF0000', 'Unhealthy'],
+    [201, '#8F3F97', 'Very unhealthy'],
+    [301, '#7E0023', 'Hazardous'],
+  ]),
+  /** The WHO's exposure categories. */
+  uv: categories([
+    [0, '#5BB55F', 'Low'],
+    [3, '#EBC335', 'Moderate'],
+    [6, '#EE8A2E', 'High'],
+    [8, '#DA4240', 'Very high'],
+    [11, '#9552C8', 'Extreme'],
+  ]),
+  humidity: scale('percent', [
+    [0, '#B9772F', 'Dry'],
+    [25, '#DDB56A'],
+    [45, '#A9CDA5', 'Moderate'],
+    [70, '#4BB2BE', 'Humid'],
+    [100, '#2468B4'],
+  ]),
+  pressure: scale('pressure', [
+    [940, '#7A2F9E'],
+    [980, '#4659C4', 'Low'],
+    [1000, '#4AA3DA'],
+    [1009, '#A5D2D6', 'Normal'],
+    [1016, '#E3DDB0'],
+    [1023, '#EDB55A', 'High'],
+    [1045, '#CB5236'],
+  ]),
+  clouds: scale('percent', [
+    [0, '#C4D0DE00', 'Clear'],
+    [13, '#C4D0DE28', 'Mostly clear'],
+    [38, '#AFBED070', 'Partly cloudy'],
+    [63, '#98A9BFB0', 'Mostly cloudy'],
+    [88, '#8194ADE0', 'Overcast'],
+    [100, '#788BA5F0'],
+  ]),
+  /** Fine particles from fires, near the ground. */
+  smoke: scale(
+    'concentration',
+    [
+      [2, '#D9C9A850', 'Light'],
+      [10, '#D4AC68A0', 'Moderate'],
+      [35, '#C27A3AD7', 'Heavy'],
+      [125, '#93402AF0', 'Dense'],
+      [250, '#561F26'],
+    ],
+    { clearBelow: true },
+  ),
+} satisfies Record<string, ColorScale>;
+
+export type ScaleId = keyof typeof SCALES;

@@ -1,0 +1,57 @@
+import * as z from 'zod';
+
+/** The EPA's categories, in the order of `usEpa` 1 to 6. */
+export const AQI_CATEGORIES = [
+  { usEpa: 1, low: 0, high: 50, name: 'Good' },
+  { usEpa: 2, low: 51, high: 100, name: 'Moderate' },
+  { usEpa: 3, low: 101, high: 150, name: 'Unhealthy for Sensitive Groups' },
+  { usEpa: 4, low: 151, high: 200, name: 'Unhealthy' },
+  { usEpa: 5, low: 201, high: 300, name: 'Very Unhealthy' },
+  { usEpa: 6, low: 301, high: 500, name: 'Hazardous' },
+] as const;
+export type AqiCategory = (typeof AQI_CATEGORIES)[number];
+
+export const aqiCategory = (index: number): AqiCategory =>
+  AQI_CATEGORIES.find(({ high }) => Math.round(index) <= high) ?? AQI_CATEGORIES[5];
+
+/** Each category's first and last concentration, in tenths of a µg/m³: the EPA's scale of May 2024. */
+const PM25_TENTHS = {
+  1: [0, 90],
+  2: [91, 354],
+  3: [355, 554],
+  4: [555, 1254],
+  5: [1255, 2254],
+  6: [2255, 3254],
+} as const;
+
+/** The index of an averaged PM2.5 concentration. Past the last category its slope continues. */
+export function aqiFromPm25(ugM3: number): number {
+  const tenths = Math.floor(Math.max(0, ugM3) * 10 + 1e-4);
+  const { usEpa, low, high } =
+    AQI_CATEGORIES.find((category) => tenths <= PM25_TENTHS[category.usEpa][1]) ?? AQI_CATEGORIES[5];
+  const [first, last] = PM25_TENTHS[usEpa];
+  return Math.round(low + ((high - low) * (tenths - first)) / (last - first));
+}
+
+export const POLLUTANT_NAMES = { pm25: 'PM2.5', pm10: 'PM10', ozone: 'Ozone', no2: 'NO₂' } as const;
+export type Pollutant = keyof typeof POLLUTANT_NAMES;
+export const POLLUTANTS = Object.keys(POLLUTANT_NAMES) as Pollutant[];
+
+const pollutantReadingSchema = z.object({
+  pollutant: z.enum(POLLUTANTS),
+  index: z.int(),
+  /** Null when the value is modelled. */
+  monitor: z
+    .object({ name: z.string(), agency: z.string(), distanceKm: z.number(), observedAt: z.iso.datetime() })
+    .nullable(),
+});
+export type PollutantReading = z.infer<typeof pollutantReadingSchema>;
+
+/** The air now: its worst pollutant's reading, and then every pollutant's, worst first. */
+export const airQualitySchema = pollutantReadingSchema.extend({
+  usEpa: z.int().min(1).max(6),
+  pm25: z.number().nullable(),
+  basis: z.enum(['measured', 'modelled']),
+  pollutants: z.array(pollutantReadingSchema),
+});
+export type AirQuality = z.infer<typeof airQualitySchema>;

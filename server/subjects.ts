@@ -7,6 +7,7 @@ import { createLivePrecipitation } from './live/live';
 import { createMapLayers } from './map/map';
 import { createNowcast } from './nowcast/nowcast';
 import { createPlaces } from './places/places';
+import { serveSearch } from './places/search-route';
 import type { Platform } from './platform/platform';
 import { createPush } from './push/push';
 import type { PushSenders } from './push/sender';
@@ -38,5 +39,6 @@ export async function createSubjects(platform: Platform, sources: Sources, sende
   await createTracking(platform, { ...weather, ...{ alerts }, storms, fires });
   await createRules(platform, { ...weather, ...{ tides } });
   await createLivePrecipitation(platform, weather);
+  serveSearch(platform.api, { places });
   return { ...weather, alerts, storms, fires, tides };
 }

@@ -1,0 +1,104 @@
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { startSampleServer } from '@/test/support/sample-server';
+
+let server;
+beforeAll(async () => void (server = await startSampleServer({ ROLE: 'api' })));
+afterAll(() => server.stop());
+
+const get = (url, query) => server.platform.api.inject({ url, query });
+const search = async (q) => (await get('/v1/search', { q })).json();
+const labels = async (q) => (await search(q)).places.map(({ name, region }) => `${name}, ${region}`);
+
+describe('searching for a place', () => {
+  it.each([
+    [
+      'Denver, Colorado',
+      [
+        'Denver',
+        '  dENVER ',
+        'denv',
+        'Denver, CO',
+        'denver colorado usa',
+        'Denvr',
+        'Dnever',
+        'denvver co',
+        '80202',
+        'Denver, CO 80202-1234',
+        '８０２０２',
+      ],
+    ],
+    ['St. Louis, Missouri', ['St Louis', 'Saint Louis', 'st. louis, mo', 'stlouis', 'saint luis mo']],
+    ['New York City, New York', ['New York', 'newyork', 'new\u00a0york', 'NYC', 'New York, NY', 'new yrok']],
+    ['São Paulo, São Paulo', ['São Paulo', 'sao paulo', 'Sa\u0303o Paulo, Brazil']],
+    ['Helsingør, Capital Region', ['Helsingør', 'helsingor denmark']],
+    ['Munich, Bavaria', ['Munich', 'München', 'muenchen', '80331 München']],
+    ['Fort Worth, Texas', ['Fort Worth', 'ft. worth']],
+    ["Coeur d'Alene, Idaho", ['Coeur d’Alene', 'coeur dalene']],
+    ['London, Ontario', ['London, ON', 'london canada', 'london ont']],
+    ['London, England', ['London', 'london uk', 'Лондон']],
+    ['Paris, Texas', ['paris tx', 'Paris, Texas, United States']],
+    ['Houston, Texas', ['Huston']],
+    ['Washington, District of Columbia', ['Washington DC', 'washington, d.c.']],
+    ['Santa Fe, New Mexico', ['santa fe nm']],
+    ['Los Angeles, California', ['los ang', 'Los Angelos']],
+  ])('finds %s however it is typed', async (place, spellings) => {
+    for (const spelling of spellings) expect.soft((await labels(spelling))[0], spelling).toBe(place);
+  });
+
+  it('labels places that share a name, and puts the named state first', async () => {
+    expect((await labels('Portland')).slice(0, 2)).toEqual(['Portland, Oregon', 'Portland, Maine']);
+    expect((await labels('portland me'))[0]).toBe('Portland, Maine');
+  });
+
+  it('keeps the leading zero of a ZIP code', async () => {
+    expect((await search('02108')).places).toMatchObject([
+      { name: 'Boston', country: 'United States', timeZone: 'America/New_York' },
+    ]);
+  });
+
+  it('keeps typed coordinates exact', async () => {
+    expect((await search('39.7501, -105.0002')).places).toMatchObject([
+      { lat: 39.7501, lon: -105.0002, region: 'Colorado', timeZone: 'America/Denver' },
+    ]);
+  });
+
+  it.each([
+    ['00000', 'not a US ZIP code'],
+    ['-105, 39', 'Latitude comes first'],
+  ])('says why %s finds nothing', async (q, cause) => {
+    expect(await search(q)).toMatchObject({ places: [], notice: expect.stringContaining(cause) });
+  });
+
+  it.each(['%', '_', "'; drop table towns; --", '\u0000', '\\', '🌧'])('takes %j as plain text', async (q) => {
+    expect((await search(q)).places).toEqual([]);
+  });
+
+  it.each([{}, { q: ' ' }, { q: 'a'.repeat(101) }])('refuses %j and names the field', async (query) => {
+    const reply = await get('/v1/search', query);
+    expect(reply.headers['content-type']).toContain('application/problem+json');
+    expect(reply.json()).toMatchObject({ status: 400, detail: expect.stringMatching(/^q: /) });
+  });
+});
+
+describe('naming a position', () => {
+  it.each([
+    [39.73, -104.96, 'Denver', 'America/Denver'],
+    [33.45, -112.07, 'Phoenix', 'America/Phoenix'],
+    [40.744, -74.03, 'Hoboken', 'America/New_York'],
+    [30, -40, '30° N, 40° W', 'Etc/GMT+3'],
+  ])('calls %s, %s "%s"', async (lat, lon, name, timeZone) => {
+    expect((await get('/v1/places/nearest', { lat, lon })).json()).toMatchObject({ name, timeZone });
+  });
+
+  it.each([
+    [{ lon: '1' }, 'lat'],
+    [{ lat: '', lon: '1' }, 'lat'],
+    [{ lat: '91', lon: '1' }, 'lat'],
+    [{ lat: '1', lon: '0x10' }, 'lon'],
+  ])('refuses %j and names %s', async (query, field) => {
+    expect((await get('/v1/places/nearest', query)).json()).toMatchObject({
+      status: 400,
+      detail: expect.stringMatching(`^${field}: `),
+    });
+  });
+});

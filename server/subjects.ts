@@ -24,7 +24,7 @@ export async function createSubjects(platform: Platform, sources: Sources, sende
   const places = await createPlaces(platform);
   await createBasemap(platform);
   const grids = await createGrids(platform, { sources: sources.grids });
-  const nowcast = await createNowcast(platform, { grids });
+  const nowcast = await createNowcast(platform, { grids, source: sources.minutes });
   await createMapLayers(platform, { ...{ grids, nowcast } });
   const forecasts = await createForecasts(platform, {
     ...{ places, grids, nowcast },

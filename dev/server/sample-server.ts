@@ -7,6 +7,7 @@ import { sampleAlertSources } from '@/dev/sample/alerts/alerts';
 import { sampleFireSources } from '@/dev/sample/fires/fires';
 import { sampleForecastSources } from '@/dev/sample/forecast/forecast';
 import { sampleGridSources } from '@/dev/sample/grids/grids';
+import { sampleMinuteSource } from '@/dev/sample/nowcast/minutes';
 import { sampleStormSource } from '@/dev/sample/storms/storms';
 import { sampleTideSource } from '@/dev/sample/tides/tides';
 import type { Environment } from '@/server/platform/settings';
@@ -21,6 +22,7 @@ export function createSampleServer(environment: Environment): Promise<Server> {
   // Grids come first, so that they are remade before what reads them.
   const sources: Sources = {
     grids: sampleGridSources(kit),
+    minutes: sampleMinuteSource(kit),
     forecast: sampleForecastSources(kit),
     alerts: sampleAlertSources(kit),
     storms: sampleStormSource(kit),

@@ -5,6 +5,7 @@ import { createSharedFetcher } from '@/server/feeds/shared-fetcher';
 import { fireFeedChecks, officialFireSources } from '@/server/fires/official';
 import { forecastFeedChecks, officialForecastSources } from '@/server/forecast/official';
 import { gridFeedChecks, officialGridSources } from '@/server/grids/official';
+import { radarMinutes } from '@/server/nowcast/radar-minutes';
 import type { Platform } from '@/server/platform/platform';
 import { readSettings } from '@/server/platform/settings';
 import { officialStormSource, stormFeedChecks } from '@/server/storms/official';
@@ -20,6 +21,7 @@ export function createOfficialSources(platform: Platform): Sources {
   return {
     forecast: officialForecastSources(fetcher, clock),
     grids: officialGridSources(fetcher, clock),
+    minutes: radarMinutes,
     alerts: officialAlertSources(fetcher, clock),
     storms: officialStormSource(fetcher, clock),
     fires: officialFireSources(fetcher, clock),

@@ -2,6 +2,7 @@ import type { AlertSource } from '@/server/alerts/source';
 import type { FireSources } from '@/server/fires/source';
 import type { ForecastSources } from '@/server/forecast/source';
 import type { GridSources } from '@/server/grids/source';
+import type { MinuteSource } from '@/server/nowcast/nowcast';
 import type { StormSource } from '@/server/storms/source';
 import type { TideSource } from '@/server/tides/source';
 
@@ -9,6 +10,7 @@ import type { TideSource } from '@/server/tides/source';
 export interface Sources {
   forecast: ForecastSources;
   grids: GridSources;
+  minutes: MinuteSource;
   alerts: AlertSource[];
   storms: StormSource;
   fires: FireSources;

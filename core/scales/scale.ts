@@ -27,7 +27,12 @@ export function parseHex(color: string): Rgba {
   return [channel(0), channel(1), channel(2), channel(3)];
 }
 
-export function rgbaAt({ stops, stepped, clearBelow }: ColorScale, value: number): Rgba {
+/** An index is shown whole, so UV 2.6 reads 3 and must fall in the category that starts at 3. */
+const asShown = ({ stepped }: ColorScale, value: number) => (stepped ? Math.round(value) : value);
+
+export function rgbaAt(scale: ColorScale, exactValue: number): Rgba {
+  const { stops, stepped, clearBelow } = scale;
+  const value = asShown(scale, exactValue);
   let [below] = stops;
   if (Number.isNaN(value) || (clearBelow && value < below.value)) return [0, 0, 0, 0];
   for (const stop of stops) {
@@ -51,7 +56,7 @@ export function colorAt(scale: ColorScale, value: number): string {
 }
 
 /** The scale's word for a value: "Moderate", "Heavy". Empty on a scale without words. */
-export function labelAt({ stops }: ColorScale, value: number): string {
-  const named = stops.filter((stop) => stop.label);
-  return (named.filter((stop) => stop.value <= value).pop() ?? named[0])?.label ?? '';
+export function labelAt(scale: ColorScale, value: number): string {
+  const named = scale.stops.filter((stop) => stop.label);
+  return (named.filter((stop) => stop.value <= asShown(scale, value)).pop() ?? named[0])?.label ?? '';
 }

@@ -1,3 +1,4 @@
+import { AQI_CATEGORIES } from '@/core/air/aqi';
 import type { Quantity } from '@/core/units/quantities';
 import type { ColorScale, ScaleStop } from './scale';
 
@@ -13,6 +14,11 @@ const scale = (
 
 const falling = (rows: [StopRow, ...StopRow[]]) => scale('rainRate', rows, { clearBelow: true });
 const categories = (rows: [StopRow, ...StopRow[]]) => scale('index', rows, { stepped: true });
+
+function epaStop(position: 0 | 1 | 2 | 3 | 4 | 5, color: string): StopRow {
+  const { low, name } = AQI_CATEGORIES[position];
+  return [low, color, name];
+}
 
 /** One scale a quantity, shared by cards, charts, map tiles, legends and widgets. */
 export const SCALES = {
@@ -66,12 +72,12 @@ export const SCALES = {
   ]),
   /** The US EPA's own colours. */
   aqi: categories([
-    [0, '#00E400', 'Good'],
-    [51, '#FFFF00', 'Moderate'],
-    [101, '#FF7E00', 'Unhealthy for sensitive groups'],
-    [151, '#FF0000', 'Unhealthy'],
-    [201, '#8F3F97', 'Very unhealthy'],
-    [301, '#7E0023', 'Hazardous'],
+    epaStop(0, '#00E400'),
+    epaStop(1, '#FFFF00'),
+    epaStop(2, '#FF7E00'),
+    epaStop(3, '#FF0000'),
+    epaStop(4, '#8F3F97'),
+    epaStop(5, '#7E0023'),
   ]),
   /** The WHO's exposure categories. */
   uv: categories([
@@ -104,6 +110,13 @@ export const SCALES = {
     [63, '#98A9BFB0', 'Mostly cloudy'],
     [88, '#8194ADE0', 'Overcast'],
     [100, '#788BA5F0'],
+  ]),
+  visibility: scale('distance', [
+    [0, '#8A8F9C', 'Very poor'],
+    [1, '#93A0B4', 'Poor'],
+    [4, '#8FB6D2', 'Moderate'],
+    [9, '#6DB8DE', 'Good'],
+    [16, '#45A9DA', 'Clear'],
   ]),
   /** Fine particles from fires, near the ground. */
   smoke: scale(

@@ -1,11 +1,36 @@
-// SEED
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
-import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { Services } from '@/services/services';
+import { createApp, type App } from '@/state/app';
+import { watchConnection } from '@/state/connection';
+import { startTicking } from '@/state/now';
+import { watchEntitlement } from '@/state/premium';
+import { startPush } from '@/state/push';
+import { startWidgets } from '@/state/widgets';
+import { defineBackgroundTasks } from './background';
+import { Root } from './Root';
 
-const routes = require.context('../app');
+/** What runs for as long as the app does, with or without a screen. */
+const EFFECTS = [startTicking, watchConnection, watchEntitlement, startPush, startWidgets];
 
-export function startApp(_services: Services): void {
-  registerRootComponent(() => <ExpoRoot context={routes} />);
+/** Starts Petrel on the given services. Screens and background tasks share one app. */
+export function startApp(services: Services): void {
+  let opening: Promise<App> | undefined;
+  const openApp = () =>
+    (opening ??= createApp(services).then(
+      (app) => {
+        for (const start of EFFECTS) start(app);
+        return app;
+      },
+      (error) => {
+        // Storage that cannot be read must not pass for empty, or it would be overwritten.
+        opening = undefined;
+        throw error;
+      },
+    ));
+
+  void preventAutoHideAsync();
+  defineBackgroundTasks(openApp);
+  registerRootComponent(() => <Root openApp={openApp} />);
 }

@@ -1,0 +1,4 @@
+// SEED
+import type { LiveService } from './live';
+
+export const createDeviceLive = (): LiveService => ({});

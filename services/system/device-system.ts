@@ -1,0 +1,36 @@
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { openSettings, openURL } from 'expo-linking';
+import { getCalendars, getLocales } from 'expo-localization';
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { AppState, Platform } from 'react-native';
+import type { System } from './system';
+
+export const deviceSystem: System = {
+  platform: Platform.select({ ios: 'ios', android: 'android', default: 'web' } as const),
+  appVersion: Constants.expoConfig?.version ?? null,
+  region() {
+    const [locale] = getLocales();
+    const [calendar] = getCalendars();
+    return {
+      regionCode: locale.regionCode,
+      temperatureUnit: locale.temperatureUnit,
+      uses24HourClock: calendar.uses24hourClock,
+      timeZone: calendar.timeZone ?? 'UTC',
+    };
+  },
+  newId: () => randomUUID(),
+  openUrl: async (url) => void (await openURL(url)),
+  openSettings: Platform.OS === 'web' ? null : openSettings,
+  isInForeground: () => AppState.currentState !== 'background',
+  onForegroundChange(listener) {
+    const subscription = AppState.addEventListener('change', (state) => listener(state !== 'background'));
+    return () => subscription.remove();
+  },
+  onNetworkChange(listener) {
+    const report = ({ isConnected }: NetworkState) => listener(isConnected !== false);
+    getNetworkStateAsync().then(report, () => report({}));
+    const subscription = addNetworkStateListener(report);
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,4 @@
+// SEED
+import type { WidgetService } from './widgets';
+
+export const createDeviceWidgets = (): WidgetService => ({});

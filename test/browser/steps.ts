@@ -1,0 +1,95 @@
+import { randomUUID } from 'node:crypto';
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+import { RECEIPT_KEY } from '@/dev/billing/protocol';
+import { SAMPLE_DATA_SET } from '@/dev/data-set';
+import { storagePrefix } from '@/state/storage';
+
+const town = (name, region, country, lat, lon, timeZone) => ({ name, region, country, lat, lon, timeZone });
+
+export const DENVER = town('Denver', 'Colorado', 'United States', 39.7392, -104.9847, 'America/Denver');
+export const NEW_YORK = town('New York', 'New York', 'United States', 40.7143, -74.006, 'America/New_York');
+export const MIAMI = town('Miami', 'Florida', 'United States', 25.7743, -80.1937, 'America/New_York');
+export const SEATTLE = town(
+  'Seattle',
+  'Washington',
+  'United States',
+  47.6062,
+  -122.3321,
+  'America/Los_Angeles',
+);
+export const OSLO = town('Oslo', 'Oslo', 'Norway', 59.9127, 10.7461, 'Europe/Oslo');
+
+export const storageKey = (key, dataSet = SAMPLE_DATA_SET) => storagePrefix(dataSet) + key;
+
+/** The browser storage of an install that is past onboarding. `stored` adds other stores, by their key. */
+export function installedStorage({
+  places = [DENVER],
+  premium = false,
+  stored = {},
+  dataSet = SAMPLE_DATA_SET,
+}) {
+  const now = new Date().toISOString();
+  const saved = places.map((place, order) => ({
+    id: randomUUID(),
+    region: null,
+    country: null,
+    isCurrentLocation: false,
+    createdAt: now,
+    order,
+    ...place,
+  }));
+  const entitlement = { tier: 'lifetime', expiresAt: null, willRenew: false, lastVerified: now };
+  const states = {
+    settings: { onboarded: true, appearance: 'system' },
+    places: { places: saved, activeId: saved[0]?.id ?? null },
+    ...(premium && { premium: { entitlement } }),
+    ...stored,
+  };
+  const entries = Object.entries(states).map(([key, state]) => [
+    storageKey(key, dataSet),
+    JSON.stringify({ version: 1, state }),
+  ]);
+  if (premium) entries.push([RECEIPT_KEY, JSON.stringify(entitlement)]);
+  return { entries, places: saved };
+}
+
+/** Opens an install that is past onboarding, and gives its places with their ids. A reload keeps changes. */
+export async function openApp(page, { path = '/', ...install } = {}) {
+  const { entries, places } = installedStorage(install);
+  await page.addInitScript((pairs) => {
+    if (!location.protocol.startsWith('http') || localStorage.length > 0) return;
+    for (const [key, text] of pairs) localStorage.setItem(key, text);
+  }, entries);
+  await page.goto(path);
+  return places;
+}
+
+export const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
+
+/** The system's text size: 2 is 200%. */
+export const setTextScale = (page, scale) =>
+  page.addStyleTag({ content: `html { font-size: ${scale * 100}% }` });
+
+/** Leaves the app and comes back to it. */
+export async function returnToApp(page) {
+  for (const state of ['hidden', 'visible'])
+    await page.evaluate((value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
+    }, state);
+}
+
+/** Fails if axe finds anything serious or critical on the screen. */
+export async function expectAccessible(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  const serious = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map((node) => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`),
+    );
+  expect(serious).toEqual([]);
+}

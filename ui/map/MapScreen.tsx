@@ -1,0 +1,4 @@
+// SEED
+export function MapScreen() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SEED
+export function RulesSettingsRow() {
+  return null;
+}

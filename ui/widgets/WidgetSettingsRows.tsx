@@ -1,0 +1,5 @@
+// SEED
+/** The rows in Settings for widgets and live precipitation. */
+export function WidgetSettingsRows() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SEED
+import type { OverlayProps } from '@/ui/map/overlay';
+
+export const StormsOverlay = (_props: OverlayProps) => null;

@@ -1,10 +1,64 @@
-// SEED
 import type { Platform } from '@/server/platform/platform';
+import { serveDevices } from './device-routes';
+import { createDirectory, type Directory } from './directory';
+import { createDispatch } from './dispatch';
+import type { Notice } from './notice';
+import { queueNotices, recordsOf, type NotifyOutcome } from './notify';
+import { enqueue, moveExpiries, type Outgoing } from './outbox';
+import { writeRecords } from './records';
+import { forgetThePast } from './registry';
+import { createReviews, type Reviewer } from './reviews';
+import type { PushSenders } from './sender';
 
-export interface Push {
-  seed?: never;
+export interface Push extends Directory {
+  /** The one path for news: premium gate, switches, quiet hours, the once-only record and the outbox. */
+  notify(notices: Notice[]): Promise<NotifyOutcome[]>;
+  /** Counts the notices as told without sending anything. */
+  markTold(notices: Omit<Notice, 'compose'>[]): Promise<void>;
+  /** Straight into the outbox, with no gate or record: for silent updates of what the phone already shows. */
+  send(outgoing: Outgoing[]): Promise<void>;
+  /** Gives what still waits under each key a new end. A past one withdraws it. */
+  moveExpiries(expiries: Record<string, number>): Promise<void>;
+  /** Called on a worker with devices that have just registered, or whose quiet hours held something. */
+  onReview(reviewer: Reviewer): void;
+  /** Does in this process what workers do by themselves, and waits: due reviews, then the outbox. */
+  flush(): Promise<void>;
 }
 
-export async function createPush(_platform: Platform, _needs: object): Promise<Push> {
-  return {};
+export async function createPush(platform: Platform, { senders }: { senders: PushSenders }): Promise<Push> {
+  const { db, clock, jobs } = platform;
+  await platform.migrate('push');
+  const directory = createDirectory(db);
+  const dispatch = createDispatch(platform, senders);
+  const reviewers: Reviewer[] = [];
+  const reviews = createReviews(platform, directory, reviewers);
+
+  async function send(outgoing: Outgoing[]) {
+    if (outgoing.length === 0) return;
+    await enqueue(db, outgoing, clock.now());
+    await dispatch.prompt();
+  }
+
+  serveDevices(platform, { senders, send, onRegistered: reviews.prompt });
+  jobs.cron('push-forget', '17 * * * *', () => forgetThePast(db, clock.now()));
+
+  return {
+    ...directory,
+    send,
+    async notify(notices) {
+      const outcomes = await queueNotices(platform, notices);
+      if (outcomes.includes('queued')) await dispatch.prompt();
+      return outcomes;
+    },
+    async markTold(notices) {
+      const records = notices.flatMap((notice) => recordsOf(notice, notice.places));
+      if (records.length > 0) await writeRecords(db, records, clock.now());
+    },
+    moveExpiries: (expiries) => moveExpiries(db, expiries, clock.now()),
+    onReview: (reviewer) => void reviewers.push(reviewer),
+    async flush() {
+      await reviews.run();
+      await dispatch.run();
+    },
+  };
 }

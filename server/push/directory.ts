@@ -1,0 +1,126 @@
+import { ALERT_KINDS, type AlertKind } from '@/core/alerts/preferences';
+import type { Coordinates } from '@/core/geo';
+import type { Registration } from '@/core/push/registration';
+import type { Database } from '@/server/db/connection';
+import type { Area } from '@/server/geometry/area';
+import { stripsOf } from '@/server/geometry/strips';
+
+export interface Device extends Omit<Registration, 'deviceToken'> {
+  id: string;
+  /** The agency's zones for each place id, where they are known. */
+  zones?: Record<string, string[]>;
+}
+
+export const FEATURES = ['trackedItems', 'rules', 'live'] as const;
+export type Feature = (typeof FEATURES)[number];
+
+/** Reads registrations a batch at a time. Devices that cannot be reached are left out. */
+export interface Directory {
+  /** Those with tracked items, with rules, or with live precipitation switched on. */
+  devicesUsing(feature: Feature): AsyncGenerator<Device[]>;
+  /** Those with a place inside one of the areas or known to lie in one of the zones, each once. */
+  devicesIn(areas: Area[], zones?: string[]): AsyncGenerator<Device[]>;
+  /** Those with a place that has the kind switched on and passes the test, each once. */
+  devicesWanting(kind: AlertKind, test: PlacesTest): AsyncGenerator<Device[]>;
+  devicesById(ids: string[]): Promise<Device[]>;
+  /** Notes the zones of every registered place at this very position. */
+  noteZones(point: Coordinates, zones: string[]): Promise<void>;
+}
+
+type Position = Coordinates & { deviceId: string };
+/** Keeps the positions that matter. Neighbours come together. */
+export type PlacesTest = <T extends Coordinates>(positions: T[]) => T[] | Promise<T[]>;
+
+const BATCH = 1000;
+const POSITIONS_A_PAGE = 5000;
+const FIRST_ID = '00000000-0000-0000-0000-000000000000';
+const COORDINATE_SLACK = 1e-4;
+
+export const kindBits = (kinds: readonly AlertKind[]): number =>
+  kinds.reduce((bits, kind) => bits | (1 << ALERT_KINDS.indexOf(kind)), 0);
+
+export function createDirectory({ $client: pool }: Database): Directory {
+  async function select(clause: string, values: unknown[]): Promise<Device[]> {
+    const { rows } = await pool.query<{ id: string; registration: Device; zones: Device['zones'] | null }>(
+      `select id, registration,
+         (select json_object_agg(place_id, zones) from device_places
+          where device_id = id and zones is not null) as zones
+       from devices where token is not null and ${clause}`,
+      values,
+    );
+    return rows.map(({ id, registration, zones }) =>
+      Object.assign(registration, { id, zones: zones ?? undefined }),
+    );
+  }
+  const devicesById = (ids: string[]) => select('id = any($1::uuid[])', [`{${ids.join()}}`]);
+
+  /** Pages by key: a cursor's snapshot would keep the outbox's sent rows from being cleared. */
+  async function* positionsBetween(first: [number, number], last: [number, number], kinds: number) {
+    let after: unknown[] = [...first, FIRST_ID, -90];
+    for (;;) {
+      const { rows } = await pool.query<Position>(
+        `select device_id as "deviceId", lat, lon from device_places
+         where (band, lon, device_id, lat) > ($1, $2, $3, $4) and (band, lon) <= ($5, $6) and kinds & $7 = $7
+         order by band, lon, device_id, lat limit ${POSITIONS_A_PAGE}`,
+        [...after, ...last, kinds],
+      );
+      yield rows;
+      const end = rows[POSITIONS_A_PAGE - 1];
+      if (!end) return;
+      after = [Math.floor(end.lat), end.lon, end.deviceId, end.lat];
+    }
+  }
+
+  async function* devicesOf(positions: { deviceId: string }[], seen: Set<string>) {
+    const ids = positions.map(({ deviceId }) => deviceId).filter((id) => !seen.has(id) && seen.add(id));
+    for (let from = 0; from < ids.length; from += BATCH)
+      yield await devicesById(ids.slice(from, from + BATCH));
+  }
+
+  return {
+    devicesById,
+
+    async *devicesUsing(feature) {
+      for (let after = FIRST_ID; ;) {
+        const batch = await select(`$1 = any(uses) and id > $2 order by id limit ${BATCH}`, [feature, after]);
+        if (batch.length > 0) yield batch;
+        const end = batch[BATCH - 1];
+        if (!end) return;
+        after = end.id;
+      }
+    },
+
+    async *devicesIn(areas, zones = []) {
+      const seen = new Set<string>();
+      if (zones.length > 0) {
+        const { rows } = await pool.query<{ deviceId: string }>(
+          'select device_id as "deviceId" from device_places where zones && $1',
+          [zones],
+        );
+        yield* devicesOf(rows, seen);
+      }
+      for (const { band, west, east } of stripsOf(areas.flatMap((area) => area.boxes))) {
+        for await (const page of positionsBetween([band, west], [band, east], 0)) {
+          const inside = page.filter((position) => areas.some((area) => area.contains(position)));
+          yield* devicesOf(inside, seen);
+        }
+      }
+    },
+
+    async *devicesWanting(kind, test) {
+      const seen = new Set<string>();
+      for await (const page of positionsBetween([-90, -180], [90, 180], kindBits([kind]))) {
+        yield* devicesOf(await test(page), seen);
+      }
+    },
+
+    async noteZones({ lat, lon }, zones) {
+      await pool.query(
+        `update device_places set zones = $1
+         where band = $2 and lon between $3 and $4 and abs(lat - $5) <= ${COORDINATE_SLACK}
+           and zones is distinct from $1`,
+        [zones, Math.floor(lat), lon - COORDINATE_SLACK, lon + COORDINATE_SLACK, lat],
+      );
+    },
+  };
+}

@@ -1,0 +1,108 @@
+import { sql, type SQL } from 'drizzle-orm';
+import { SEVERITIES, severityRank } from '@/core/alerts/severity';
+import type { PushMessage } from '@/core/push/message';
+import type { PushPlatform } from '@/core/push/registration';
+import { SECOND_MS, toIso } from '@/core/time';
+import type { Database, Transaction } from '@/server/db/connection';
+
+export interface Outgoing {
+  deviceId: string;
+  /** With `rank` and `placeIds`, names the message: a later one of the same name replaces it on the phone. */
+  key: string;
+  rank?: number;
+  placeIds?: string;
+  message: PushMessage;
+  expiresAt: number;
+  raisedAt?: number;
+}
+
+export interface Claimed extends Required<Outgoing> {
+  precedence: number;
+  id: string;
+  attempts: number;
+  /** Null when the device has gone. */
+  platform: PushPlatform | null;
+  token: string | null;
+}
+
+/** A dead worker's batch is sent again after this long. */
+export const LEASE_MS = 25 * SECOND_MS;
+
+const precedenceOf = (message: PushMessage) =>
+  SEVERITIES.length - (message.type === 'alert' ? severityRank(message.severity) : 0);
+
+export async function enqueue(
+  db: Database | Transaction,
+  outgoing: Outgoing[],
+  nowMs: number,
+): Promise<void> {
+  if (outgoing.length === 0) return;
+  // The message travels as a string, since PostgreSQL will not unpack JSON that holds a NUL.
+  const rows = outgoing.map((entry) => ({
+    ...entry,
+    precedence: precedenceOf(entry.message),
+    message: JSON.stringify(entry.message),
+  }));
+  const now = toIso(nowMs);
+  await db.execute(sql`
+    insert into push_outbox (precedence, device_id, key, place_ids, rank, message, raised_at, expires_at, due_at)
+    select precedence, "deviceId", key, coalesce("placeIds", ''), coalesce(rank, 0), message::json,
+      coalesce(to_timestamp("raisedAt" / 1000), ${now}), to_timestamp("expiresAt" / 1000), ${now}
+    from json_to_recordset(${JSON.stringify(rows)}) as given(precedence smallint, "deviceId" uuid, key text,
+      "placeIds" text, rank int, message text, "raisedAt" float8, "expiresAt" float8)`);
+}
+
+/** Leases the most dangerous messages that are due. Workers skip each other's rows. */
+export async function claim(db: Database, nowMs: number, most: number): Promise<Claimed[]> {
+  const { rows } = await db.$client.query<Claimed>(
+    `with leased as (
+       update push_outbox set due_at = $2, attempts = attempts + 1
+       where ctid = any(array(
+         select ctid from push_outbox where due_at <= $1 order by precedence, id limit $3 for update skip locked))
+       returning *)
+     select precedence, leased.id, device_id as "deviceId", key, place_ids as "placeIds", rank, message, attempts,
+       date_part('epoch', raised_at) * 1000 as "raisedAt", date_part('epoch', expires_at) * 1000 as "expiresAt",
+       platform, token
+     from leased left join lateral (select platform, token from devices where id = device_id limit 1) device on true
+     order by precedence, leased.id`,
+    [toIso(nowMs), toIso(nowMs + LEASE_MS), most],
+  );
+  return rows;
+}
+
+const array = (values: (string | number)[]) => `{${values.join()}}`;
+
+const isAmong = (rows: Claimed[]) => sql`
+  precedence = any(${array([...new Set(rows.map((row) => row.precedence))])}::smallint[])
+  and id = any(${array(rows.map((row) => row.id))}::bigint[])`;
+
+export async function remove(db: Database, rows: Claimed[]): Promise<void> {
+  if (rows.length > 0) await db.execute(sql`delete from push_outbox where ${isAmong(rows)}`);
+}
+
+export async function postpone(db: Database, rows: Claimed[], dueAt: number): Promise<void> {
+  await db.execute(sql`update push_outbox set due_at = ${toIso(dueAt)} where ${isAmong(rows)}`);
+}
+
+/** Nobody heard these, so their records go too: should the news come back, it is news. */
+async function unsay(db: Database, which: SQL): Promise<void> {
+  await db.execute(sql`
+    with unsent as (delete from push_outbox where ${which} returning device_id, key, place_ids, rank)
+    delete from push_records told using unsent
+    where (told.device_id, told.key, told.rank) = (unsent.device_id, unsent.key, unsent.rank)
+      and (told.place_id = unsent.place_ids or told.place_id = any(string_to_array(unsent.place_ids, ',')))`);
+}
+
+export async function discard(db: Database, rows: Claimed[]): Promise<void> {
+  if (rows.length > 0) await unsay(db, isAmong(rows));
+}
+
+/** Moves the end of what waits under each key, and drops what has thereby ended. */
+export async function moveExpiries(db: Database, expiries: Record<string, number>, nowMs: number) {
+  const ends = sql`json_each_text(${JSON.stringify(expiries)}) ends`;
+  await db.execute(sql`
+    update push_outbox set expires_at = to_timestamp(value::float8 / 1000) from ${ends}
+    where push_outbox.key = ends.key and value::float8 > ${nowMs}
+      and expires_at <> to_timestamp(value::float8 / 1000)`);
+  await unsay(db, sql`key in (select key from ${ends} where value::float8 <= ${nowMs})`);
+}

@@ -1,0 +1,43 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'drizzle-orm';
+import { toIso } from '@/core/time';
+import type { Database, Transaction } from '@/server/db/connection';
+
+export interface PushRecord {
+  deviceId: string;
+  key: string;
+  placeId: string;
+  rank: number;
+  forgetAt: number;
+}
+
+export const recordName = ({ deviceId, placeId, key }: Omit<PushRecord, 'rank' | 'forgetAt'>): string =>
+  `${deviceId}${placeId} ${key}`;
+
+/**
+ * Writes the records, and names those that are news: unknown, forgotten or of a higher rank.
+ * The rows' locks decide between workers, and are taken in one order so that none deadlock.
+ */
+export async function writeRecords(
+  db: Database | Transaction,
+  records: PushRecord[],
+  nowMs: number,
+): Promise<Set<string>> {
+  const call = randomUUID();
+  const isNews = sql`(excluded.rank > known.rank or known.forget_at <= ${toIso(nowMs)})`;
+  const { rows } = await db.execute<{ name: string }>(sql`
+    with written as (
+      insert into push_records as known (device_id, key, place_id, rank, forget_at, told_in)
+      select distinct on (1, 2, 3) "deviceId", key, "placeId", rank, to_timestamp("forgetAt" / 1000), ${call}::uuid
+      from json_to_recordset(${JSON.stringify(records)})
+        as given("deviceId" uuid, key text, "placeId" text, rank int, "forgetAt" float8)
+      order by 1, 2, 3, rank desc
+      on conflict (device_id, key, place_id) do update set
+        told_in = case when ${isNews} then excluded.told_in else known.told_in end,
+        rank = case when ${isNews} then excluded.rank else known.rank end,
+        forget_at = greatest(excluded.forget_at, known.forget_at)
+      where ${isNews} or excluded.forget_at > known.forget_at
+      returning device_id, key, place_id, told_in)
+    select device_id || place_id || ' ' || key as name from written where told_in = ${call}`);
+  return new Set(rows.map(({ name }) => name));
+}

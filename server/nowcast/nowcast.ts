@@ -4,7 +4,6 @@ import type { PrecipitationTiming } from '@/core/precipitation/timing';
 import type { Grids } from '@/server/grids/grids';
 import { pointQuery } from '@/server/http/query';
 import type { Platform } from '@/server/platform/platform';
-import { radarMinutes } from './radar-minutes';
 
 /** Sent through `platform.signals` when minutes have changed. */
 export const NOWCAST_UPDATED = 'nowcast-updated';
@@ -30,7 +29,7 @@ export type MinuteSource = (platform: Platform, grids: Grids) => Promise<Nowcast
 
 export async function createNowcast(
   platform: Platform,
-  { grids, source = radarMinutes }: { grids: Grids; source?: MinuteSource },
+  { grids, source }: { grids: Grids; source: MinuteSource },
 ): Promise<Nowcast> {
   const nowcast = await source(platform, grids);
   const schema = {

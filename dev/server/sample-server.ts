@@ -7,9 +7,9 @@ import { sampleAlertSources } from '@/dev/sample/alerts/alerts';
 import { sampleFireSources } from '@/dev/sample/fires/fires';
 import { sampleForecastSources } from '@/dev/sample/forecast/forecast';
 import { sampleGridSources } from '@/dev/sample/grids/grids';
+import { sampleMinuteSource } from '@/dev/sample/nowcast/minutes';
 import { sampleStormSource } from '@/dev/sample/storms/storms';
 import { sampleTideSource } from '@/dev/sample/tides/tides';
-import { radarMinutes } from '@/server/nowcast/radar-minutes';
 import type { Environment } from '@/server/platform/settings';
 import type { Server } from '@/server/server';
 import type { Sources } from '@/server/sources/sources';
@@ -22,7 +22,7 @@ export function createSampleServer(environment: Environment): Promise<Server> {
   // Grids come first, so that they are remade before what reads them.
   const sources: Sources = {
     grids: sampleGridSources(kit),
-    minutes: radarMinutes,
+    minutes: sampleMinuteSource(kit),
     forecast: sampleForecastSources(kit),
     alerts: sampleAlertSources(kit),
     storms: sampleStormSource(kit),

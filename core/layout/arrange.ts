@@ -4,6 +4,8 @@ export interface Slot {
   card: LayoutCard;
   /** Whether it shares its row with a neighbour. */
   paired: boolean;
+  /** About how far down its column it starts. */
+  top: number;
 }
 
 /** Compact neighbours share a row. One without a partner takes the whole row, so order holds and no hole shows. */
@@ -31,8 +33,8 @@ export function arrangeCards(cards: LayoutCard[], { columnCount, canPair, height
   const visible = cards.filter((card) => card.visible);
   for (const row of toRows(visible, canPair)) {
     const shortest = columns.reduce((best, column) => (column.height < best.height ? column : best));
+    shortest.slots.push(...row.map((card) => ({ card, paired: row.length > 1, top: shortest.height })));
     shortest.height += Math.max(...row.map(heightOf));
-    shortest.slots.push(...row.map((card) => ({ card, paired: row.length > 1 })));
   }
   return columns.map(({ slots }) => slots).filter((slots) => slots.length > 0);
 }

@@ -40,11 +40,18 @@ const REGIONAL_HABITS: [regions: string, units: Partial<Units>][] = [
   ['CA AU NZ IN PK BD PH MY EG SA CO MX', { clock: '12h' }],
 ];
 
-/** The units that forecasts are usually given in, for an ISO 3166 region such as "US". */
-export function unitsForRegion(region: string | null, uses24HourClock: boolean | null = null): Units {
-  const units = { ...METRIC_UNITS };
-  for (const [regions, habits] of REGIONAL_HABITS) {
-    if (region && regions.split(' ').includes(region.toUpperCase())) Object.assign(units, habits);
-  }
-  return uses24HourClock === null ? units : { ...units, clock: uses24HourClock ? '24h' : '12h' };
+interface RegionalSettings {
+  /** ISO 3166, such as "US". */
+  regionCode: string | null;
+  temperatureUnit?: 'celsius' | 'fahrenheit' | null;
+  uses24HourClock?: boolean | null;
+}
+
+/** The units that a region's forecasts usually come in, under what the user has told the phone. */
+export function unitsForRegion({ regionCode, temperatureUnit, uses24HourClock }: RegionalSettings): Units {
+  const [, habits] = REGIONAL_HABITS.find(([regions]) => regions.split(' ').includes(regionCode ?? '')) ?? [];
+  const units = { ...METRIC_UNITS, ...habits };
+  if (temperatureUnit) units.temp = temperatureUnit === 'celsius' ? 'C' : 'F';
+  if (uses24HourClock != null) units.clock = uses24HourClock ? '24h' : '12h';
+  return units;
 }

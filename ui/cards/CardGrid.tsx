@@ -1,0 +1,87 @@
+import { startTransition, useEffect, useState, type Ref } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { LinearTransition } from 'react-native-reanimated';
+import { arrangeCards } from '@/core/layout/arrange';
+import type { CardType, LayoutCard } from '@/core/layout/layout';
+import { CARD_GAP, MOTION_MS } from '@/theme/metrics';
+import { Card } from '@/ui/primitives/Card';
+import { useTheme } from '@/ui/primitives/theme';
+import { CardFrame } from './CardFrame';
+import type { PlaceWeather } from './definition';
+import { CARDS } from './registry';
+
+const NARROWEST_COLUMN = 290;
+const NARROWEST_TILE = 132;
+/** About what the top bar and the conditions header take of the first screen. */
+const ABOVE_CARDS = 280;
+const DRAWN_AT_A_TIME = 700;
+
+const toNewPlace = LinearTransition.duration(MOTION_MS);
+const heightOf = ({ type, detail }: LayoutCard) => CARDS[type].heights[detail];
+
+/** How far down cards are drawn: the first screen at once, and the rest a step after each paint. */
+function useDrawnDepth(fullDepth: number): number {
+  const [depth, setDepth] = useState(Math.max(0, useWindowDimensions().height - ABOVE_CARDS));
+  useEffect(() => {
+    if (depth === Infinity) return;
+    const next = depth + DRAWN_AT_A_TIME;
+    const frame = requestAnimationFrame(() =>
+      startTransition(() => setDepth(next < fullDepth ? next : Infinity)),
+    );
+    return () => cancelAnimationFrame(frame);
+  }, [depth, fullDepth]);
+  return depth;
+}
+
+interface CardGridProps extends PlaceWeather {
+  cards: LayoutCard[];
+  width: number;
+  /** Receives the view of one card, for a preview to scroll to. */
+  watched?: { type: CardType; ref: Ref<View> };
+}
+
+export function CardGrid({ cards, width, watched, ...weather }: CardGridProps) {
+  const { textScale } = useTheme();
+  const half = (whole: number) => Math.floor((whole - CARD_GAP) / 2);
+  const columnCount = half(width) >= NARROWEST_COLUMN ? 2 : 1;
+  const canPair = half(columnCount === 2 ? half(width) : width) >= NARROWEST_TILE * Math.max(1, textScale);
+  const columns = arrangeCards(cards, { columnCount, canPair, heightOf });
+  const columnWidth = columns.length === 2 ? half(width) : width;
+  const drawnDepth = useDrawnDepth(Math.max(0, ...columns.flat().map(({ top }) => top)));
+
+  return (
+    <View style={styles.columns}>
+      {columns.map((slots, column) => (
+        <View key={column} style={styles.column}>
+          {slots.map(({ card, paired, top }) => (
+            <Animated.View
+              key={card.type}
+              ref={card.type === watched?.type ? watched.ref : undefined}
+              layout={toNewPlace}
+              style={paired ? styles.half : styles.whole}
+            >
+              {top <= drawnDepth ? (
+                <CardFrame
+                  type={card.type}
+                  detail={card.detail}
+                  options={card.options}
+                  width={paired ? half(columnWidth) : columnWidth}
+                  {...weather}
+                />
+              ) : (
+                <Card style={{ height: heightOf(card) }} />
+              )}
+            </Animated.View>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', alignItems: 'flex-start', gap: CARD_GAP },
+  column: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP },
+  whole: { width: '100%' },
+  half: { width: '40%', flexGrow: 1 },
+});

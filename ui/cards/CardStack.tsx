@@ -1,0 +1,33 @@
+import { memo, useDeferredValue, useMemo } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import type { ForecastSnapshot } from '@/core/forecast/snapshot';
+import type { Place } from '@/core/places/place';
+import { useLayoutCards } from '@/state/layout';
+import { contentWidth, GUTTER } from '@/theme/metrics';
+import { useMeasuredWidth } from '@/ui/charts/Measured';
+import { useScreenInsets } from '@/ui/primitives/layout';
+import { CardGrid } from './CardGrid';
+import { useOutlook } from './outlook';
+import { CARDS } from './registry';
+
+/** The user's cards for one place. */
+export const CardStack = memo(function CardStack({
+  place,
+  snapshot,
+}: {
+  place: Place;
+  snapshot: ForecastSnapshot;
+}) {
+  const { left, right } = useScreenInsets();
+  const pageWidth = Math.min(useWindowDimensions().width - left - right, contentWidth.dashboard);
+  const [width, onLayout] = useMeasuredWidth(pageWidth - 2 * GUTTER);
+  const cards = useLayoutCards().filter(({ type }) => type in CARDS);
+  const outlook = useOutlook(snapshot);
+  // Each minute redraws every card, which must not hold up a swipe.
+  const weather = useDeferredValue(useMemo(() => ({ place, outlook }), [place, outlook]));
+  return (
+    <View onLayout={onLayout}>
+      <CardGrid cards={cards} width={width} {...weather} />
+    </View>
+  );
+});

@@ -1,0 +1,81 @@
+import { area, curveMonotoneX } from 'd3-shape';
+import Svg, { Circle, G, Line, Path, Rect } from 'react-native-svg';
+import type { SpreadPoint } from '@/core/forecast/spread';
+import { clamp } from '@/core/numbers';
+import { useTheme } from '@/ui/primitives/theme';
+import { Backdrop } from './Backdrop';
+import { ChartText } from './ChartText';
+import { textWidth, type LaidOutChart } from './geometry';
+import { seriesColor, SeriesShape } from './SeriesShape';
+
+export const BAND_OPACITY = 0.24;
+
+/** The still part of a chart, which the cursor never redraws. */
+export function Plot({ chart, geometry }: LaidOutChart) {
+  const { palette } = useTheme();
+  const { size, plot, x, y } = geometry;
+  const { fromMs, toMs, nowMs } = chart;
+  const isShown = ({ timeMs }: { timeMs: number }) => timeMs >= fromMs && timeMs <= toMs;
+  const bandPath = area<SpreadPoint>()
+    .x(({ timeMs }) => x(timeMs))
+    .y0(({ low }) => y(low))
+    .y1(({ high }) => y(high))
+    .curve(curveMonotoneX)(chart.band?.filter(isShown) ?? []);
+
+  return (
+    <Svg width={size.width} height={size.height}>
+      <Backdrop chart={chart} geometry={geometry} />
+      {bandPath && <Path testID="chart-spread" d={bandPath} fill={palette.outline} opacity={BAND_OPACITY} />}
+      {chart.series.map((series) => (
+        <SeriesShape key={series.name} chart={chart} geometry={geometry} series={series} />
+      ))}
+      {chart.highlights?.map((span, index) => (
+        <Line
+          key={index}
+          x1={x(span.fromMs)}
+          x2={x(span.toMs)}
+          y1={plot.bottom + 1.5}
+          y2={plot.bottom + 1.5}
+          stroke={palette.good}
+          strokeWidth={3}
+        />
+      ))}
+      {nowMs !== undefined && isShown({ timeMs: nowMs }) && (
+        <G>
+          <Rect
+            x={plot.left - 2}
+            width={x(nowMs) - plot.left + 2}
+            height={plot.bottom + 3}
+            fill={palette.card}
+            opacity={0.42}
+          />
+          <Line x1={x(nowMs)} x2={x(nowMs)} y1={plot.top} y2={plot.bottom} stroke={palette.outline} />
+          <Circle cx={x(nowMs)} cy={plot.top} r={2.5} fill={palette.outline} />
+        </G>
+      )}
+      {chart.marks?.filter(isShown).map(({ timeMs, value, text, below }) => {
+        const half = textWidth(text, size.fontSize) / 2;
+        return (
+          <G key={timeMs}>
+            <Circle
+              cx={x(timeMs)}
+              cy={y(value)}
+              r={3.5}
+              fill={palette.card}
+              stroke={seriesColor(chart.series[0], value)}
+              strokeWidth={2.25}
+            />
+            <ChartText
+              x={clamp(x(timeMs), plot.left + half, plot.right - half)}
+              y={y(value) + (below ? size.fontSize + 5 : -9)}
+              tone="heading"
+              weight="bold"
+            >
+              {text}
+            </ChartText>
+          </G>
+        );
+      })}
+    </Svg>
+  );
+}

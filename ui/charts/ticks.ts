@@ -1,0 +1,59 @@
+import type { TimeSpan } from '@/core/cards/series';
+import { formatHour, formatWeekday } from '@/core/format/time';
+import { localTime } from '@/core/format/zone';
+import { roundTo } from '@/core/numbers';
+import { DAY_MS, floorTo, HOUR_MS, MINUTE_MS } from '@/core/time';
+import type { Units } from '@/core/units/units';
+
+/** Round values that reach from at or under `low` to at or over `high`, in at most `mostSteps` steps. */
+export function valueTicks(low: number, high: number, mostSteps: number): number[] {
+  const top = high > low ? high : low + 1;
+  const magnitude = 10 ** Math.floor(Math.log10((top - low) / mostSteps));
+  const ticksEvery = (step: number) => {
+    const [first, last] = [Math.floor(low / step + 1e-9), Math.ceil(top / step - 1e-9)];
+    return Array.from({ length: last - first + 1 }, (_, index) => roundTo((first + index) * step, 6));
+  };
+  const multiples = magnitude >= 10 ? [1, 2, 2.5, 5, 10] : [1, 2, 3, 4, 5, 10];
+  const candidates = multiples.map((multiple) => ticksEvery(multiple * magnitude));
+  return candidates.find((ticks) => ticks.length <= mostSteps + 1) ?? ticksEvery(20 * magnitude);
+}
+
+export interface TimeTick {
+  timeMs: number;
+  /** Where the label is centred: on the hour, or in the middle of the day. */
+  labelMs: number;
+  label: string;
+}
+
+const STEP_MINUTES = [15, 30, 60, 120, 180, 360, 480, 720];
+const DAYS_FROM_MS = 40 * HOUR_MS;
+
+/** Round times on the place's clock, with room for `mostLabels` clock labels; over days, its midnights. */
+export function timeTicks(
+  { fromMs, toMs }: TimeSpan,
+  zone: string,
+  units: Units,
+  mostLabels: number,
+): TimeTick[] {
+  const spanMs = toMs - fromMs;
+  const byDay = spanMs >= DAYS_FROM_MS;
+  const stepMinutes = STEP_MINUTES.find((step) => spanMs / (step * MINUTE_MS) <= mostLabels) ?? 720;
+  const weekdayLetters = spanMs / DAY_MS <= mostLabels * 1.8 ? 3 : 1;
+
+  const ticks: TimeTick[] = [];
+  const start = localTime(fromMs, zone);
+  const midnightMs = floorTo(fromMs, MINUTE_MS) - start.hour * HOUR_MS - start.minute * MINUTE_MS;
+  for (let timeMs = midnightMs; timeMs <= toMs; timeMs += Math.min(stepMinutes * MINUTE_MS, HOUR_MS)) {
+    const { date, hour, minute } = localTime(timeMs, zone);
+    if (byDay && hour === 0) {
+      ticks.push({
+        timeMs,
+        labelMs: timeMs + DAY_MS / 2,
+        label: formatWeekday(date).slice(0, weekdayLetters),
+      });
+    } else if (!byDay && timeMs >= fromMs && (hour * 60 + minute) % stepMinutes === 0) {
+      ticks.push({ timeMs, labelMs: timeMs, label: formatHour(timeMs, zone, units) });
+    }
+  }
+  return ticks;
+}

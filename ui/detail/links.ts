@@ -1,0 +1,14 @@
+import { router } from 'expo-router';
+import type { TopicId } from '@/core/cards/topics';
+import type { CardType } from '@/core/layout/layout';
+import type { Place } from '@/core/places/place';
+
+/** A topic's charts, or the view that a card brings. */
+export const openDetail = (place: Place, subject: TopicId | CardType): void =>
+  router.push({ pathname: '/detail/[subject]', params: { subject, place: place.id } });
+
+export const openDay = (place: Place, date: string, topic: TopicId = 'temperature'): void =>
+  router.push({ pathname: '/day/[date]', params: { date, topic, place: place.id } });
+
+export const openSources = (place: Place): void =>
+  router.push({ pathname: '/sources', params: { place: place.id } });

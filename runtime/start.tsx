@@ -4,6 +4,8 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { Services } from '@/services/services';
 import { createApp, type App } from '@/state/app';
 import { watchConnection } from '@/state/connection';
+import { keepForecastsFresh } from '@/state/forecast';
+import { followLocation } from '@/state/location';
 import { startTicking } from '@/state/now';
 import { watchEntitlement } from '@/state/premium';
 import { startPush } from '@/state/push';
@@ -12,7 +14,15 @@ import { defineBackgroundTasks } from './background';
 import { Root } from './Root';
 
 /** What runs for as long as the app does, with or without a screen. */
-const EFFECTS = [startTicking, watchConnection, watchEntitlement, startPush, startWidgets];
+const EFFECTS = [
+  startTicking,
+  watchConnection,
+  followLocation,
+  keepForecastsFresh,
+  watchEntitlement,
+  startPush,
+  startWidgets,
+];
 
 /** Starts Petrel on the given services. Screens and background tasks share one app. */
 export function startApp(services: Services): void {

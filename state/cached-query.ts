@@ -66,3 +66,9 @@ export function cachedQuery<Data>(app: App, { key, schema, staleMs, fetch }: Cac
     },
   });
 }
+
+/** The last good answer, from memory or storage, with no request. */
+export const keptAnswer = <Data>(
+  { queries }: App,
+  query: ReturnType<typeof cachedQuery<Data>>,
+): Data | undefined => queries.getQueryCache().build(queries, queries.defaultQueryOptions(query)).state.data;

@@ -10,6 +10,8 @@ import { useAppearance } from '@/state/settings';
 import { palettes, type Scheme } from '@/theme/palette';
 import { NotificationRouter } from '@/ui/alerts/NotificationRouter';
 import { ThemeProvider } from '@/ui/primitives/theme';
+import { Toasts } from './Toasts';
+import { UnsavedNotice } from './UnsavedNotice';
 
 /** The user's choice or the system's, which the keyboard, system dialogs and the window then share. */
 function useScheme(): Scheme {
@@ -38,6 +40,8 @@ export function AppFrame() {
           >
             <Stack.Screen name="(tabs)" />
           </Stack>
+          <UnsavedNotice />
+          <Toasts />
           <NotificationRouter />
         </GestureHandlerRootView>
       </ThemeProvider>

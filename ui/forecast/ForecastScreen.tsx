@@ -1,9 +1,10 @@
-// SEED
-import { useActivePlace } from '@/state/places';
-import { AlertBanner } from '@/ui/alerts/AlertBanner';
-import { Screen } from '@/ui/primitives/Screen';
+import { useActivePlace, usePlaces } from '@/state/places';
+import { NoPlaces } from './NoPlaces';
+import { PlacePager } from './PlacePager';
 
 export function ForecastScreen() {
-  const place = useActivePlace();
-  return <Screen title="Forecast">{place && <AlertBanner place={place} />}</Screen>;
+  const places = usePlaces();
+  const active = useActivePlace();
+  if (!active) return <NoPlaces />;
+  return <PlacePager places={places} activeIndex={places.findIndex(({ id }) => id === active.id)} />;
 }

@@ -1,17 +1,15 @@
-import { toast } from '@tamagui/toast';
+import { createStore } from 'zustand';
 
-const WITH_ACTION_MS = 8000;
-
-export interface ToastOptions {
+export interface ToastRequest {
+  message: string;
   /** A toast replaces the one with the same id. By default, the one with the same words. */
   id?: string;
   action?: { label: string; onPress(): void };
 }
 
-export function showToast(message: string, { id = message, action }: ToastOptions = {}): void {
-  toast(message, {
-    id,
-    duration: action && WITH_ACTION_MS,
-    action: action && { label: action.label, onClick: action.onPress },
-  });
+/** Toasts wait here for their host, whose code loads after the first screen. */
+export const waitingToasts = createStore<ToastRequest[]>(() => []);
+
+export function showToast(message: string, options?: Omit<ToastRequest, 'message'>): void {
+  waitingToasts.setState((waiting) => [...waiting, { message, ...options }], true);
 }

@@ -1,0 +1,71 @@
+import { useQuery } from '@tanstack/react-query';
+import { newerSnapshot } from '@/core/forecast/freshness';
+import { snapshotSchema, type ForecastSnapshot } from '@/core/forecast/snapshot';
+import type { Coordinates } from '@/core/geo';
+import { MINUTE_MS } from '@/core/time';
+import { useApp, type App } from './app';
+import { cachedQuery, keptAnswer } from './cached-query';
+import { nowStore } from './now';
+import { placesStore } from './places';
+
+export const FORECAST_FRESH_MS = 10 * MINUTE_MS;
+
+const SUBJECT = 'forecast';
+
+/** Keyed by position, so that the current location never shows the weather of where it was. */
+const forecastQuery = (app: App, { lat, lon }: Coordinates) =>
+  cachedQuery(app, {
+    key: [SUBJECT, lat, lon],
+    schema: snapshotSchema,
+    staleMs: FORECAST_FRESH_MS,
+    async fetch(kept) {
+      const { api, clock, system } = app.services;
+      // Only a person who is looking spends the agencies' request budgets.
+      const background = system.isInForeground() ? undefined : true;
+      const arrived = await api.get('/v1/forecast', {
+        query: { lat, lon, background },
+        schema: snapshotSchema,
+      });
+      return newerSnapshot(kept, arrived, clock.now());
+    },
+  });
+
+/** `data` is the last good snapshot, also while `isError`. */
+export const useForecast = (place: Coordinates) => useQuery(forecastQuery(useApp(), place));
+
+/** The last good snapshot, with no request. */
+export const keptSnapshot = (app: App, place: Coordinates): ForecastSnapshot | null =>
+  keptAnswer(app, forecastQuery(app, place)) ?? null;
+
+/** Fetches those older than ten minutes, with no screen needed. Resolves to whether all are now fresh. */
+export async function refreshForecasts(
+  app: App,
+  places: Coordinates[] = placesStore(app).getState().places,
+): Promise<boolean> {
+  const results = await Promise.allSettled(
+    places.map((place) => app.queries.fetchQuery(forecastQuery(app, place))),
+  );
+  return results.every(({ status }) => status === 'fulfilled');
+}
+
+/** Calls back whenever a place's snapshot arrives. Returns how to stop. */
+export const onForecastArrival = (app: App, listener: () => void): (() => void) =>
+  app.queries.getQueryCache().subscribe((event) => {
+    if (event.type === 'updated' && event.action.type === 'success' && event.query.queryKey[0] === SUBJECT)
+      listener();
+  });
+
+/** While the app stays open, each minute renews the forecasts on screen that have aged or failed. */
+export function keepForecastsFresh(app: App): void {
+  nowStore(app).subscribe(() => {
+    if (!app.services.system.isInForeground()) return;
+    void app.queries.refetchQueries(
+      {
+        queryKey: [SUBJECT],
+        type: 'active',
+        predicate: (query) => query.state.status === 'error' || query.isStaleByTime(FORECAST_FRESH_MS),
+      },
+      { cancelRefetch: false },
+    );
+  });
+}

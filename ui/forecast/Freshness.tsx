@@ -1,0 +1,83 @@
+import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
+import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
+import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
+import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
+import { StyleSheet, View } from 'react-native';
+import { isOutdated } from '@/core/forecast/freshness';
+import type { ForecastSnapshot } from '@/core/forecast/snapshot';
+import { formatMoment } from '@/core/format/time';
+import { joinWithAnd } from '@/core/format/words';
+import type { Place } from '@/core/places/place';
+import { useApp } from '@/state/app';
+import { useUnits } from '@/state/layout';
+import { useNow } from '@/state/now';
+import { space } from '@/theme/metrics';
+import { openSources } from '@/ui/detail/links';
+import { Button } from '@/ui/primitives/Button';
+import { Badge } from '@/ui/primitives/Notice';
+import { Text } from '@/ui/primitives/Text';
+
+interface FreshnessProps {
+  snapshot: ForecastSnapshot;
+  isOffline: boolean;
+}
+
+/** By the phone's clock, wherever the place is. */
+function UpdatedAt({ snapshot }: Pick<FreshnessProps, 'snapshot'>) {
+  const { timeZone } = useApp().services.system.region();
+  const moment = formatMoment(Date.parse(snapshot.fetchedAt), useNow(), timeZone, useUnits());
+  return (
+    <Text variant="small" weight="semibold" tone="muted">
+      Updated {moment}
+    </Text>
+  );
+}
+
+/** When the data's age matters, it moves from the foot of the page to its top. */
+export function FreshnessBadges({ snapshot, isOffline }: FreshnessProps) {
+  const outdated = isOutdated(snapshot, useNow());
+  if (!isOffline && !outdated) return null;
+  return (
+    <View role="status" style={styles.badges}>
+      {isOffline && <Badge label="Offline" icon={CloudSlashIcon} />}
+      {outdated && <Badge label="Data may be outdated" tone="warning" icon={WarningIcon} />}
+      <UpdatedAt snapshot={snapshot} />
+    </View>
+  );
+}
+
+interface PageFooterProps extends FreshnessProps {
+  place: Place;
+  refreshing: boolean;
+  onRefresh(): void;
+}
+
+export function PageFooter({ place, snapshot, isOffline, refreshing, onRefresh }: PageFooterProps) {
+  const outdated = isOutdated(snapshot, useNow());
+  const sources = [...new Set(snapshot.sources.map(({ name }) => name))];
+  return (
+    <View style={styles.footer}>
+      {!isOffline && !outdated && <UpdatedAt snapshot={snapshot} />}
+      <Text variant="caption" align="center">
+        From {joinWithAnd(sources)}
+      </Text>
+      <View style={[styles.badges, styles.actions]}>
+        <Button
+          small
+          kind="plain"
+          label="Refresh"
+          icon={ArrowClockwiseIcon}
+          busy={refreshing}
+          onPress={onRefresh}
+        />
+        <Button small kind="plain" label="Sources" icon={InfoIcon} onPress={() => openSources(place)} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badges: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  actions: { justifyContent: 'center' },
+  footer: { alignItems: 'center', gap: space.xs, paddingTop: space.sm, paddingHorizontal: space.lg },
+});

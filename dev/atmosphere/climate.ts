@@ -9,11 +9,12 @@ const WARMEST_DAY = 203;
 const WARMEST_HOUR = 15;
 const COOLING_C_PER_M = 0.0042;
 
-const yearWave = (timeMs: number, peakDay: number) =>
-  Math.cos((2 * Math.PI * (timeMs / DAY_MS - peakDay)) / YEAR_DAYS);
+const wave = (turns: number) => Math.cos(2 * Math.PI * (turns - Math.round(turns)));
+
+const yearWave = (timeMs: number, peakDay: number) => wave((timeMs / DAY_MS - peakDay) / YEAR_DAYS);
 
 const dayWave = (timeMs: number, lon: number, peakHour: number) =>
-  Math.cos(2 * Math.PI * (((timeMs / DAY_MS) % 1) + lon / 360 - peakHour / 24));
+  wave(timeMs / DAY_MS + lon / 360 - peakHour / 24);
 
 /** 1 in mid-afternoon and -1 before dawn, by the sun. */
 export const afternoonAt = (timeMs: number, lon: number): number => dayWave(timeMs, lon, WARMEST_HOUR);

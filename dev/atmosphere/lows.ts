@@ -4,10 +4,10 @@ import { bell, globeNoise, noise, ramp } from './noise';
 /** How fast lows, and the rain in them, travel east: about 38 km/h at 40° of latitude. */
 export const DRIFT_DEG_PER_HOUR = 0.45;
 
-/** Nine lows on the first track leave no moment without one over the United States. */
+/** Eleven lows on the first track leave no moment without one over the United States. */
 const STORM_TRACKS = [
-  { lat: 41.5, count: 9 },
-  { lat: 60, count: 6 },
+  { lat: 41.5, count: 11 },
+  { lat: 59, count: 7 },
   { lat: -44, count: 8 },
   { lat: -62, count: 6 },
 ];
@@ -37,7 +37,7 @@ export function lowsAt(hours: number): Low[] {
       const wander = (trait: number) => noise(index * 7.3 + 0.4, lat + trait * 11.7, hours / 110 + index / 3);
       const angle = 0.55 * wander(3);
       return {
-        lat: lat + 6 * wander(0),
+        lat: lat + 8 * wander(0),
         lon: wrapLongitude((360 * index) / count + lat + hours * DRIFT_DEG_PER_HOUR + 5 * wander(1)),
         strength: 0.88 + 0.28 * wander(2),
         swing: [Math.cos(angle), Math.sin(angle)],
@@ -53,7 +53,7 @@ export function pressureAmong(lows: Low[], hours: number, lat: number, lon: numb
   const highs = globeNoise(lat, lon - hours * DRIFT_DEG_PER_HOUR, hours / 90, 16);
   let pressureMb =
     1009 +
-    14 * bell((fromEquator - 36) / 20) +
+    15 * bell((fromEquator - 37) / 20) +
     5 * ramp(fromEquator, 55, 85) +
     (0.6 + 6 * ramp(fromEquator, 10, 50)) * narrowing * highs;
   for (const low of lows) {
@@ -84,7 +84,7 @@ export function frontsAmong(lows: Low[], hours: number, lat: number, lon: number
 
     const aheadKm = x - (150 - 0.3 * y - (y * y) / 1900);
     const alongFront = ramp(y, 160, -120) * ramp(y, -1750, -850);
-    const coldFront = alongFront * bell((aheadKm + 55) / 125);
+    const coldFront = alongFront * bell((aheadKm + 60) / 145);
     const warmFront = bell((x - 380) / 470, (y - 170 + 0.28 * (x - 380)) / 230);
     const head = bell((x + 170) / 330, (y - 210 - 0.5 * (x + 170)) / 170);
     fronts.lift += strength * (0.8 * coldFront + 0.95 * warmFront + 0.8 * head);
@@ -92,7 +92,7 @@ export function frontsAmong(lows: Low[], hours: number, lat: number, lon: number
     const squallLine = alongFront * bell((aheadKm - 15) / 42);
     const warmSector = bell((aheadKm - 290) / 240, (y + 620) / 480);
     const coldPool = bell((x + 480) / 380, (y + 180) / 330);
-    fronts.unrest += strength * (0.9 * squallLine + 0.6 * warmSector + 0.42 * coldPool);
+    fronts.unrest += strength * (1.15 * squallLine + 0.72 * warmSector + 0.42 * coldPool);
 
     const sharpnessKm = 70 + 330 * (1 - alongFront);
     const side = aheadKm / Math.sqrt(aheadKm * aheadKm + sharpnessKm * sharpnessKm);

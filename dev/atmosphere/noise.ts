@@ -1,57 +1,64 @@
 const SEED = 20_260_117;
-
-/** A seeded shuffle of 0 to 255, twice over, so that sums of two entries need no wrapping. */
-const shuffled = (() => {
-  let state = SEED;
-  const order = Array.from({ length: 256 }, (_, value) => {
-    state = (Math.imul(state, 1_664_525) + 1_013_904_223) >>> 0;
-    return { value, rank: state };
-  })
-    .sort((a, b) => a.rank - b.rank)
-    .map(({ value }) => value);
-  return Uint8Array.from([...order, ...order]);
-})();
-
-/** 256 directions spread evenly over a sphere, by the golden angle. */
-const slopes = Float64Array.from(
-  Array.from({ length: 256 }, (_, index) => {
-    const z = (index + 0.5) / 128 - 1;
-    const [ring, angle] = [Math.sqrt(1 - z * z), index * Math.PI * (3 - Math.sqrt(5))];
-    return [ring * Math.cos(angle), ring * Math.sin(angle), z];
-  }).flat(),
-);
-
-function slopeAt(hash: number, x: number, y: number, z: number): number {
-  const at = shuffled[hash]! * 3;
-  return slopes[at]! * x + slopes[at + 1]! * y + slopes[at + 2]! * z;
-}
+const SHEET_BITS = 9;
+const SHEET_SIZE = 1 << SHEET_BITS;
+const WRAP = SHEET_SIZE - 1;
+const MOST_PATCHES = 64;
 
 const ease = (share: number) => share * share * (3 - 2 * share);
 
-/** Perlin's gradient noise, mostly within ±1. It repeats in x after `period`, a power of two. */
-export function noise(x: number, y: number, z: number, period = 256): number {
-  const cellX = Math.floor(x);
-  const cellY = Math.floor(y);
-  const cellZ = Math.floor(z);
-  const dx = x - cellX;
-  const dy = y - cellY;
-  const dz = z - cellZ;
-  const mask = (period - 1) & 255;
-  const west = shuffled[cellX & mask]! + (cellY & 255);
-  const east = shuffled[(cellX + 1) & mask]! + (cellY & 255);
-  const later = ease(dz);
-  const southWest = pillar(shuffled[west]! + (cellZ & 255), dx, dy, dz, later);
-  const southEast = pillar(shuffled[east]! + (cellZ & 255), dx - 1, dy, dz, later);
-  const northWest = pillar(shuffled[west + 1]! + (cellZ & 255), dx, dy - 1, dz, later);
-  const northEast = pillar(shuffled[east + 1]! + (cellZ & 255), dx - 1, dy - 1, dz, later);
-  const south = southWest + (southEast - southWest) * ease(dx);
-  const north = northWest + (northEast - northWest) * ease(dx);
-  return 2 * (south + (north - south) * ease(dy));
+function hash(value: number): number {
+  const mixed = Math.imul(value ^ SEED, 0x9e3779b1);
+  const remixed = Math.imul(mixed ^ (mixed >>> 15), 0x85ebca6b);
+  return (remixed ^ (remixed >>> 13)) >>> 2;
 }
 
-function pillar(hash: number, x: number, y: number, z: number, later: number): number {
-  const before = slopeAt(hash, x, y, z);
-  return before + (slopeAt(hash + 1, x, y, z - 1) - before) * later;
+/** A square of Perlin's gradient noise, `patches` wide, whose opposite edges meet. */
+function drawSheet(patches: number): Float32Array {
+  const angles = Float64Array.from({ length: patches * patches }, (_, corner) => hash(corner));
+  const [slopesX, slopesY] = [angles.map(Math.cos), angles.map(Math.sin)];
+  const sheet = new Float32Array(SHEET_SIZE * SHEET_SIZE);
+  for (let pixel = 0; pixel < sheet.length; pixel++) {
+    const x = ((pixel & WRAP) * patches) / SHEET_SIZE;
+    const y = ((pixel >> SHEET_BITS) * patches) / SHEET_SIZE;
+    for (let side = 0; side < 4; side++) {
+      const cornerX = Math.floor(x) + (side & 1);
+      const cornerY = Math.floor(y) + (side >> 1);
+      const corner = (cornerY % patches) * patches + (cornerX % patches);
+      const nearness = ease(1 - Math.abs(x - cornerX)) * ease(1 - Math.abs(y - cornerY));
+      sheet[pixel]! += 1.9 * nearness * (slopesX[corner]! * (x - cornerX) + slopesY[corner]! * (y - cornerY));
+    }
+  }
+  return sheet;
+}
+
+const sheets: Float32Array[] = [];
+
+/**
+ * Smooth noise, mostly within ±1, that repeats in x after `period`, a power of two. Grids ask for it
+ * millions of times, so it reads a prepared sheet, and fades from one part of that to another along z.
+ */
+export function noise(x: number, y: number, z: number, period = MOST_PATCHES): number {
+  const patches = Math.min(period, MOST_PATCHES);
+  const sheet = (sheets[patches] ??= drawSheet(patches));
+  const scale = SHEET_SIZE / patches;
+  const column = Math.floor(x * scale);
+  const row = Math.floor(y * scale);
+  const slice = Math.floor(z);
+  const east = x * scale - column;
+  const south = y * scale - row;
+  const later = ease(z - slice);
+  let sum = 0;
+  for (let step = 0; step < 2; step++) {
+    const shift = hash(slice + step);
+    const left = (column + shift) & WRAP;
+    const right = (left + 1) & WRAP;
+    const top = ((row + (shift >> SHEET_BITS)) & WRAP) << SHEET_BITS;
+    const bottom = (top + SHEET_SIZE) & (WRAP << SHEET_BITS);
+    const upper = sheet[top + left]! * (1 - east) + sheet[top + right]! * east;
+    const lower = sheet[bottom + left]! * (1 - east) + sheet[bottom + right]! * east;
+    sum += (upper + (lower - upper) * south) * (step ? later : 1 - later);
+  }
+  return sum;
 }
 
 /** Makes patches round at 40° of latitude. */

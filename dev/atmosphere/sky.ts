@@ -2,14 +2,14 @@ import { toDegrees, wrapDegrees, wrapLongitude } from '@/core/geo';
 import { clamp, lerp } from '@/core/numbers';
 import { HOUR_MS } from '@/core/time';
 import { afternoonAt, sunHeightAt, usualTempC } from './climate';
-import { groundAt, type Ground } from './ground';
-import { AMBIENT_MB, hurricaneIn, vortexOf, type Hurricane } from './hurricane';
-import { DRIFT_DEG_PER_HOUR, frontsAmong, lowsAt, pressureAmong, type Low } from './lows';
+import { groundAt } from './ground';
+import { flowWithin, hurricaneIn, vortexOf, type Hurricane } from './hurricane';
+import { DRIFT_DEG_PER_HOUR, frontsAmong, lowsAt, type Low } from './lows';
 import { bell, globeNoise, ramp } from './noise';
 import { kindAt, texturedRate, type PrecipitationKind } from './precipitation';
 import type { Scenario } from './scenario';
 import { plumesAt, smokeFrom, withinReachOfSmoke, type Plume } from './smoke';
-import { windAmong } from './wind';
+import { flowAmong, type Flow } from './wind';
 
 export interface Conditions {
   tempC: number;
@@ -41,7 +41,6 @@ export interface Conditions {
 
 /** The part of the weather that changes little over 25 km, so that a grid may interpolate it. */
 export interface AirMass {
-  ground: Ground;
   lift: number;
   unrest: number;
   tempC: number;
@@ -87,7 +86,7 @@ export class Sky {
     const moisture = (1 - 0.55 * ground.arid) * (0.7 + 0.3 * ramp(meanC, -22, 4));
     const lift = Math.min(
       1.1,
-      (fronts.lift + 0.4 * ramp(damp, 0.2, 0.9)) * moisture + this.downpour(lat, lon),
+      (fronts.lift + 0.5 * ramp(damp, 0.1, 0.8)) * moisture + this.downpour(lat, lon),
     );
     const unrest = Math.min(
       1,
@@ -99,7 +98,7 @@ export class Sky {
       (0.5 + ground.land * (1.3 + (3.2 + 3 * ground.arid) * clear)) * ramp(Math.abs(lat), 88, 45);
     const tempC = meanC + swingC * afternoon;
     const drynessC = 0.8 + clear * (4 + 2.5 * ground.inland + 14 * ground.arid - 3.5 * damp);
-    return { ground, lift, unrest: unrest * moisture, tempC, dewC: Math.min(tempC, meanC - drynessC) };
+    return { lift, unrest: unrest * moisture, tempC, dewC: Math.min(tempC, meanC - drynessC) };
   }
 
   /** In mm of water an hour. */
@@ -116,10 +115,28 @@ export class Sky {
     return smokeFrom((this.plumes ??= plumesAt(this.hours)), this.hours, lat, lon);
   }
 
-  conditions(lat: number, lon: number): Conditions {
-    const { hours, lows } = this;
-    const { ground, lift, unrest, tempC, dewC: usualDewC } = this.airMass(lat, lon);
-    const vortex = vortexOf(this.hurricane, hours, lat, lon);
+  flow(lat: number, lon: number): Flow {
+    return flowAmong(this.lows, this.hours, lat, lon, groundAt(lat, lon).land);
+  }
+
+  /** The pollution that is not smoke. */
+  haze(lat: number, lon: number, { land, inland } = groundAt(lat, lon)): { pm25: number; ozonePpb: number } {
+    const stagnant = ramp(globeNoise(lat, lon - this.hours * 0.3, this.hours / 50 + 140, 64), -0.7, 1);
+    const sun = Math.max(0, sunHeightAt(this.timeMs, lat, lon));
+    return {
+      pm25: 2.5 + (3 * land + 10 * inland) * stagnant,
+      ozonePpb: 22 + (10 + 34 * stagnant * land) * sun * sun,
+    };
+  }
+
+  conditions(
+    lat: number,
+    lon: number,
+    { lift, unrest, tempC, dewC: usualDewC } = this.airMass(lat, lon),
+    flow = this.flow(lat, lon),
+    ground = groundAt(lat, lon),
+  ): Conditions {
+    const vortex = vortexOf(this.hurricane, this.hours, lat, lon);
     const reign = vortex?.reign ?? 0;
     const stormCloud = vortex?.cloud ?? 0;
     const precipMmHr = this.precipitation(lat, lon, lift, unrest);
@@ -127,9 +144,11 @@ export class Sky {
     const dewC = lerp(usualDewC, tempC, 0.85 * stormCloud);
     const humidityPct = (100 * vapourMb(dewC)) / vapourMb(tempC);
 
-    const wind = windAmong(lows, hours, lat, lon, ground.land);
-    const windEastKph = wind.eastKph * (1 - reign) + (vortex?.eastKph ?? 0);
-    const windNorthKph = wind.northKph * (1 - reign) + (vortex?.northKph ?? 0);
+    const {
+      pressureMb,
+      eastKph: windEastKph,
+      northKph: windNorthKph,
+    } = vortex ? flowWithin(vortex, this.hurricane, flow) : flow;
     const windKph = Math.sqrt(windEastKph * windEastKph + windNorthKph * windNorthKph);
 
     const cloud = Math.max(
@@ -139,20 +158,20 @@ export class Sky {
     );
     const sun = Math.max(0, sunHeightAt(this.timeMs, lat, lon));
     const smokeUgM3 = this.smoke(lat, lon);
-    const stagnant = ramp(globeNoise(lat, lon - hours * 0.3, hours / 50 + 140, 64) - windKph / 45, -0.9, 0.7);
-    const pm25 = smokeUgM3 + (2.5 + (3 * ground.land + 13 * ground.inland) * stagnant) * (1 - 0.6 * lift);
+    const haze = this.haze(lat, lon, ground);
+    const pm25 = smokeUgM3 + haze.pm25;
     const murkPerKm =
       1 / 32 +
       pm25 / 700 +
       0.6 * ramp(humidityPct, 96, 100) * ramp(windKph, 16, 4) +
-      (precipKind === 'rain' ? 0.07 : 0.5) * precipMmHr ** 0.7;
+      (precipKind === 'rain' ? 0.11 : 0.6) * Math.sqrt(precipMmHr);
     const chance = Math.max(ramp(lift, 0.15, 0.65), 0.75 * ramp(unrest, 0.2, 0.9)) * (1 - reign);
 
     return {
       tempC,
       dewC,
       humidityPct,
-      pressureMb: lerp(pressureAmong(lows, hours, lat, lon), AMBIENT_MB, reign) + (vortex?.pressureMb ?? 0),
+      pressureMb,
       windKph,
       windDeg: wrapDegrees(toDegrees(Math.atan2(-windEastKph, -windNorthKph))),
       windEastKph,
@@ -164,10 +183,10 @@ export class Sky {
       precipChancePct: 100 * Math.max(chance, stormCloud, 0.6 * ramp(precipMmHr, 0, 0.3)),
       thunder: precipMmHr > 8 && unrest > 0.4 && tempC > 8,
       visKm: 1 / murkPerKm,
-      uv: 12 * sun ** 2.4 * (1 + ground.elevationM / 16_000) * (1 - 0.72 * cloud * cloud),
+      uv: 12 * sun * sun * Math.sqrt(sun) * (1 + ground.elevationM / 16_000) * (1 - 0.72 * cloud * cloud),
       smokeUgM3,
       pm25,
-      ozonePpb: 22 + (10 + 32 * stagnant * ramp(tempC, 10, 34)) * sun * (1 - 0.6 * cloud),
+      ozonePpb: haze.ozonePpb,
       elevationM: ground.elevationM,
     };
   }

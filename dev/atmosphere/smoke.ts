@@ -2,7 +2,7 @@ import { KM_PER_DEGREE, toRadians, type Coordinates } from '@/core/geo';
 import { lerp } from '@/core/numbers';
 import { lowsAt } from './lows';
 import { bell, globeNoise, ramp } from './noise';
-import { windAmong } from './wind';
+import { flowAmong } from './wind';
 
 export interface BurningFire extends Coordinates {
   id: string;
@@ -33,7 +33,7 @@ export function plumesAt(hours: number): Plume[] {
   const [near, far] = [2, 14].map((hoursAgo) => {
     const lows = lowsAt(hours - hoursAgo);
     return FIRES.map(({ lat, lon }) => {
-      const { eastKph, northKph } = windAmong(lows, hours - hoursAgo, lat, lon, 1);
+      const { eastKph, northKph } = flowAmong(lows, hours - hoursAgo, lat, lon, 1);
       return Math.atan2(northKph, Math.max(4, eastKph + WESTERLY_ALOFT_KPH));
     });
   });

@@ -1,7 +1,8 @@
 import { KM_PER_DEGREE, toRadians } from '@/core/geo';
 import { pressureAmong, type Low } from './lows';
 
-export interface Wind {
+export interface Flow {
+  pressureMb: number;
   eastKph: number;
   northKph: number;
 }
@@ -10,8 +11,8 @@ const STEP_DEG = 0.25;
 const AIR_KG_M3 = 1.2;
 const EARTH_SPIN_PER_S = 7.292e-5;
 
-/** The surface wind at which the pressure gradient, the Earth's spin and friction balance. */
-export function windAmong(lows: Low[], hours: number, lat: number, lon: number, land: number): Wind {
+/** The pressure, and the surface wind at which its gradient, the Earth's spin and friction balance. */
+export function flowAmong(lows: Low[], hours: number, lat: number, lon: number, land: number): Flow {
   const here = pressureAmong(lows, hours, lat, lon);
   const pushPerMb = -100 / (AIR_KG_M3 * STEP_DEG * KM_PER_DEGREE * 1000);
   const narrowing = Math.max(0.1, Math.cos(toRadians(lat)));
@@ -20,8 +21,9 @@ export function windAmong(lows: Low[], hours: number, lat: number, lon: number, 
 
   const spin = 2 * EARTH_SPIN_PER_S * Math.sin(toRadians(lat));
   const friction = (2.5 + 3 * land) * 1e-5;
-  const toSurfaceKph = (3.6 * (0.68 - 0.2 * land)) / (spin * spin + friction * friction);
+  const toSurfaceKph = (3.6 * (0.68 - 0.26 * land)) / (spin * spin + friction * friction);
   return {
+    pressureMb: here,
     eastKph: toSurfaceKph * (friction * pushEast + spin * pushNorth),
     northKph: toSurfaceKph * (friction * pushNorth - spin * pushEast),
   };

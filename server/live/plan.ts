@@ -1,0 +1,66 @@
+import { liveVerdict } from '@/core/live/verdict';
+import { MINUTES_REFRESH_MS } from '@/core/precipitation/minutes';
+import type { PrecipitationTiming } from '@/core/precipitation/timing';
+import { HOUR_MS, MINUTE_MS } from '@/core/time';
+import type { Device } from '@/server/push/directory';
+import type { liveActivities } from './tables';
+
+export type Activity = typeof liveActivities.$inferSelect;
+export type LiveEvent = 'start' | 'update' | 'end';
+
+export const CHECK_EVERY_MS = MINUTE_MS;
+/** Apple ends a Live Activity after this long. */
+const LONGEST_ACTIVITY_MS = 8 * HOUR_MS;
+const LONGEST_STALE_MS = 30 * MINUTE_MS;
+
+interface Situation {
+  device: Device;
+  /** Null when the device has it switched off, lacks Premium or has no active place. */
+  timing: PrecipitationTiming | null;
+  isQuiet: boolean;
+  nowMs: number;
+}
+
+export interface Step {
+  event: LiveEvent;
+  /** Where an iOS push goes; null when there is nothing to send it to. */
+  token: string | null;
+  after: Activity;
+}
+
+/** The push that a device is due, if any, and its activity afterwards. */
+export function planStep(
+  kept: Activity | undefined,
+  { device, timing, isQuiet, nowMs }: Situation,
+): Step | null {
+  const { id: deviceId, platform, live } = device;
+  const endedToken = kept?.endedToken ?? null;
+  const token = (live.activityToken === endedToken ? null : live.activityToken) ?? kept?.token ?? null;
+  // A token without a start of ours is an activity that the phone began.
+  const startedAt = kept?.startedAt ?? (token === null ? null : nowMs);
+  const overdueMs = kept?.startedAt == null ? 0 : nowMs - kept.updateDueAt;
+  const verdict = timing ? liveVerdict(timing) : 'end';
+  const updateDueAt = Math.min(
+    nowMs + MINUTES_REFRESH_MS - CHECK_EVERY_MS / 2,
+    timing?.changesAt ?? Infinity,
+  );
+  const showing = { deviceId, startedAt: startedAt ?? nowMs, updateDueAt, token, endedToken };
+
+  if (startedAt === null) {
+    const canStart = platform === 'android' || live.startToken !== null;
+    return verdict === 'show' && canStart && !isQuiet
+      ? { event: 'start', token: live.startToken, after: showing }
+      : null;
+  }
+
+  const end: Step = {
+    event: 'end',
+    token,
+    after: { ...showing, startedAt: null, token: null, endedToken: token ?? endedToken },
+  };
+  if (!live.enabled || nowMs - startedAt >= LONGEST_ACTIVITY_MS) return end;
+  // One that cannot be reached cannot be ended, so it counts as showing and no second one starts.
+  if (platform === 'ios' && token === null) return null;
+  if (verdict === 'show') return overdueMs >= 0 ? { event: 'update', token, after: showing } : null;
+  return verdict === 'end' || overdueMs >= LONGEST_STALE_MS ? end : null;
+}

@@ -1,0 +1,16 @@
+import { pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { instant } from '@/server/db/columns';
+import { devices } from '@/server/push/tables';
+
+export const liveActivities = pgTable('live_activities', {
+  deviceId: uuid()
+    .primaryKey()
+    .references(() => devices.id, { onDelete: 'cascade' }),
+  /** Null while none is showing. */
+  startedAt: instant(),
+  updateDueAt: instant().notNull(),
+  /** Null on Android, and on iOS until the phone reports it. */
+  token: text(),
+  /** The registration keeps an ended activity's token until the app next runs. */
+  endedToken: text(),
+});

@@ -1,5 +1,20 @@
-// SEED
 import * as z from 'zod';
 
-export const trackedItemSchema = z.object({ id: z.string().max(100) });
+export const MOST_TRACKED = 10;
+export const DEFAULT_THRESHOLD_KM = { hurricane: 200, fire: 25 };
+
+export const trackedItemSchema = z.object({
+  id: z.string().regex(/^[\w-]{1,64}$/, 'must be the id of a storm or a fire'),
+  kind: z.enum(['hurricane', 'fire']),
+  name: z.string().min(1).max(160),
+  lastStatus: z.string().max(160),
+  thresholdKm: z.number().positive().max(2000),
+  alertOn: z.boolean(),
+  addedAt: z.iso.datetime(),
+});
 export type TrackedItem = z.infer<typeof trackedItemSchema>;
+export type HazardKind = TrackedItem['kind'];
+
+/** The app's screen for a storm or a fire. */
+export const pathOf = ({ kind, id }: Pick<TrackedItem, 'kind' | 'id'>) =>
+  kind === 'fire' ? (`/fire/${id}` as const) : (`/storm/${id}` as const);

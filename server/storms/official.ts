@@ -1,7 +1,19 @@
-// SEED
 import type { Clock } from '@/core/time';
 import type { FeedCheck, Fetcher } from '@/server/feeds/fetcher';
+import { createNhcSource } from '@/server/sources/nhc/nhc';
 import type { StormSource } from './source';
 
-export const officialStormSource = (_fetcher: Fetcher, _clock: Clock): StormSource => ({});
-export const stormFeedChecks = (_fetcher: Fetcher): FeedCheck[] => [];
+export const officialStormSource: (fetcher: Fetcher, clock: Clock) => StormSource = createNhcSource;
+
+export const stormFeedChecks = (fetcher: Fetcher): FeedCheck[] => [
+  {
+    name: 'NHC storms',
+    async run() {
+      const { records } = await createNhcSource(fetcher).read();
+      const trackless = records.find(({ summary, outlook }) => !outlook && summary.advisory !== '1');
+      if (trackless) throw new Error(`The forecast track of ${trackless.summary.name} could not be read`);
+      const times = records.map(({ summary }) => Date.parse(summary.updatedAt));
+      return { records: records.length, issuedAt: Math.max(0, ...times) || null };
+    },
+  },
+];

@@ -1,0 +1,68 @@
+import { NEARBY_FIRES_KM, type FireReach, type NearbyFire } from '@/core/fires/fire';
+import type { FireOutlines, FireOverlay } from '@/core/fires/overlay';
+import { reachOf } from '@/core/fires/reach';
+import { kmBetween, type Coordinates } from '@/core/geo';
+import { clamp, roundTo } from '@/core/numbers';
+import { boundsOf, type Bounds } from '@/core/shapes';
+import { simplifyOutline } from '@/server/sources/outlines';
+import { summaryOf } from './record';
+import type { FireRecord } from './tables';
+
+export interface ActiveFire extends FireRecord {
+  bounds: Bounds;
+  reachFrom(place: Coordinates): FireReach;
+}
+
+/** About a pixel at zoom 6, after which the map asks for full detail. */
+const OVERVIEW_TOLERANCE_DEG = 0.008;
+const MOST_NEARBY = 8;
+const LARGE_ACRES = 100;
+
+export function prepareFire(record: FireRecord): ActiveFire {
+  const { incident, perimeter } = record;
+  return {
+    ...record,
+    bounds: boundsOf(perimeter?.geometry.coordinates.flat(2) ?? [[incident.lon, incident.lat]]),
+    reachFrom: reachOf({ ...incident, perimeter }),
+  };
+}
+
+export const overviewOf = (fires: FireRecord[]): Omit<FireOverlay, 'checkedAt'> => ({
+  fires: fires.map(({ incident: { id, name, kind, acres, lat, lon } }) => ({
+    id,
+    name,
+    kind,
+    acres,
+    lat: roundTo(lat, 4),
+    lon: roundTo(lon, 4),
+  })),
+  perimeters: fires
+    .flatMap(({ id, perimeter }) =>
+      perimeter ? { id, outline: simplifyOutline(perimeter.geometry, OVERVIEW_TOLERANCE_DEG) } : [],
+    )
+    .filter(({ outline }) => outline.coordinates.length > 0),
+});
+
+export const perimetersWithin = (fires: ActiveFire[], [west, south, east, north]: Bounds): FireOutlines =>
+  fires
+    .filter(
+      ({ bounds }) => bounds[0] <= east && bounds[2] >= west && bounds[1] <= north && bounds[3] >= south,
+    )
+    .flatMap(({ id, perimeter }) => (perimeter ? { id, outline: perimeter.geometry } : []));
+
+/**
+ * The nearest fires, the nearest large wildfires (which a city's many small calls would crowd out),
+ * and those asked for by id however far they are.
+ */
+export function firesNear(fires: ActiveFire[], place: Coordinates, alsoIds: string[]): NearbyFire[] {
+  const kmToBox = ([west, south, east, north]: Bounds) =>
+    kmBetween(place, { lat: clamp(place.lat, south, north), lon: clamp(place.lon, west, east) });
+  const measured = fires
+    .filter(({ id, bounds }) => alsoIds.includes(id) || kmToBox(bounds) <= NEARBY_FIRES_KM)
+    .map((fire) => ({ ...summaryOf(fire), ...fire.reachFrom(place) }))
+    .sort((a, b) => a.distanceKm - b.distanceKm);
+  const near = measured.filter(({ distanceKm }) => distanceKm <= NEARBY_FIRES_KM);
+  const large = near.filter(({ kind, acres }) => kind !== 'prescribed' && (acres ?? 0) >= LARGE_ACRES);
+  const chosen = new Set([...near.slice(0, MOST_NEARBY), ...large.slice(0, MOST_NEARBY)]);
+  return measured.filter((fire) => chosen.has(fire) || alsoIds.includes(fire.id));
+}

@@ -1,0 +1,61 @@
+import { and, between, desc, eq, getTableColumns, like, sql } from 'drizzle-orm';
+import { KM_PER_DEGREE, kmBetween, type Coordinates } from '@/core/geo';
+import { roundTo } from '@/core/numbers';
+import { STATION_REACH_KM, type FoundStation, type TideStation } from '@/core/tides/station';
+import type { Database } from '@/server/db/connection';
+import { wordsOf } from '@/server/places/spelling';
+import { tideStations } from './tables';
+
+const MOST_LISTED = 20;
+/** The packaged database repeats some of NOAA's gauges, with constants of its own. */
+const SAME_GAUGE_KM = 1;
+
+const { harmonics: _harmonics, words, provider: _provider, ...listedColumns } = getTableColumns(tideStations);
+
+/** The cosine of the angle to a point: greater is nearer, on either side of the date line. */
+const nearness = ({ lat, lon }: Coordinates) =>
+  sql`sind(lat) * sind(${lat}) + cosd(lat) * cosd(${lat}) * cosd(lon - ${lon})`;
+
+const toFound = (rows: (TideStation & { noaa: string | null })[], from: Coordinates | null): FoundStation[] =>
+  rows
+    .filter((row) => row.noaa || !rows.some((other) => other.noaa && kmBetween(row, other) < SAME_GAUGE_KM))
+    .map(({ noaa: _noaa, ...station }) => ({
+      ...station,
+      distanceKm: from && roundTo(kmBetween(from, station), 2),
+    }));
+
+/** Those within reach of a point, nearest first. */
+export async function stationsNear(db: Database, point: Coordinates): Promise<FoundStation[]> {
+  const reachDeg = STATION_REACH_KM / KM_PER_DEGREE;
+  const rows = await db
+    .select(listedColumns)
+    .from(tideStations)
+    .where(between(tideStations.lat, point.lat - reachDeg, point.lat + reachDeg))
+    .orderBy(desc(nearness(point)))
+    .limit(MOST_LISTED);
+  return toFound(rows, point).filter((station) => kmBetween(point, station) <= STATION_REACH_KM);
+}
+
+/** By the starts of words. Names that begin with the text come first, and then the nearest. */
+export async function searchStations(
+  db: Database,
+  text: string,
+  from: Coordinates | null,
+): Promise<FoundStation[]> {
+  const typed = wordsOf(text);
+  if (typed.length === 0) return [];
+  const rows = await db
+    .select(listedColumns)
+    .from(tideStations)
+    .where(and(...typed.map((word) => like(words, `% ${word}%`))))
+    .orderBy(
+      desc(like(words, ` ${typed[0]}%`)),
+      from ? desc(nearness(from)) : sql`length(name)`,
+      tideStations.id,
+    )
+    .limit(MOST_LISTED);
+  return toFound(rows, from);
+}
+
+export const stationById = async (db: Database, id: string) =>
+  (await db.select().from(tideStations).where(eq(tideStations.id, id)))[0];

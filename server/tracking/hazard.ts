@@ -1,0 +1,40 @@
+import type { Coordinates } from '@/core/geo';
+import type { RegisteredPlace } from '@/core/push/registration';
+import type { HazardKind } from '@/core/tracking/tracked-item';
+import type { Device } from '@/server/push/directory';
+
+export interface Wording {
+  title: string;
+  body: string;
+}
+
+/** An active storm or fire, as the tracking rules see it. */
+export interface Hazard {
+  id: string;
+  kind: HazardKind;
+  /** To its forecast track, or to its perimeter. */
+  kmFrom(place: Coordinates): number;
+  /** The places come nearest first. */
+  wordCrossing(places: RegisteredPlace[], device: Device): Wording;
+  change: {
+    count: number;
+    atMs: number;
+    word(nearest: RegisteredPlace | undefined, device: Device): Wording;
+  } | null;
+}
+
+const MOST_NAMED = 2;
+
+/** "Home", "Home and Cabin", "Home and 3 more places" */
+export function namePlaces(places: RegisteredPlace[]): string {
+  const names = places.map(({ name }) => name);
+  return names.length > MOST_NAMED ? `${names[0]} and ${names.length - 1} more places` : names.join(' and ');
+}
+
+export const nearestFirst = (places: RegisteredPlace[], kmFrom: Hazard['kmFrom']): RegisteredPlace[] =>
+  places.length < 2
+    ? places
+    : places
+        .map((place) => ({ place, km: kmFrom(place) }))
+        .sort((a, b) => a.km - b.km)
+        .map(({ place }) => place);

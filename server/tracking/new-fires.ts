@@ -1,0 +1,75 @@
+import { fireTitle } from '@/core/fires/words';
+import { KM_PER_DEGREE, kmBetween, toRadians } from '@/core/geo';
+import { DAY_MS } from '@/core/time';
+import type { ActiveFire } from '@/server/fires/active-fires';
+import type { Area } from '@/server/geometry/area';
+import type { Device } from '@/server/push/directory';
+import type { Notice } from '@/server/push/notice';
+import { wordNearness } from './fire-hazard';
+import { namePlaces, nearestFirst } from './hazard';
+import { messageAbout } from './review';
+
+const NEW_FOR_MS = DAY_MS;
+const NEAR_KM = 25;
+/** Big counties log dozens of calls a day that come to nothing, so a small or unsized fire must be closer. */
+const SMALL_ACRES = 10;
+const SMALL_NEAR_KM = 10;
+/** One fire can briefly have two ids. */
+const SAME_FIRE_KM = 1;
+const SAME_NAME_KM = 10;
+
+export interface NewFire extends Area {
+  fire: ActiveFire;
+  /** The id under which it was first seen. */
+  firstId: string;
+  expiresAt: number;
+}
+
+const beganMs = ({ incident, firstSeenAt }: ActiveFire) =>
+  Math.min(firstSeenAt, incident.discoveredAt ? Date.parse(incident.discoveredAt) : Infinity);
+
+const isSameFire = ({ incident: one }: ActiveFire, { incident: other }: ActiveFire) =>
+  kmBetween(one, other) <= (one.name === other.name ? SAME_NAME_KM : SAME_FIRE_KM);
+
+/** The wildfires discovered in the last day, each with the area that should hear of it. */
+export function newFiresAmong(fires: ActiveFire[], nowMs: number): NewFire[] {
+  const recent = fires
+    .filter(({ incident }) => incident.kind === 'wildfire' && incident.containedPct !== 100)
+    .filter((fire) => nowMs - beganMs(fire) < NEW_FOR_MS)
+    .sort((a, b) => a.firstSeenAt - b.firstSeenAt || a.id.localeCompare(b.id));
+
+  return recent.map((fire) => {
+    const withinKm = (fire.incident.acres ?? 0) < SMALL_ACRES ? SMALL_NEAR_KM : NEAR_KM;
+    const [west, south, east, north] = fire.bounds;
+    const latMargin = withinKm / KM_PER_DEGREE;
+    const lonMargin = latMargin / Math.cos(toRadians(Math.abs(north) + latMargin));
+    return {
+      fire,
+      firstId: (recent.find((other) => isSameFire(fire, other)) ?? fire).id,
+      expiresAt: beganMs(fire) + NEW_FOR_MS,
+      boxes: [[west - lonMargin, south - latMargin, east + lonMargin, north + latMargin]],
+      contains: (place) => fire.reachFrom(place).distanceKm <= withinKm,
+    };
+  });
+}
+
+export const newFireNotices = (device: Device, newFires: NewFire[]): Notice[] =>
+  newFires.flatMap(({ fire, firstId, expiresAt, contains }): Notice | [] => {
+    const places = device.places.filter(contains);
+    if (places.length === 0 || device.trackedItems.some(({ id }) => id === fire.id)) return [];
+    return {
+      device,
+      places,
+      key: `fire:${firstId}:new`,
+      kind: 'fire',
+      severity: 'severe',
+      expiresAt,
+      compose(told) {
+        const nearest = nearestFirst(told, (place) => fire.reachFrom(place).distanceKm);
+        return messageAbout({ id: fire.id, kind: 'fire' }, 'severe', {
+          title: `New wildfire near ${namePlaces(nearest)}: ${fireTitle(fire.incident)}`,
+          body: wordNearness(fire, nearest, device.units),
+        });
+      },
+    };
+  });

@@ -1,5 +1,7 @@
 import * as z from 'zod';
+import { fireSummarySchema } from './fires/fire';
 import { coordinatesSchema } from './geo';
+import { stormSummarySchema } from './storms/storm';
 
 export const LONGEST_SEARCH = 100;
 
@@ -15,6 +17,8 @@ export type FoundPlace = z.infer<typeof foundPlaceSchema>;
 /** GET /v1/search?q */
 export const searchResultsSchema = z.object({
   places: z.array(foundPlaceSchema),
+  storms: z.array(stormSummarySchema),
+  fires: z.array(fireSummarySchema),
   /** Why the text found no place, when it looks like coordinates or a ZIP code. */
   notice: z.string().nullable(),
 });

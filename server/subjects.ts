@@ -39,6 +39,6 @@ export async function createSubjects(platform: Platform, sources: Sources, sende
   await createTracking(platform, { ...weather, ...{ alerts }, storms, fires });
   await createRules(platform, { ...weather, ...{ tides } });
   await createLivePrecipitation(platform, weather);
-  serveSearch(platform.api, { places });
+  serveSearch(platform.api, { places, storms, fires });
   return { ...weather, alerts, storms, fires, tides };
 }

@@ -1,6 +1,8 @@
 import * as z from 'zod';
 import { LONGEST_SEARCH, searchResultsSchema } from '@/core/search';
+import type { Fires } from '@/server/fires/fires';
 import type { Api } from '@/server/http/api';
+import type { Storms } from '@/server/storms/storms';
 import type { Places } from './places';
 
 const querystring = z.object({
@@ -11,11 +13,18 @@ const querystring = z.object({
     .max(LONGEST_SEARCH, `must be at most ${LONGEST_SEARCH} characters`),
 });
 
-export function serveSearch(api: Api, { places }: { places: Places }): void {
+export function serveSearch(api: Api, subjects: { places: Places; storms: Storms; fires: Fires }): void {
   const schema = {
     summary: 'Places, active hurricanes and active fires',
     querystring,
     response: { 200: searchResultsSchema },
   };
-  api.get('/v1/search', { schema }, ({ query }) => places.search(query.q));
+  api.get('/v1/search', { schema }, async ({ query: { q } }) => {
+    const [found, storms, fires] = await Promise.all([
+      subjects.places.search(q),
+      subjects.storms.search(q),
+      subjects.fires.search(q),
+    ]);
+    return { ...found, storms, fires };
+  });
 }

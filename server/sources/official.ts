@@ -23,9 +23,9 @@ export function createOfficialSources(platform: Platform): Sources {
     grids: officialGridSources(fetcher, clock),
     minutes: radarMinutes,
     alerts: officialAlertSources(fetcher, clock),
-    storms: officialStormSource(fetcher, clock),
+    storms: officialStormSource(fetcher),
     fires: officialFireSources(fetcher, clock),
-    tides: officialTideSource(fetcher, clock),
+    tides: officialTideSource(fetcher),
   };
 }
 

@@ -13,7 +13,8 @@ const BATCH = 250;
 /** While some batches wait on the database, the others keep the senders busy. */
 const BATCHES_AT_ONCE = 4;
 const FIRST_RETRY_MS = 10 * SECOND_MS;
-const LONGEST_RETRY_MS = 15 * MINUTE_MS;
+/** Apple suggests fifteen minutes, by when a tornado warning is over. */
+const LONGEST_RETRY_MS = 2 * MINUTE_MS;
 
 type Result = SendResult | { outcome: 'expired' };
 
@@ -23,7 +24,7 @@ const tokenOf = ({ message, token }: Claimed) =>
 const backoffMs = (attempts: number) => Math.min(FIRST_RETRY_MS * 2 ** (attempts - 1), LONGEST_RETRY_MS);
 
 /** Empties the outbox into the senders. */
-export function createDispatch(platform: Platform, senders: PushSenders): PromptJob {
+export function createDispatch(platform: Platform, senders: PushSenders, reviews: PromptJob): PromptJob {
   const { db, clock, log } = platform;
   const metrics = createPushMetrics(platform);
 
@@ -60,7 +61,7 @@ export function createDispatch(platform: Platform, senders: PushSenders): Prompt
       } else (result.outcome === 'expired' ? expired : finished).push(row);
     }
     await remove(db, finished);
-    await discard(db, expired);
+    if (expired.length > 0) await discard(db, expired, now).then(reviews.prompt);
     for (const [waitMs, waiting] of byWaitMs) await postpone(db, waiting, now + waitMs);
     metrics.noteOutcomes(results);
     if (Object.keys(reasons).length > 0) log.warn({ reasons }, 'some pushes were not accepted');

@@ -1,9 +1,11 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 import { SEVERITIES, severityRank } from '@/core/alerts/severity';
 import type { PushMessage } from '@/core/push/message';
 import type { PushPlatform } from '@/core/push/registration';
 import { SECOND_MS, toIso } from '@/core/time';
 import type { Database, Transaction } from '@/server/db/connection';
+import { scheduleReviews } from './reviews';
+import { pushOutbox } from './tables';
 
 export interface Outgoing {
   deviceId: string;
@@ -84,25 +86,22 @@ export async function postpone(db: Database, rows: Claimed[], dueAt: number): Pr
   await db.execute(sql`update push_outbox set due_at = ${toIso(dueAt)} where ${isAmong(rows)}`);
 }
 
-/** Nobody heard these, so their records go too: should the news come back, it is news. */
-async function unsay(db: Database, which: SQL): Promise<void> {
-  await db.execute(sql`
-    with unsent as (delete from push_outbox where ${which} returning device_id, key, place_ids, rank)
-    delete from push_records told using unsent
-    where (told.device_id, told.key, told.rank) = (unsent.device_id, unsent.key, unsent.rank)
-      and (told.place_id = unsent.place_ids or told.place_id = any(string_to_array(unsent.place_ids, ',')))`);
+/** Nobody heard these, so their records go too, and their devices are reviewed for what applies now. */
+export async function discard(db: Database, rows: Claimed[], nowMs: number): Promise<void> {
+  await db.transaction(async (tx) => {
+    await tx.execute(sql`
+      with unsent as (delete from push_outbox where ${isAmong(rows)} returning device_id, key, place_ids, rank)
+      delete from push_records told using unsent
+      where (told.device_id, told.key, told.rank) = (unsent.device_id, unsent.key, unsent.rank)
+        and (told.place_id = unsent.place_ids or told.place_id = any(string_to_array(unsent.place_ids, ',')))`);
+    await scheduleReviews(
+      tx,
+      rows.map(({ deviceId }) => ({ deviceId, dueAt: nowMs })),
+    );
+  });
 }
 
-export async function discard(db: Database, rows: Claimed[]): Promise<void> {
-  if (rows.length > 0) await unsay(db, isAmong(rows));
-}
-
-/** Moves the end of what waits under each key, and drops what has thereby ended. */
-export async function moveExpiries(db: Database, expiries: Record<string, number>, nowMs: number) {
-  const ends = sql`json_each_text(${JSON.stringify(expiries)}) ends`;
-  await db.execute(sql`
-    update push_outbox set expires_at = to_timestamp(value::float8 / 1000) from ${ends}
-    where push_outbox.key = ends.key and value::float8 > ${nowMs}
-      and expires_at <> to_timestamp(value::float8 / 1000)`);
-  await unsay(db, sql`key in (select key from ${ends} where value::float8 <= ${nowMs})`);
+/** Ends what waits under the keys. One that is in flight and gets through still counts as told. */
+export async function expire(db: Database, keys: string[]): Promise<void> {
+  await db.update(pushOutbox).set({ expiresAt: 0 }).where(inArray(pushOutbox.key, keys));
 }

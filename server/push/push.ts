@@ -4,7 +4,7 @@ import { createDirectory, type Directory } from './directory';
 import { createDispatch } from './dispatch';
 import type { Notice } from './notice';
 import { queueNotices, recordsOf, type NotifyOutcome } from './notify';
-import { enqueue, moveExpiries, type Outgoing } from './outbox';
+import { enqueue, expire, type Outgoing } from './outbox';
 import { writeRecords } from './records';
 import { forgetThePast } from './registry';
 import { createReviews, type Reviewer } from './reviews';
@@ -17,8 +17,8 @@ export interface Push extends Directory {
   markTold(notices: Omit<Notice, 'compose'>[]): Promise<void>;
   /** Straight into the outbox, with no gate or record: for silent updates of what the phone already shows. */
   send(outgoing: Outgoing[]): Promise<void>;
-  /** Gives what still waits under each key a new end. A past one withdraws it. */
-  moveExpiries(expiries: Record<string, number>): Promise<void>;
+  /** Takes back what still waits under the keys. It counts as untold again, and its devices are reviewed. */
+  withdraw(keys: string[]): Promise<void>;
   /** Called on a worker with devices that have just registered, or whose quiet hours held something. */
   onReview(reviewer: Reviewer): void;
   /** Does in this process what workers do by themselves, and waits: due reviews, then the outbox. */
@@ -29,9 +29,9 @@ export async function createPush(platform: Platform, { senders }: { senders: Pus
   const { db, clock, jobs } = platform;
   await platform.migrate('push');
   const directory = createDirectory(db);
-  const dispatch = createDispatch(platform, senders);
   const reviewers: Reviewer[] = [];
   const reviews = createReviews(platform, directory, reviewers);
+  const dispatch = createDispatch(platform, senders, reviews);
 
   async function send(outgoing: Outgoing[]) {
     if (outgoing.length === 0) return;
@@ -54,7 +54,7 @@ export async function createPush(platform: Platform, { senders }: { senders: Pus
       const records = notices.flatMap((notice) => recordsOf(notice, notice.places));
       if (records.length > 0) await writeRecords(db, records, clock.now());
     },
-    moveExpiries: (expiries) => moveExpiries(db, expiries, clock.now()),
+    withdraw: (keys) => expire(db, keys),
     onReview: (reviewer) => void reviewers.push(reviewer),
     async flush() {
       await reviews.run();

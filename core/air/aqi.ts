@@ -14,24 +14,25 @@ export type AqiCategory = (typeof AQI_CATEGORIES)[number];
 export const aqiCategory = (index: number): AqiCategory =>
   AQI_CATEGORIES.find(({ high }) => Math.round(index) <= high) ?? AQI_CATEGORIES[5];
 
-/** Each category's first and last concentration, in tenths of a µg/m³: the EPA's scale of May 2024. */
-const PM25_TENTHS = {
-  1: [0, 90],
-  2: [91, 354],
-  3: [355, 554],
-  4: [555, 1254],
-  5: [1255, 2254],
-  6: [2255, 3254],
-} as const;
+/** Each category's last concentration, in the whole steps to which the EPA cuts a reading (scale of May 2024). */
+const PM25_TENTHS = [90, 354, 554, 1254, 2254, 3254];
+const OZONE_PPB = [54, 70, 85, 105, 200];
 
-/** The index of an averaged PM2.5 concentration. Past the last category its slope continues. */
-export function aqiFromPm25(ugM3: number): number {
-  const tenths = Math.floor(Math.max(0, ugM3) * 10 + 1e-4);
-  const { usEpa, low, high } =
-    AQI_CATEGORIES.find((category) => tenths <= PM25_TENTHS[category.usEpa][1]) ?? AQI_CATEGORIES[5];
-  const [first, last] = PM25_TENTHS[usEpa];
-  return Math.round(low + ((high - low) * (tenths - first)) / (last - first));
+/** Past the last category its slope continues. */
+function indexOn(scale: number[], concentration: number): number {
+  const steps = Math.floor(Math.max(0, concentration) + 1e-4);
+  let row = 0;
+  while (row < scale.length - 1 && steps > (scale[row] ?? 0)) row += 1;
+  const first = row === 0 ? 0 : (scale[row - 1] ?? NaN) + 1;
+  const { low, high } = AQI_CATEGORIES[row] ?? AQI_CATEGORIES[5];
+  return Math.round(low + ((high - low) * (steps - first)) / ((scale[row] ?? NaN) - first));
 }
+
+/** The index of an averaged PM2.5 concentration. */
+export const aqiFromPm25 = (ugM3: number): number => indexOn(PM25_TENTHS, ugM3 * 10);
+
+/** The index of an eight-hour mean of ozone. */
+export const aqiFromOzone = (ppb: number): number => indexOn(OZONE_PPB, ppb);
 
 export const POLLUTANT_NAMES = { pm25: 'PM2.5', pm10: 'PM10', ozone: 'Ozone', no2: 'NO₂' } as const;
 export type Pollutant = keyof typeof POLLUTANT_NAMES;

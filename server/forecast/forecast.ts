@@ -1,18 +1,131 @@
-import type { ForecastSnapshot } from '@/core/forecast/snapshot';
+import * as z from 'zod';
+import { historySchema } from '@/core/forecast/history';
+import { snapshotSchema, type ForecastSnapshot } from '@/core/forecast/snapshot';
+import { sourceSeriesSchema } from '@/core/forecast/spread';
 import type { Coordinates } from '@/core/geo';
+import { AIR_MONITORS, followAirMonitors } from '@/server/air/monitors';
+import type { Grids } from '@/server/grids/grids';
+import { PRODUCTS } from '@/server/grids/products';
+import { historyOf } from '@/server/history/past';
+import { createStations, STATION_REPORTS } from '@/server/history/stations';
+import { sendPrepared } from '@/server/http/prepared-json';
 import { Problem } from '@/server/http/problem';
+import { pointQuery } from '@/server/http/query';
+import { NOWCAST_UPDATED, type Nowcast } from '@/server/nowcast/nowcast';
+import type { Places } from '@/server/places/places';
 import type { Platform } from '@/server/platform/platform';
+import { createScoring } from '@/server/scoring/scoring';
+import { forecastCell, type Cell } from './cell';
+import { composeSnapshot } from './compose';
+import { modelSources } from './models';
+import type { Outlook } from './outlook';
+import { createOutlooks, OUTLOOKS_EXPIRED, type Asker } from './outlooks';
+import { createReplies } from './replies';
+import type { ForecastSources } from './source';
+import { eachSourceAlone } from './source-uses';
 
 export interface Forecasts {
   /** For a person who is looking: may spend the point APIs' budget. Fails when nothing is known. */
   forPerson(point: Coordinates): Promise<ForecastSnapshot>;
   /** For background work: reads only caches and our own grids. Null when they hold nothing. */
   fromCaches(point: Coordinates): Promise<ForecastSnapshot | null>;
+  /** Has every process ask the sources anew. Their last answers stay, to fall back on. */
+  expire(): Promise<void>;
 }
 
-export async function createForecasts(_platform: Platform, _needs: object): Promise<Forecasts> {
+interface Needs {
+  sources: ForecastSources;
+  places: Pick<Places, 'nearestTown'>;
+  grids: Pick<Grids, 'seriesAt'>;
+  nowcast: Pick<Nowcast, 'nextHourAt'>;
+}
+
+const forecastQuery = pointQuery.extend({
+  background: z
+    .enum(['true', 'false'])
+    .optional()
+    .describe('Set when nobody is looking, so that no agency is asked'),
+});
+
+export async function createForecasts(platform: Platform, needs: Needs): Promise<Forecasts> {
+  const { api, clock, signals } = platform;
+  await platform.migrate('forecast');
+  const sources = [...needs.sources.points, ...modelSources(needs.grids, needs.sources.creditGrid)];
+  const radarCredit = needs.sources.creditGrid('radar', PRODUCTS['radar-conus']);
+  const credits = sources.map(({ credit }) => credit);
+  const stations = await createStations(platform, needs.sources.stations);
+  const airNear = followAirMonitors(platform, needs.sources.air);
+  const scoring = await createScoring(platform, { stations, credits });
+  const replies = createReplies(clock, snapshotOf);
+  const outlooks = createOutlooks(platform, {
+    sources,
+    places: needs.places,
+    scoring,
+    onChange: replies.forget,
+  });
+  for (const topic of [NOWCAST_UPDATED, STATION_REPORTS, AIR_MONITORS, OUTLOOKS_EXPIRED])
+    signals.on(topic, replies.forgetAll);
+
+  async function outlookOf(cell: Cell, asker: Asker): Promise<Outlook> {
+    const outlook = await outlooks.of(cell, asker);
+    if (!outlook)
+      throw new Problem(503, 'No forecast source has answered for this place. Try again shortly.');
+    return outlook;
+  }
+
+  async function compose(point: Cell, outlook: Outlook): Promise<ForecastSnapshot> {
+    const [observations, air, nextHour] = await Promise.all([
+      stations.observationsAt(point, outlook.blend.elevationM),
+      airNear(point),
+      needs.nowcast.nextHourAt(point),
+    ]);
+    const nowMs = clock.now();
+    return composeSnapshot({ point, nowMs, outlook, credits, radarCredit, observations, air, nextHour });
+  }
+
+  async function snapshotOf(cell: Cell, asker: Asker): Promise<ForecastSnapshot> {
+    return compose(cell, await outlookOf(cell, asker));
+  }
+
+  const forecast = {
+    summary: 'The blended forecast for a position',
+    querystring: forecastQuery,
+    response: { 200: snapshotSchema },
+  };
+  api.get('/v1/forecast', { schema: forecast, compress: false }, async ({ query }, reply) =>
+    sendPrepared(
+      reply,
+      await replies.of(forecastCell(query), query.background === 'true' ? 'background' : 'person'),
+    ),
+  );
+
+  const alone = {
+    summary: "Each source's own forecast, hour by hour",
+    querystring: pointQuery,
+    response: { 200: sourceSeriesSchema },
+  };
+  api.get('/v1/forecast/sources', { schema: alone }, async ({ query }) =>
+    eachSourceAlone(await outlookOf(forecastCell(query), 'person'), credits, clock.now()),
+  );
+
+  const history = {
+    summary: 'The last 48 hours, observed or marked as modelled',
+    querystring: pointQuery,
+    response: { 200: historySchema },
+  };
+  api.get('/v1/history', { schema: history }, async ({ query }) => {
+    const cell = forecastCell(query);
+    const { blend } = await outlookOf(cell, 'person');
+    return historyOf(cell, blend, await stations.observationsAt(cell, blend.elevationM), clock.now());
+  });
+
   return {
-    forPerson: () => Promise.reject(new Problem(503, 'No forecast source has answered for this place yet.')),
-    fromCaches: async () => null,
+    forPerson: (point) => snapshotOf(forecastCell(point), 'person'),
+    async fromCaches(point) {
+      const cell = forecastCell(point);
+      const outlook = await outlooks.of(cell, 'background');
+      return outlook && compose(cell, outlook);
+    },
+    expire: outlooks.expire,
   };
 }

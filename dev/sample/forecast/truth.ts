@@ -1,0 +1,51 @@
+import { kmBetween, type Coordinates } from '@/core/geo';
+import { lerp } from '@/core/numbers';
+import { HOUR_MS } from '@/core/time';
+import type { Atmosphere } from '@/dev/atmosphere/atmosphere';
+import { ramp } from '@/dev/atmosphere/noise';
+import { Sky, type Conditions } from '@/dev/atmosphere/sky';
+import { wetCode } from '@/server/forecast/condition';
+import { CONDITIONS } from '@/core/forecast/conditions';
+import type { Credit } from '@/core/forecast/snapshot';
+
+export interface TemperaturePin extends Coordinates {
+  tempC: number;
+  atMs: number;
+}
+
+export type Truth = (point: Coordinates, timeMs: number) => Conditions;
+
+export const PIN_REACH_KM = 30;
+const MOST_SKIES = 1000;
+
+export const sampleCredit = (id: string, name: string): Credit => ({
+  id,
+  name,
+  credit: 'Sample weather, made up for development. It is not a real forecast.',
+  url: null,
+});
+
+export const fallingCode = ({ thunder, precipKind, precipMmHr }: Conditions): number =>
+  thunder ? CONDITIONS.thunderstorm.code : wetCode(precipKind, precipMmHr, null);
+
+/** The sample atmosphere, with each pinned temperature held for three hours either side and then let go. */
+export function createTruth(atmosphere: Atmosphere, pins: TemperaturePin[]): Truth {
+  // Every place asks about the same whole hours, and a sky costs more to make than to read.
+  const skies = new Map<number, Sky>();
+  function skyAt(timeMs: number): Sky {
+    const kept = skies.get(timeMs);
+    if (kept?.scenario === atmosphere.scenario()) return kept;
+    if (skies.size >= MOST_SKIES) skies.clear();
+    const sky = new Sky(atmosphere.scenario(), timeMs);
+    skies.set(timeMs, sky);
+    return sky;
+  }
+
+  return (point, timeMs) => {
+    const conditions = skyAt(timeMs).conditions(point.lat, point.lon);
+    const pin = pins.findLast((each) => kmBetween(each, point) <= PIN_REACH_KM);
+    if (!pin) return conditions;
+    const tempC = lerp(pin.tempC, conditions.tempC, ramp(Math.abs(timeMs - pin.atMs) / HOUR_MS, 3, 12));
+    return { ...conditions, tempC, dewC: conditions.dewC + tempC - conditions.tempC };
+  };
+}

@@ -1,0 +1,81 @@
+import { conditionOf } from '@/core/forecast/conditions';
+import { feelsLikeC } from '@/core/forecast/formulas';
+import type { MetricId, Readings } from '@/core/forecast/metrics';
+import { wrapLongitude } from '@/core/geo';
+import { floorTo, HOUR_MS, MINUTE_MS } from '@/core/time';
+import { dryCode } from './condition';
+import { momentAt, reconcile, type Correction, type Moment } from './moments';
+import type { HourlySeries } from './series';
+import type { StationReport } from './source';
+
+/** A model's error in pressure lasts much longer than its error in cloud. */
+const FADE_HOURS = {
+  tempC: 8,
+  dewC: 8,
+  pressureMb: 12,
+  windKph: 3,
+  gustKph: 3,
+  windDeg: 2,
+  cloud: 2,
+  visKm: 2,
+};
+export const STATION_METRICS = Object.keys(FADE_HOURS) as (keyof typeof FADE_HOURS)[];
+
+/** Stations report no further than 6 or 10 miles, so from here up a report means "at least". */
+const VISIBILITY_CAP_KM = 9.6;
+/** Routine reports come hourly, with special ones between when the weather changes. */
+const REPORTED_WEATHER_STANDS_MS = 70 * MINUTE_MS;
+
+/** What the station measured. Undefined where it tells nothing beyond the model. */
+export function measuredValue(
+  { values }: Pick<StationReport, 'values'>,
+  metric: MetricId,
+  modelled: Readings,
+) {
+  const value = values[metric];
+  const isCapped = metric === 'visKm' && value !== undefined && value >= VISIBILITY_CAP_KM;
+  return isCapped && value < (modelled.visKm ?? 0) ? undefined : value;
+}
+
+export const feelsByFormula = ({ tempC, humidity, windKph }: Readings): number =>
+  feelsLikeC(tempC ?? NaN, humidity ?? NaN, windKph ?? NaN);
+
+/** Corrections that draw the first hours to a report: the whole way at `trust` 1. */
+export function stationCorrections(blend: HourlySeries, report: StationReport, trust: number, nowMs: number) {
+  // Hours before this one may be missing, or may be left from an earlier blend.
+  const modelled = momentAt(blend, Math.max(report.observedAt, floorTo(nowMs, HOUR_MS) + 1)).values;
+  const offsets: Partial<Record<MetricId, number>> = {};
+  for (const metric of STATION_METRICS) {
+    const [measured, expected] = [measuredValue(report, metric, modelled), modelled[metric]];
+    if (measured === undefined || expected === null) continue;
+    offsets[metric] =
+      trust * (metric === 'windDeg' ? wrapLongitude(measured - expected) : measured - expected);
+  }
+  offsets.gustKph ??= offsets.windKph;
+
+  const corrected = { ...modelled };
+  const atMs = report.observedAt;
+  const corrections: Correction[] = STATION_METRICS.flatMap((metric) => {
+    const [offset, expected] = [offsets[metric], modelled[metric]];
+    if (offset === undefined || expected === null) return [];
+    corrected[metric] = expected + offset;
+    return { metric, offset, atMs, fadeHours: FADE_HOURS[metric] };
+  });
+  // The sources' own feels-like moves by as much as the formula says that these changes are worth.
+  const feelsOffset = feelsByFormula(reconcile(corrected)) - feelsByFormula(modelled);
+  const offset = Number.isNaN(feelsOffset) ? (offsets.tempC ?? 0) : feelsOffset;
+  return [...corrections, { metric: 'feelsC' as const, offset, atMs, fadeHours: FADE_HOURS.tempC }];
+}
+
+export function reportedCode({ condCode }: Pick<StationReport, 'condCode'>, values: Readings): number | null {
+  const reported = conditionOf(condCode);
+  return reported?.falls ? reported.code : dryCode(values, reported);
+}
+
+/** Gives "now" the station's weather, and its readings of whatever no source forecasts. */
+export function followStation(now: Moment, report: StationReport): void {
+  for (const metric of STATION_METRICS) now.values[metric] ??= report.values[metric] ?? null;
+  reconcile(now.values);
+  if (now.timeMs - report.observedAt <= REPORTED_WEATHER_STANDS_MS)
+    now.condCode = reportedCode(report, now.values);
+}

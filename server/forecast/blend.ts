@@ -1,0 +1,148 @@
+import { conditionOf } from '@/core/forecast/conditions';
+import { METRIC_IDS } from '@/core/forecast/metrics';
+import { toDegrees, toRadians, wrapDegrees, type Coordinates } from '@/core/geo';
+import { HOUR_MS } from '@/core/time';
+import { estimateChance } from './complete';
+import {
+  columnOf,
+  emptySeries,
+  indexAt,
+  POLLUTANT_FIELDS,
+  type Field,
+  type HourlySeries,
+  type Span,
+} from './series';
+import type { ForecastSource } from './source';
+
+/** What a source's record says of it, for each whole hour ahead. */
+export interface Adjustment {
+  bias: Float32Array;
+  weight: Float32Array;
+}
+
+export interface Ingredient {
+  source: Pick<ForecastSource, 'weight' | 'metricWeights'>;
+  series: HourlySeries;
+  adjustments?: Partial<Record<Field, Adjustment>>;
+}
+
+/** An ingredient laid on the blend's hours: hour `h` of the blend is hour `h + shift` of its series. */
+interface Voter extends Ingredient {
+  shift: number;
+  weights: Float64Array;
+}
+
+type Count = (hour: number, value: number, weight: number) => void;
+
+/** A source fades over this many hours towards its end or a gap, so that it leaves no step. */
+const FADE_HOURS = 13;
+/** Past this age, a run's say falls by a factor of e for each such period. */
+const STALE_AFTER_HOURS = 12;
+/** The say of a chance that was estimated from amounts, beside one that an agency forecast. */
+export const ESTIMATED_CHANCE_WEIGHT = 0.1;
+
+function asVoter(ingredient: Ingredient, blend: HourlySeries, point: Coordinates, nowMs: number): Voter {
+  const { source, series } = ingredient;
+  const freshness = Math.exp(Math.min(0, 1 - (nowMs - series.issuedAt) / HOUR_MS / STALE_AFTER_HOURS));
+  const firstLead = (blend.startMs - series.issuedAt) / HOUR_MS;
+  const weights = new Float64Array(blend.hours);
+  for (let hour = 0; hour < blend.hours; hour++)
+    weights[hour] = freshness * source.weight(point, Math.max(0, firstLead + hour));
+  return { ...ingredient, weights, shift: indexAt(series, blend.startMs) };
+}
+
+/** Counts each known hour of one source's column, de-biased and weighed. */
+function vote(voter: Voter, metric: Field, column: Float32Array, nowHour: number, count: Count): void {
+  const { shift, weights } = voter;
+  const factor = voter.source.metricWeights?.[metric] ?? 1;
+  const adjustment = voter.adjustments?.[metric];
+  for (let first = 0, end = 0; first < column.length; first = ++end) {
+    while (end < column.length && !Number.isNaN(column[end])) end++;
+    const fadesIn = first - shift > nowHour + 1;
+    for (let own = Math.max(first, shift); own < end && own - shift < weights.length; own++) {
+      const hour = own - shift;
+      const fade = Math.min(FADE_HOURS, end - own, fadesIn ? own - first + 1 : FADE_HOURS) / FADE_HOURS;
+      let weight = (weights[hour] ?? 0) * factor * fade * fade * fade;
+      let value = column[own] ?? NaN;
+      if (adjustment) {
+        const ahead = Math.min(adjustment.bias.length - 1, Math.max(0, hour - nowHour));
+        weight *= adjustment.weight[ahead] ?? 1;
+        value -= adjustment.bias[ahead] ?? 0;
+      }
+      count(hour, value, weight);
+    }
+  }
+}
+
+function blendMean(blend: HourlySeries, voters: Voter[], metric: Field, nowHour: number): void {
+  const sums = new Float64Array(blend.hours);
+  const totals = new Float64Array(blend.hours);
+  const count: Count = (hour, value, weight) => {
+    sums[hour] = (sums[hour] ?? 0) + weight * value;
+    totals[hour] = (totals[hour] ?? 0) + weight;
+  };
+  for (const voter of voters) {
+    const column = voter.series.columns[metric];
+    if (column) vote(voter, metric, column, nowHour, count);
+  }
+
+  // A source with amounts but no chance sways a chance that another gives, and never makes one by itself.
+  for (const voter of metric === 'popPct' ? voters : []) {
+    const estimate = !voter.series.columns.popPct && estimateChance(voter.series);
+    if (!estimate) continue;
+    vote(voter, metric, estimate, nowHour, (hour, value, weight) => {
+      if (totals[hour]) count(hour, value, weight * ESTIMATED_CHANCE_WEIGHT);
+    });
+  }
+
+  const means = columnOf(blend, metric);
+  for (let hour = 0; hour < blend.hours; hour++) means[hour] = (sums[hour] ?? 0) / (totals[hour] ?? 0);
+}
+
+/** Directions add as vectors, each as long as its wind is strong. */
+function blendDirection(blend: HourlySeries, voters: Voter[], nowHour: number): void {
+  const directions = columnOf(blend, 'windDeg');
+  const east = new Float64Array(blend.hours);
+  const north = new Float64Array(blend.hours);
+  for (const voter of voters) {
+    const { windDeg, windKph } = voter.series.columns;
+    if (!windDeg) continue;
+    vote(voter, 'windDeg', windDeg, nowHour, (hour, degrees, weight) => {
+      const length = weight * (windKph?.[hour + voter.shift] || 0.1);
+      east[hour] = (east[hour] ?? 0) + length * Math.sin(toRadians(degrees));
+      north[hour] = (north[hour] ?? 0) + length * Math.cos(toRadians(degrees));
+    });
+  }
+  for (let hour = 0; hour < blend.hours; hour++) {
+    if (east[hour] || north[hour])
+      directions[hour] = wrapDegrees(toDegrees(Math.atan2(east[hour] ?? 0, north[hour] ?? 0)));
+  }
+}
+
+/** Codes are never averaged: the weightiest one stands, and anything that falls outranks fog. */
+function pickCodes(blend: HourlySeries, voters: Voter[]): void {
+  const codes = columnOf(blend, 'condCode');
+  for (let hour = 0; hour < blend.hours; hour++) {
+    let best = 0;
+    for (const { series, shift, weights } of voters) {
+      const code = hour + shift < 0 ? NaN : (series.columns.condCode?.[hour + shift] ?? NaN);
+      if (Number.isNaN(code)) continue;
+      const say = (weights[hour] ?? 0) * (conditionOf(code)?.falls ? 100 : 1);
+      if (say > best) [best, codes[hour]] = [say, code];
+    }
+  }
+}
+
+/** The weighted mean of the sources, metric by metric and hour by hour. */
+export function blendSeries(ingredients: Ingredient[], point: Coordinates, span: Span, nowMs: number) {
+  const issues = ingredients.flatMap(({ series }) => (series.columns.tempC ? series.issuedAt : []));
+  const blend = emptySeries(Math.max(...issues), span);
+  const nowHour = indexAt(blend, nowMs);
+  const voters = ingredients.map((ingredient) => asVoter(ingredient, blend, point, nowMs));
+  for (const metric of [...METRIC_IDS, ...POLLUTANT_FIELDS]) {
+    if (metric === 'windDeg') blendDirection(blend, voters, nowHour);
+    else blendMean(blend, voters, metric, nowHour);
+  }
+  pickCodes(blend, voters);
+  return blend;
+}

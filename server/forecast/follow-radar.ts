@@ -1,0 +1,61 @@
+import { conditionOf } from '@/core/forecast/conditions';
+import { WET_MM_HR, type Minute, type NextHour } from '@/core/precipitation/minutes';
+import { HOUR_MS, MINUTE_MS } from '@/core/time';
+import { SNOW_RATIO } from './complete';
+import { conditionCode, dryCode, wetCode } from './condition';
+import type { Moment } from './moments';
+
+type KnownMinute = Omit<Minute, 'intensityMmHr'> & { timeMs: number; mmHr: number };
+
+/** This many wet minutes make an hour's glyph wet. */
+const WET_MINUTES = 10;
+
+const sumOf = (minutes: KnownMinute[], valueOf: (minute: KnownMinute) => number) =>
+  minutes.reduce((sum, minute) => sum + valueOf(minute), 0);
+
+/** The radar speaks for the minutes that it covers, and the blend for the rest of those still to come. */
+function followInHour(hour: Moment, minutes: KnownMinute[], nowMs: number): void {
+  const endMs = hour.timeMs + HOUR_MS;
+  const covered = minutes.filter(({ timeMs }) => timeMs >= hour.timeMs && timeMs < endMs);
+  if (covered.length === 0) return;
+
+  const { values } = hour;
+  const toCome = Math.ceil((endMs - Math.max(nowMs, hour.timeMs)) / MINUTE_MS);
+  const uncoveredShare = Math.max(0, toCome - covered.length) / 60;
+  const wet = covered.filter(({ mmHr }) => mmHr >= WET_MM_HR);
+  const isTold = (modelled: number | null) => modelled !== null || uncoveredShare === 0 || wet.length > 0;
+  const rest = (modelled: number | null) => (modelled ?? 0) * uncoveredShare;
+
+  const waterMm = sumOf(wet, ({ mmHr }) => mmHr / 60);
+  const snowMm = sumOf(wet, ({ mmHr, kind }) => (mmHr / 60) * SNOW_RATIO[kind ?? 'rain']);
+  const chances = covered.map(({ chancePct, mmHr }) => chancePct ?? (mmHr >= WET_MM_HR ? 100 : 0));
+  if (isTold(values.precipMm)) values.precipMm = waterMm + rest(values.precipMm);
+  if (isTold(values.snowMm)) values.snowMm = snowMm + rest(values.snowMm);
+  if (isTold(values.popPct)) values.popPct = Math.max(...chances, rest(values.popPct));
+
+  hour.condCode =
+    wet.length >= Math.min(WET_MINUTES, toCome / 2)
+      ? wetCode(wet[0]?.kind ?? 'rain', (waterMm * 60) / wet.length, conditionOf(hour.condCode))
+      : conditionCode(values, hour.condCode);
+}
+
+/** Makes "now" and the first hours agree with the radar's minutes. Modelled minutes change nothing. */
+export function followRadar(now: Moment, hours: Moment[], { minutely, minutelyBasis }: NextHour): void {
+  if (minutelyBasis.source !== 'radar') return;
+  const minutes = minutely.flatMap(({ intensityMmHr, ...minute }) => {
+    const timeMs = Date.parse(minute.time);
+    const isUsable = intensityMmHr !== null && timeMs + MINUTE_MS > now.timeMs;
+    return isUsable ? { ...minute, timeMs, mmHr: intensityMmHr } : [];
+  });
+  for (const hour of hours.slice(0, 2)) followInHour(hour, minutes, now.timeMs);
+
+  const [present] = minutes;
+  if (!present || present.timeMs > now.timeMs + MINUTE_MS) return;
+  const isWet = present.mmHr >= WET_MM_HR;
+  const kind = present.kind ?? 'rain';
+  const reported = conditionOf(now.condCode);
+  now.values.precipMm = isWet ? present.mmHr : 0;
+  now.values.snowMm = now.values.precipMm * SNOW_RATIO[kind];
+  now.values.popPct = hours[0]?.values.popPct ?? null;
+  now.condCode = isWet ? wetCode(kind, present.mmHr, reported) : dryCode(now.values, reported);
+}

@@ -1,0 +1,68 @@
+import type { Coordinates } from '@/core/geo';
+import { HOUR_MS, SECOND_MS } from '@/core/time';
+import type { Platform } from '@/server/platform/platform';
+import { complete } from './complete';
+import { hourValue, type HourlySeries } from './series';
+import type { ForecastSource } from './source';
+
+export interface Answer {
+  sourceId: string;
+  fetchedAt: number;
+  series: HourlySeries;
+}
+
+export interface Gathered {
+  answers: Answer[];
+  /** Whether every source that was asked has answered. */
+  isWhole: boolean;
+}
+
+/** How long a slow source is waited for when there is something else to answer with. */
+const PATIENCE_MS = 0.8 * SECOND_MS;
+/** How long when there is not: a little less than the phone waits. */
+const LONGEST_WAIT_MS = 8 * SECOND_MS;
+
+export const hasForecast = (answers: Answer[], nowMs: number): boolean =>
+  answers.some(({ series }) => hourValue(series, 'tempC', nowMs + HOUR_MS) !== null);
+
+/**
+ * Asks the sources side by side. One that fails, or sends an older run than before, keeps its earlier answer.
+ * `soon` does not wait for stragglers, and `atLast` does.
+ */
+export function gather(
+  { clock, feedHealth }: Pick<Platform, 'clock' | 'feedHealth'>,
+  sources: ForecastSource[],
+  point: Coordinates,
+  earlier: Answer[],
+): { soon: Promise<Gathered>; atLast: Promise<Gathered> } {
+  const answers = new Map(earlier.map((answer) => [answer.sourceId, answer]));
+  let unanswered = sources.length;
+  const soFar = () => ({ answers: [...answers.values()], isWhole: unanswered === 0 });
+
+  async function ask(source: ForecastSource) {
+    const sourceId = source.credit.id;
+    const series = await feedHealth.watch(sourceId, () => source.forecast(point));
+    unanswered -= 1;
+    if (series && series.issuedAt >= (answers.get(sourceId)?.series.issuedAt ?? -Infinity))
+      answers.set(sourceId, { sourceId, fetchedAt: clock.now(), series: complete(series) });
+  }
+
+  // A failure is already in the feed's health record.
+  const asks = sources.map((source) => ask(source).catch(() => undefined));
+  const atLast = Promise.all(asks).then(soFar);
+
+  const soon = new Promise<Gathered>((resolve) => {
+    const answerIfAble = () => hasForecast(soFar().answers, clock.now()) && resolve(soFar());
+    const patience = setTimeout(() => {
+      answerIfAble();
+      for (const pending of asks) void pending.then(answerIfAble);
+    }, PATIENCE_MS);
+    const deadline = setTimeout(() => resolve(soFar()), LONGEST_WAIT_MS).unref();
+    void atLast.then((gathered) => {
+      clearTimeout(patience);
+      clearTimeout(deadline);
+      resolve(gathered);
+    });
+  });
+  return { soon, atLast };
+}

@@ -1,0 +1,86 @@
+import { eq, sql } from 'drizzle-orm';
+import { kmBetween, KM_PER_DEGREE, type Coordinates } from '@/core/geo';
+import { MINUTE_MS } from '@/core/time';
+import type { Platform } from '@/server/platform/platform';
+import type { SiteReading, SiteSource } from './source';
+import { siteReadings } from './tables';
+
+export interface Nearby<Reading> {
+  reading: Reading;
+  distanceKm: number;
+}
+
+interface NetworkOptions<Reading extends SiteReading> {
+  /** Also names its job, and the signal that follows each reading. */
+  name: string;
+  source: SiteSource<Reading>;
+  everyMs: number;
+  freshForMs: number;
+  onRead?(readings: Reading[]): Promise<void>;
+}
+
+/** Some stations stamp a report with the coming hour. */
+const EARLIEST_STAMP_MS = 15 * MINUTE_MS;
+const BANDS_PER_DEGREE = 4;
+
+const bandOf = (lat: number) => Math.floor(lat * BANDS_PER_DEGREE);
+
+/** Reads a network of instruments on a schedule, and finds its fresh readings around a point, nearest first. */
+export function followNetwork<Reading extends SiteReading>(
+  { db, clock, jobs, signals, feedHealth }: Platform,
+  { name, source, everyMs, freshForMs, onRead }: NetworkOptions<Reading>,
+): (point: Coordinates, withinKm: number) => Promise<Nearby<Reading>[]> {
+  let byLatitude: Promise<Map<number, Reading[]>> | undefined;
+  signals.on(name, () => (byLatitude = undefined));
+
+  const hasHappened = ({ observedAt }: Reading) => observedAt <= clock.now() + EARLIEST_STAMP_MS;
+  const isFresh = (reading: Reading) =>
+    hasHappened(reading) && clock.now() - reading.observedAt <= freshForMs;
+
+  async function stored(): Promise<Reading[]> {
+    const [row] = await db.select().from(siteReadings).where(eq(siteReadings.network, name));
+    return (row?.readings ?? []) as Reading[];
+  }
+
+  async function load() {
+    const bands = new Map<number, Reading[]>();
+    for (const reading of await stored()) {
+      const band = bands.get(bandOf(reading.lat)) ?? [];
+      band.push(reading);
+      bands.set(bandOf(reading.lat), band);
+    }
+    return bands;
+  }
+
+  jobs.every(name, everyMs, async () => {
+    const arrived = (await feedHealth.watch(source.credit.id, () => source.read())).filter(hasHappened);
+    // A site that one file leaves out keeps its last reading while that is fresh.
+    const oldestFirst = [...(await stored()), ...arrived]
+      .filter(isFresh)
+      .sort((a, b) => a.observedAt - b.observedAt);
+    const readings = [...new Map(oldestFirst.map((reading) => [reading.id, reading])).values()];
+    await db
+      .insert(siteReadings)
+      .values({ network: name, readings })
+      .onConflictDoUpdate({ target: siteReadings.network, set: { readings: sql`excluded.readings` } });
+    await onRead?.(arrived);
+    await signals.send(name);
+  });
+
+  return async (point, withinKm) => {
+    byLatitude ??= load().catch((error: unknown) => {
+      byLatitude = undefined;
+      throw error;
+    });
+    const bands = await byLatitude;
+    const reachDeg = withinKm / KM_PER_DEGREE;
+    const found: Nearby<Reading>[] = [];
+    for (let band = bandOf(point.lat - reachDeg); band <= bandOf(point.lat + reachDeg); band++) {
+      for (const reading of bands.get(band) ?? []) {
+        const distanceKm = kmBetween(point, reading);
+        if (distanceKm <= withinKm && isFresh(reading)) found.push({ reading, distanceKm });
+      }
+    }
+    return found.sort((a, b) => a.distanceKm - b.distanceKm);
+  };
+}

@@ -1,0 +1,111 @@
+import * as z from 'zod';
+import { CONDITIONS, type ConditionId } from '@/core/forecast/conditions';
+import { isPlausible, METRIC_IDS, tidy } from '@/core/forecast/metrics';
+import { latitudeSchema, longitudeSchema } from '@/core/geo';
+import { numberCell, readCsv, type Parsed } from '@/server/forecast/parsing';
+import type { StationReport } from '@/server/forecast/source';
+
+const KPH_PER_KNOT = 1.852;
+const KM_PER_MILE = 1.609344;
+const MB_PER_INCH = 33.8639;
+const MM_PER_INCH = 25.4;
+/** How the file spells a trace of precipitation. */
+const TRACE_INCHES = 0.005;
+/** Higher up, an altimeter setting is no longer the pressure at sea level. */
+const ALTIMETER_SERVES_UP_TO_M = 100;
+
+const CLOUD_PCT: Record<string, number> = { FEW: 19, SCT: 44, BKN: 75, OVC: 100, OVX: 100 };
+
+/** The first that matches names a report's weather. */
+const WEATHER: [RegExp, ConditionId][] = [
+  [/FZ(RA|DZ)/, 'freezingRain'],
+  [/PL|(RA|DZ).*SN|SN.*(RA|DZ)/, 'wintryMix'],
+  [/\+\S*SN/, 'heavySnow'],
+  [/-\S*SN|SG/, 'lightSnow'],
+  [/SN/, 'snow'],
+  [/TS/, 'thunderstorm'],
+  [/\+\S*RA/, 'heavyRain'],
+  [/-\S*RA/, 'lightRain'],
+  [/RA/, 'rain'],
+  [/DZ/, 'drizzle'],
+  [/FG/, 'fog'],
+  [/FU/, 'smoke'],
+  [/HZ|DU/, 'haze'],
+];
+/** Groups for weather in the vicinity, in patches, or only lifted by the wind. */
+const NOT_OVERHEAD = /[+-]?\b(VC|MI|BC|PR|BL|DR)\S+/g;
+
+const rowSchema = z.object({
+  raw_text: z.string().default(''),
+  station_id: z.string().min(1),
+  observation_time: z.iso.datetime(),
+  latitude: numberCell.pipe(latitudeSchema),
+  longitude: numberCell.pipe(longitudeSchema),
+  elevation_m: numberCell,
+  temp_c: numberCell,
+  dewpoint_c: numberCell,
+  wind_dir_degrees: numberCell,
+  wind_speed_kt: numberCell,
+  wind_gust_kt: numberCell,
+  visibility_statute_mi: numberCell,
+  altim_in_hg: numberCell,
+  sea_level_pressure_mb: numberCell,
+  precip_in: numberCell,
+  wx_string: z.string().default(''),
+  sky_cover: z.array(z.string()).catch([]),
+});
+type Row = z.output<typeof rowSchema>;
+
+function weatherCode({ wx_string }: Row): number | null {
+  const overhead = wx_string.replace(NOT_OVERHEAD, '');
+  const id = WEATHER.find(([pattern]) => pattern.test(overhead))?.[1];
+  return id ? CONDITIONS[id].code : null;
+}
+
+/** A clear sky leaves the columns blank, as an unobserved one does, so only the raw report tells them apart. */
+function cloudPct({ sky_cover, raw_text }: Row): number | undefined {
+  const layers = sky_cover.flatMap((cover) => CLOUD_PCT[cover] ?? []);
+  if (layers.length > 0) return Math.max(...layers);
+  return /\b(CLR|SKC|NCD)\b/.test(raw_text) ? 0 : undefined;
+}
+
+/** Only the routine report before the hour covers a whole hour. A working gauge says nothing when it is dry. */
+function pastHourMm({ raw_text, observation_time, precip_in, wx_string }: Row): number | undefined {
+  if (raw_text.startsWith('SPECI') || new Date(observation_time).getUTCMinutes() < 45) return undefined;
+  if (precip_in !== undefined) return precip_in <= TRACE_INCHES ? 0.01 : precip_in * MM_PER_INCH;
+  const hasGauge = /\bAO2A?\b/.test(raw_text) && !/\bPNO\b/.test(raw_text);
+  return hasGauge && !/RA|SN|DZ|PL|UP/.test(wx_string) ? 0 : undefined;
+}
+
+function asReport(row: Row): StationReport {
+  const elevationM = row.elevation_m !== undefined && row.elevation_m < 9000 ? row.elevation_m : null;
+  const altimeterInches =
+    elevationM !== null && elevationM <= ALTIMETER_SERVES_UP_TO_M ? row.altim_in_hg : undefined;
+  const read: StationReport['values'] = {
+    tempC: row.temp_c,
+    dewC: row.dewpoint_c,
+    // North is 360; 0 means calm or variable.
+    windDeg: row.wind_dir_degrees || undefined,
+    windKph: (row.wind_speed_kt ?? NaN) * KPH_PER_KNOT,
+    gustKph: (row.wind_gust_kt ?? NaN) * KPH_PER_KNOT,
+    visKm: (row.visibility_statute_mi ?? NaN) * KM_PER_MILE,
+    pressureMb: row.sea_level_pressure_mb ?? (altimeterInches ?? NaN) * MB_PER_INCH,
+    cloud: cloudPct(row),
+    precipMm: pastHourMm(row),
+  };
+  const sound = METRIC_IDS.filter((metric) => isPlausible(metric, read[metric] ?? NaN));
+  return {
+    id: row.station_id,
+    name: row.station_id,
+    lat: row.latitude,
+    lon: row.longitude,
+    observedAt: Date.parse(row.observation_time),
+    elevationM,
+    values: Object.fromEntries(sound.map((metric) => [metric, tidy(metric, read[metric] ?? null)])),
+    condCode: weatherCode(row),
+  };
+}
+
+/** Reads the world's latest METARs. Each is named by its id. */
+export const readReports = (csv: Buffer): Promise<Parsed<StationReport[]>> =>
+  readCsv(csv, rowSchema.transform(asReport));

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { alertPrefsSchema, DEFAULT_ALERT_PREFS } from '@/core/alerts/preferences';
+import { joinWithAnd } from '@/core/format/words';
 import { coordinatesSchema } from '@/core/geo';
 import { MAX_SAVED_PLACES } from '@/core/places/place';
 import { entitlementSchema, FREE_ENTITLEMENT, isPremium } from '@/core/premium/entitlement';
@@ -32,6 +33,15 @@ const registeredPlaceSchema = coordinatesSchema.extend({
   prefs: alertPrefsSchema.default(DEFAULT_ALERT_PREFS),
 });
 export type RegisteredPlace = z.infer<typeof registeredPlaceSchema>;
+
+const MOST_PLACES_NAMED = 4;
+
+/** "Home and Denver", or "Home, Work, Cabin and 3 more places". */
+export function namePlaces(places: RegisteredPlace[]): string {
+  const names = [...new Set(places.map((place) => place.name))];
+  const rest = names.length > MOST_PLACES_NAMED ? names.splice(MOST_PLACES_NAMED - 1) : [];
+  return joinWithAnd(rest.length > 0 ? [...names, `${rest.length} more places`] : names);
+}
 
 const placesSchema = z
   .array(registeredPlaceSchema)

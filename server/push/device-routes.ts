@@ -1,5 +1,10 @@
 import * as z from 'zod';
-import { receiptSchema, REGISTRATION_LIMITS, registrationSchema } from '@/core/push/registration';
+import {
+  receiptSchema,
+  REGISTRATION_LIMITS,
+  registrationSchema,
+  type RegisteredPlace,
+} from '@/core/push/registration';
 import { MINUTE_MS, toIso } from '@/core/time';
 import { Problem } from '@/server/http/problem';
 import type { Platform } from '@/server/platform/platform';
@@ -11,7 +16,7 @@ import type { PushSenders } from './sender';
 interface Needs {
   senders: PushSenders;
   send(outgoing: Outgoing[]): Promise<void>;
-  onRegistered(): Promise<void>;
+  onRegistered(places: RegisteredPlace[]): Promise<void>;
 }
 
 const PATH = '/v1/devices/:id';
@@ -51,7 +56,7 @@ export function serveDevices({ api, db, clock }: Platform, { senders, send, onRe
     async (request) => {
       const now = clock.now();
       await saveRegistration(db, credentialsOf(request), request.body, now);
-      await onRegistered();
+      await onRegistered(request.body.places);
       return { registeredAt: toIso(now), pushEnabled: senders[request.body.platform] !== undefined };
     },
   );

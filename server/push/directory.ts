@@ -8,7 +8,7 @@ import { stripsOf } from '@/server/geometry/strips';
 export interface Device extends Omit<Registration, 'deviceToken'> {
   id: string;
   /** The agency's zones for each place id, where they are known. */
-  zones?: Record<string, string[]>;
+  zones?: Map<string, string[]>;
 }
 
 export const FEATURES = ['trackedItems', 'rules', 'live'] as const;
@@ -23,7 +23,7 @@ export interface Directory {
   /** Those with a place that has the kind switched on and passes the test, each once. */
   devicesWanting(kind: AlertKind, test: PlacesTest): AsyncGenerator<Device[]>;
   devicesById(ids: string[]): Promise<Device[]>;
-  /** Notes the zones of every registered place at this very position. */
+  /** Notes the zones of every registered place at this very position, and has their devices reviewed. */
   noteZones(point: Coordinates, zones: string[]): Promise<void>;
 }
 
@@ -41,15 +41,19 @@ export const kindBits = (kinds: readonly AlertKind[]): number =>
 
 export function createDirectory({ $client: pool }: Database): Directory {
   async function select(clause: string, values: unknown[]): Promise<Device[]> {
-    const { rows } = await pool.query<{ id: string; registration: Device; zones: Device['zones'] | null }>(
+    const { rows } = await pool.query<{
+      id: string;
+      registration: Device;
+      zones: [string, string[]][] | null;
+    }>(
       `select id, registration,
-         (select json_object_agg(place_id, zones) from device_places
+         (select json_agg(json_build_array(place_id, zones)) from device_places
           where device_id = id and zones is not null) as zones
        from devices where token is not null and ${clause}`,
       values,
     );
     return rows.map(({ id, registration, zones }) =>
-      Object.assign(registration, { id, zones: zones ?? undefined }),
+      Object.assign(registration, { id, zones: zones ? new Map(zones) : undefined }),
     );
   }
   const devicesById = (ids: string[]) => select('id = any($1::uuid[])', [`{${ids.join()}}`]);
@@ -116,9 +120,12 @@ export function createDirectory({ $client: pool }: Database): Directory {
 
     async noteZones({ lat, lon }, zones) {
       await pool.query(
-        `update device_places set zones = $1
-         where band = $2 and lon between $3 and $4 and abs(lat - $5) <= ${COORDINATE_SLACK}
-           and zones is distinct from $1`,
+        `with noted as (
+           update device_places set zones = $1
+           where band = $2 and lon between $3 and $4 and abs(lat - $5) <= ${COORDINATE_SLACK}
+             and zones is distinct from $1 returning device_id)
+         insert into push_reviews (due_at, device_id) select distinct timestamptz 'epoch', device_id from noted
+         on conflict do nothing`,
         [zones, Math.floor(lat), lon - COORDINATE_SLACK, lon + COORDINATE_SLACK, lat],
       );
     },

@@ -1,3 +1,4 @@
+import type { RegisteredPlace } from '@/core/push/registration';
 import type { Platform } from '@/server/platform/platform';
 import { serveDevices } from './device-routes';
 import { createDirectory, type Directory } from './directory';
@@ -10,6 +11,8 @@ import { forgetThePast } from './registry';
 import { createReviews, type Reviewer } from './reviews';
 import type { PushSenders } from './sender';
 
+type PlacesListener = (places: RegisteredPlace[]) => Promise<unknown>;
+
 export interface Push extends Directory {
   /** The one path for news: premium gate, switches, quiet hours, the once-only record and the outbox. */
   notify(notices: Notice[]): Promise<NotifyOutcome[]>;
@@ -19,6 +22,8 @@ export interface Push extends Directory {
   send(outgoing: Outgoing[]): Promise<void>;
   /** Takes back what still waits under the keys. It counts as untold again, and its devices are reviewed. */
   withdraw(keys: string[]): Promise<void>;
+  /** Called with a registration's places once it is stored, before the phone gets its answer. */
+  onRegister(listener: PlacesListener): void;
   /** Called on a worker with devices that have just registered, or whose quiet hours held something. */
   onReview(reviewer: Reviewer): void;
   /** Does in this process what workers do by themselves, and waits: due reviews, then the outbox. */
@@ -29,6 +34,7 @@ export async function createPush(platform: Platform, { senders }: { senders: Pus
   const { db, clock, jobs } = platform;
   await platform.migrate('push');
   const directory = createDirectory(db);
+  const placesListeners: PlacesListener[] = [];
   const reviewers: Reviewer[] = [];
   const reviews = createReviews(platform, directory, reviewers);
   const dispatch = createDispatch(platform, senders, reviews);
@@ -39,7 +45,12 @@ export async function createPush(platform: Platform, { senders }: { senders: Pus
     await dispatch.prompt();
   }
 
-  serveDevices(platform, { senders, send, onRegistered: reviews.prompt });
+  async function onRegistered(places: RegisteredPlace[]) {
+    for (const listener of placesListeners) await listener(places);
+    await reviews.prompt();
+  }
+
+  serveDevices(platform, { senders, send, onRegistered });
   jobs.cron('push-forget', '17 * * * *', () => forgetThePast(db, clock.now()));
 
   return {
@@ -55,6 +66,7 @@ export async function createPush(platform: Platform, { senders }: { senders: Pus
       if (records.length > 0) await writeRecords(db, records, clock.now());
     },
     withdraw: (keys) => expire(db, keys),
+    onRegister: (listener) => void placesListeners.push(listener),
     onReview: (reviewer) => void reviewers.push(reviewer),
     async flush() {
       await reviews.run();

@@ -22,7 +22,7 @@ export function createOfficialSources(platform: Platform): Sources {
     forecast: officialForecastSources(fetcher, clock),
     grids: officialGridSources(fetcher, clock),
     minutes: radarMinutes,
-    alerts: officialAlertSources(fetcher, clock),
+    alerts: officialAlertSources(fetcher),
     storms: officialStormSource(fetcher),
     fires: officialFireSources(fetcher, clock),
     tides: officialTideSource(fetcher),

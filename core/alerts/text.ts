@@ -1,0 +1,56 @@
+import { capitalize } from '@/core/format/words';
+
+export interface Paragraph {
+  /** "What", from the NWS's "* WHAT...". */
+  label: string | null;
+  text: string;
+}
+
+/** The NWS breaks its lines near this width, a habit from teleprinters. */
+const TELEPRINTER_WIDTH = 62;
+const WIDEST_WRAPPED_LINE = 80;
+const LABEL = /^(?:\* )?([A-Z][A-Z /]{2,40})\.\.\.\s*(\S[^]*)$/;
+
+/** Joins only lines that were broken for lack of room, so that lists and tables keep their shape. */
+function unwrap(block: string): string {
+  const lines = block.split('\n').map((line) => line.trim());
+  if (lines.some((line) => line.length > WIDEST_WRAPPED_LINE)) return lines.join('\n');
+  return lines.reduce((text, line, index) => {
+    const wasFull = `${lines[index - 1]} ${line.split(' ')[0]}`.length > TELEPRINTER_WIDTH;
+    return `${text}${wasFull && !/^[-*] /.test(line) ? ' ' : '\n'}${line}`;
+  });
+}
+
+/** An agency's text laid out for a narrow screen. Every word stays as it was written. */
+export function paragraphsOf(agencyText: string): Paragraph[] {
+  return agencyText
+    .split(/\n\s*\n/)
+    .map((block) => unwrap(block.trim()))
+    .filter(Boolean)
+    .map((block) => {
+      const [, label, text] = LABEL.exec(block) ?? [];
+      return label && text
+        ? { label: capitalize(label.toLowerCase()), text }
+        : { label: null, text: block.replace(/^\* /, '') };
+    });
+}
+
+const firstSentence = (text: string) =>
+  (/^[^]{12,}?[.!?](?=\s|$)/.exec(text)?.[0] ?? text).replace(/\s+/g, ' ');
+
+/** The hazard and the first thing to do, in the agency's own words. */
+export function gistOf({
+  description,
+  instruction,
+}: {
+  description: string;
+  instruction: string | null;
+}): string {
+  const paragraphs = paragraphsOf(description);
+  const hazard = paragraphs.find(({ label }) => label === 'What' || label === 'Hazard');
+  const [advice] = paragraphsOf(instruction ?? '');
+  const opening = paragraphs.find(({ text }) => /[a-z][.!](\s|$)/.test(text));
+  return [hazard ?? opening, advice]
+    .flatMap((paragraph) => (paragraph ? firstSentence(paragraph.text) : []))
+    .join(' ');
+}

@@ -1,0 +1,75 @@
+import { hash } from 'node:crypto';
+import { HOUR_MS } from '@/core/time';
+import { sharesZone, type AlertEvent } from './event';
+import type { Bulletin } from './source';
+
+/** A daily alert is often renewed a little after the last one has run out. */
+const REISSUE_GAP_MS = HOUR_MS;
+
+const newEvent = (source: string, first: Bulletin): AlertEvent => ({
+  id: `${source}-${hash('sha1', first.id).slice(0, 16)}`,
+  source,
+  keys: [],
+  parts: [],
+  log: [],
+  retired: [],
+  endedAt: null,
+  retractions: 0,
+});
+
+/** Agencies reuse event numbers, as at the new year. */
+const reusesKeyOf = (event: AlertEvent, bulletin: Bulletin) =>
+  bulletin.role === 'opens' &&
+  event.endedAt !== null &&
+  event.log.every(({ sentAt }) => sentAt < bulletin.sentAt) &&
+  (event.retired.length === event.log.length || event.log.every(({ endsAt }) => endsAt <= bulletin.sentAt));
+
+function isReissueOf(earlier: Bulletin, bulletin: Bulletin): boolean {
+  if (earlier.event !== bulletin.event || earlier.endsAt + REISSUE_GAP_MS < bulletin.sentAt) return false;
+  const repeatsText = bulletin.eventKey === null && earlier.description === bulletin.description;
+  return (bulletin.mayBeReissue || repeatsText) && sharesZone(earlier, bulletin);
+}
+
+/** Sorts a feed's bulletins by the event that each is about. Every known event has an entry. */
+export function sortIntoEvents(
+  source: string,
+  known: AlertEvent[],
+  bulletins: Bulletin[],
+): Map<AlertEvent, Bulletin[]> {
+  const listed = new Map(known.map((event): [AlertEvent, Bulletin[]] => [event, []]));
+  const byBulletin = new Map<string, AlertEvent>();
+  const byKey = new Map<string, AlertEvent>();
+  for (const event of known.toSorted((a, b) => (a.log[0]?.sentAt ?? 0) - (b.log[0]?.sentAt ?? 0))) {
+    for (const { id } of event.log) byBulletin.set(id, event);
+    for (const key of event.keys) byKey.set(key, event);
+  }
+
+  function named(bulletin: Bulletin) {
+    // With a key of its own, a warning is apart from the watch that it refers to.
+    if (bulletin.eventKey === null) return bulletin.references.map((id) => byBulletin.get(id)).find(Boolean);
+    const event = byKey.get(bulletin.eventKey);
+    return event && !reusesKeyOf(event, bulletin) ? event : undefined;
+  }
+
+  function reissued(bulletin: Bulletin) {
+    if (bulletin.eventKey !== null && !bulletin.mayBeReissue) return undefined;
+    for (const [event, others] of listed) {
+      if ((event.endedAt ?? Infinity) + REISSUE_GAP_MS < bulletin.sentAt) continue;
+      if ([...event.parts, ...others].some((earlier) => isReissueOf(earlier, bulletin))) return event;
+    }
+    return undefined;
+  }
+
+  const oldestFirst = bulletins.toSorted(
+    (a, b) => a.sentAt - b.sentAt || Number(b.mayBeReissue) - Number(a.mayBeReissue),
+  );
+  for (const bulletin of oldestFirst) {
+    const event =
+      byBulletin.get(bulletin.id) ?? named(bulletin) ?? reissued(bulletin) ?? newEvent(source, bulletin);
+    const others = listed.get(event) ?? [];
+    if (!others.some(({ id }) => id === bulletin.id)) listed.set(event, [...others, bulletin]);
+    byBulletin.set(bulletin.id, event);
+    if (bulletin.eventKey !== null) byKey.set(bulletin.eventKey, event);
+  }
+  return listed;
+}

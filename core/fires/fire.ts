@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { coordinatesSchema } from '@/core/geo';
+import { latitudeSchema, longitudeSchema, type Coordinates } from '@/core/geo';
 import { polygonsSchema } from '@/core/shapes';
 import { smokeSightingSchema } from './smoke';
 
@@ -9,8 +9,9 @@ export const fireSummarySchema = z.object({
   kind: z.enum(['wildfire', 'complex', 'prescribed']),
   acres: z.number().nullable(),
   containedPct: z.number().nullable(),
-  /** Where it began. */
-  ...coordinatesSchema.shape,
+  /** Where it began. A few records give no position. */
+  lat: latitudeSchema.nullable(),
+  lon: longitudeSchema.nullable(),
   state: z.string().nullable(),
   county: z.string().nullable(),
   cause: z.string().nullable(),
@@ -21,6 +22,10 @@ export const fireSummarySchema = z.object({
   active: z.boolean(),
 });
 export type FireSummary = z.infer<typeof fireSummarySchema>;
+
+export const isLocated = <Fire extends Pick<FireSummary, 'lat' | 'lon'>>(
+  fire: Fire,
+): fire is Fire & Coordinates => fire.lat !== null && fire.lon !== null;
 
 export const perimeterSchema = z.object({
   geometry: polygonsSchema,

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { coordinatesSchema } from '@/core/geo';
 import { polygonsSchema } from '@/core/shapes';
 import { fireSummarySchema } from './fire';
 
@@ -8,7 +9,7 @@ export type FireOutlines = z.infer<typeof outlinesSchema>;
 /** Every active fire, with outlines only as fine as a map of several states can show. */
 export const fireOverlaySchema = z.object({
   fires: z.array(
-    fireSummarySchema.pick({ id: true, name: true, kind: true, acres: true, lat: true, lon: true }),
+    fireSummarySchema.pick({ id: true, name: true, kind: true, acres: true }).extend(coordinatesSchema.shape),
   ),
   perimeters: outlinesSchema,
   checkedAt: z.iso.datetime(),

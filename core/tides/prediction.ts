@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { skySchema } from '@/core/forecast/snapshot';
 import { tideStationSchema } from './station';
 
 export const tidePredictionSchema = z.object({
@@ -11,7 +12,7 @@ export const tidePredictionSchema = z.object({
 export type TidePrediction = z.infer<typeof tidePredictionSchema>;
 
 /** A calendar day at the station. */
-export const tideDaySchema = z.object({
+export const tideDaySchema = skySchema.extend({
   date: z.iso.date(),
   startsAt: z.iso.datetime(),
   endsAt: z.iso.datetime(),

@@ -1,4 +1,4 @@
-import { NEARBY_FIRES_KM, type FireReach, type NearbyFire } from '@/core/fires/fire';
+import { isLocated, NEARBY_FIRES_KM, type FireReach, type NearbyFire } from '@/core/fires/fire';
 import type { FireOutlines, FireOverlay } from '@/core/fires/overlay';
 import { reachOf } from '@/core/fires/reach';
 import { kmBetween, type Coordinates } from '@/core/geo';
@@ -6,9 +6,11 @@ import { clamp, roundTo } from '@/core/numbers';
 import { boundsOf, type Bounds } from '@/core/shapes';
 import { simplifyOutline } from '@/server/sources/outlines';
 import { summaryOf } from './record';
+import type { Incident } from './source';
 import type { FireRecord } from './tables';
 
 export interface ActiveFire extends FireRecord {
+  incident: Incident & Coordinates;
   bounds: Bounds;
   reachFrom(place: Coordinates): FireReach;
 }
@@ -18,16 +20,20 @@ const OVERVIEW_TOLERANCE_DEG = 0.008;
 const MOST_NEARBY = 8;
 const LARGE_ACRES = 100;
 
-export function prepareFire(record: FireRecord): ActiveFire {
-  const { incident, perimeter } = record;
-  return {
-    ...record,
-    bounds: boundsOf(perimeter?.geometry.coordinates.flat(2) ?? [[incident.lon, incident.lat]]),
-    reachFrom: reachOf({ ...incident, perimeter }),
-  };
-}
+/** Those that have a position, made ready to be measured from. */
+export const prepareFires = (records: FireRecord[]): ActiveFire[] =>
+  records.flatMap(({ incident, perimeter, ...record }) => {
+    if (!isLocated(incident)) return [];
+    return {
+      ...record,
+      incident,
+      perimeter,
+      bounds: boundsOf(perimeter?.geometry.coordinates.flat(2) ?? [[incident.lon, incident.lat]]),
+      reachFrom: reachOf({ ...incident, perimeter }),
+    };
+  });
 
-export const overviewOf = (fires: FireRecord[]): Omit<FireOverlay, 'checkedAt'> => ({
+export const overviewOf = (fires: ActiveFire[]): Omit<FireOverlay, 'checkedAt'> => ({
   fires: fires.map(({ incident: { id, name, kind, acres, lat, lon } }) => ({
     id,
     name,

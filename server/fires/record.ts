@@ -1,5 +1,7 @@
-import type { FireSummary, GrowthPoint } from '@/core/fires/fire';
+import { isLocated, type FireSummary, type GrowthPoint, type Perimeter } from '@/core/fires/fire';
 import { advanceStatus } from '@/core/fires/status';
+import { wrapLongitude } from '@/core/geo';
+import { boundsOf } from '@/core/shapes';
 import { toIso } from '@/core/time';
 import { countChange } from '@/server/tracking/change';
 import type { FireReport, Incident } from './source';
@@ -26,10 +28,23 @@ function withGrowth(growth: GrowthPoint[], { acres, containedPct, updatedAt }: I
   return [...earlier, { time, acres, containedPct }].slice(-MOST_GROWTH_POINTS);
 }
 
-/** A fire's record after a report of it. It keeps its last perimeter until another is mapped. */
+function middleOf(perimeter: Perimeter | null) {
+  if (!perimeter) return { lat: null, lon: null };
+  const [west, south, east, north] = boundsOf(perimeter.geometry.coordinates.flat(2));
+  return { lat: (south + north) / 2, lon: wrapLongitude((west + east) / 2) };
+}
+
+/** A fire's record after a report of it. It keeps its last position and perimeter until others are given. */
 export function recordFire(before: FireRecord | undefined, report: FireReport, nowMs: number): FireRecord {
   const perimeter = report.perimeter ?? before?.perimeter ?? null;
-  const incident = { ...report.incident, acres: report.incident.acres ?? perimeter?.mappedAcres ?? null };
+  const { lat, lon } =
+    [report.incident, before?.incident ?? report.incident].find(isLocated) ?? middleOf(perimeter);
+  const incident = {
+    ...report.incident,
+    lat,
+    lon,
+    acres: report.incident.acres ?? perimeter?.mappedAcres ?? null,
+  };
   const { status, change } = advanceStatus(before?.status, incident);
   return {
     id: incident.id,

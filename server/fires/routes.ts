@@ -1,5 +1,11 @@
 import * as z from 'zod';
-import { fireDetailSchema, fireListSchema, nearbyFiresSchema, type FireDetail } from '@/core/fires/fire';
+import {
+  fireDetailSchema,
+  fireListSchema,
+  isLocated,
+  nearbyFiresSchema,
+  type FireDetail,
+} from '@/core/fires/fire';
 import { finePerimetersSchema, fireOverlaySchema, WIDEST_DETAIL_DEG } from '@/core/fires/overlay';
 import type { SmokeSighting } from '@/core/fires/smoke';
 import type { Coordinates } from '@/core/geo';
@@ -87,7 +93,8 @@ export function serveFires(
     const fire = all.find(({ id }) => id === params.id);
     if (!fire) throw new Problem(404, 'No fire has this id.');
     const { perimeter, growth, incident } = fire;
-    return { ...summaryOf(fire), perimeter, growth, wind: await windAt(incident), checkedAt, credit };
+    const wind = isLocated(incident) ? await windAt(incident) : null;
+    return { ...summaryOf(fire), perimeter, growth, wind, checkedAt, credit };
   });
 
   api.get(

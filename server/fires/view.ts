@@ -3,7 +3,7 @@ import { describeArea } from '@/server/places/areas';
 import type { Platform } from '@/server/platform/platform';
 import { createFeedView } from '@/server/tracking/feed-view';
 import { createNameSearch } from '@/server/tracking/name-search';
-import { overviewOf, prepareFire } from './active-fires';
+import { overviewOf, prepareFires } from './active-fires';
 import { summaryOf } from './record';
 import type { Incident } from './source';
 import { fires, type FireRecord } from './tables';
@@ -22,11 +22,12 @@ export const createFireView = (platform: Platform, credit: string) =>
     const all = await platform.db.select().from(fires).orderBy(fires.id);
     const active = all.filter((fire) => fire.active).sort((a, b) => weightOf(b) - weightOf(a));
     const summaries = active.map(summaryOf);
+    const located = prepareFires(active);
     return {
       all,
-      active: active.map(prepareFire),
+      active: located,
       list: prepareJson({ fires: summaries, checkedAt, credit }),
-      overview: prepareJson({ ...overviewOf(active), checkedAt }),
+      overview: prepareJson({ ...overviewOf(located), checkedAt }),
       search: createNameSearch(summaries, searchText, 'fires wildfires'),
     };
   });

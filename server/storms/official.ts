@@ -1,9 +1,7 @@
-import type { Clock } from '@/core/time';
 import type { FeedCheck, Fetcher } from '@/server/feeds/fetcher';
 import { createNhcSource } from '@/server/sources/nhc/nhc';
-import type { StormSource } from './source';
 
-export const officialStormSource: (fetcher: Fetcher, clock: Clock) => StormSource = createNhcSource;
+export const officialStormSource = createNhcSource;
 
 export const stormFeedChecks = (fetcher: Fetcher): FeedCheck[] => [
   {

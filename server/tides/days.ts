@@ -2,6 +2,7 @@ import moment from 'moment-timezone';
 import type { TideDay } from '@/core/tides/prediction';
 import type { TideStation } from '@/core/tides/station';
 import { toIso } from '@/core/time';
+import { calendarDays } from '@/server/forecast/calendar';
 import type { Span } from './source';
 
 /** Calendar days at a station, from a date or from the day that holds a time. */
@@ -10,11 +11,14 @@ export function daysAt(
   first: string | number,
   count: number,
 ): { days: TideDay[]; span: Span } {
-  const midnight = (days: number) => moment.tz(first, station.timeZone).add(days, 'days').startOf('day');
-  const days = Array.from({ length: count }, (_, index) => ({
-    date: midnight(index).format('YYYY-MM-DD'),
-    startsAt: toIso(+midnight(index)),
-    endsAt: toIso(+midnight(index + 1)),
-  }));
-  return { days, span: { fromMs: +midnight(0), toMs: +midnight(count) } };
+  const days = calendarDays(station, station.timeZone, moment.tz(first, station.timeZone).valueOf(), count);
+  return {
+    days: days.map(({ date, startMs, endMs, sky }) => ({
+      date,
+      startsAt: toIso(startMs),
+      endsAt: toIso(endMs),
+      ...sky,
+    })),
+    span: { fromMs: days[0]!.startMs, toMs: days.at(-1)!.endMs },
+  };
 }

@@ -1,10 +1,10 @@
-import { DAY_MS, type Clock } from '@/core/time';
+import { DAY_MS } from '@/core/time';
 import type { FeedCheck, Fetcher } from '@/server/feeds/fetcher';
 import { createCoopsProvider } from '@/server/sources/coops/coops';
 import { harmonicProvider } from '@/server/sources/harmonics/harmonics';
 import type { TideSource } from './source';
 
-export const officialTideSource: (fetcher: Fetcher, clock: Clock) => TideSource = (fetcher) => ({
+export const officialTideSource = (fetcher: Fetcher): TideSource => ({
   packaged: harmonicProvider,
   agencies: [createCoopsProvider(fetcher)],
 });

@@ -8,12 +8,14 @@ import { noise } from '@/dev/atmosphere/noise';
 import type { BurningFire } from '@/dev/atmosphere/smoke';
 import type { Incident } from '@/server/fires/source';
 
+export type SampleFire = Incident & Coordinates;
+
 const KM2_PER_ACRE = 0.004047;
 const CORNERS = 180;
 /** Crews map only the larger fires. */
 const MAPPED_FROM_ACRES = 300;
 
-const DETAILS: Record<string, Partial<Incident>> = {
+const DETAILS: Record<string, Partial<SampleFire>> = {
   'granite-creek': { county: 'Plumas', containedPct: 35, personnel: 2140, cause: 'Natural' },
   'sawtooth-ridge': { county: 'Los Angeles', containedPct: 60, personnel: 890, cause: 'Human' },
   'cinder-butte': { county: 'Deschutes', containedPct: 20, personnel: 1265, cause: 'Natural' },
@@ -28,7 +30,7 @@ const SMALL_FIRES: BurningFire[] = [
   { id: 'pine-flat', name: 'Pine Flat RX', state: 'CO', lat: 39.36, lon: -105.33, acres: 120 },
 ];
 
-export const newIncident = (fire: Omit<BurningFire, 'state'>, nowMs: number): Incident => ({
+export const newIncident = (fire: Omit<BurningFire, 'state'>, nowMs: number): SampleFire => ({
   kind: 'wildfire',
   containedPct: null,
   state: null,
@@ -40,7 +42,7 @@ export const newIncident = (fire: Omit<BurningFire, 'state'>, nowMs: number): In
   ...fire,
 });
 
-export const usualIncidents = (smoking: readonly BurningFire[], nowMs: number): Incident[] =>
+export const usualIncidents = (smoking: readonly BurningFire[], nowMs: number): SampleFire[] =>
   [...smoking, ...SMALL_FIRES].map((fire) => ({
     ...newIncident(fire, floorTo(nowMs - HOUR_MS, HOUR_MS)),
     ...DETAILS[fire.id],
@@ -48,7 +50,7 @@ export const usualIncidents = (smoking: readonly BurningFire[], nowMs: number): 
   }));
 
 /** A fire as it was reported some days ago. */
-export function asItWas(incident: Incident, daysAgo: number): Incident {
+export function asItWas(incident: SampleFire, daysAgo: number): SampleFire {
   if (daysAgo === 0) return incident;
   const { acres, containedPct, updatedAt } = incident;
   return {
@@ -68,7 +70,7 @@ function stepFrom({ lat, lon }: Coordinates, bearingRad: number, km: number): Co
 }
 
 /** A ragged outline of about the fire's area, drawn out to the northeast of its origin. */
-export function perimeterOf(incident: Incident): Perimeter | null {
+export function perimeterOf(incident: SampleFire): Perimeter | null {
   const { acres, name, updatedAt } = incident;
   if (acres === null || acres < MAPPED_FROM_ACRES) return null;
   const radiusKm = Math.sqrt((acres * KM2_PER_ACRE) / Math.PI);
@@ -87,7 +89,7 @@ export function perimeterOf(incident: Incident): Perimeter | null {
 }
 
 /** Slides a fire along the line from a place until its nearest edge is `km` away. */
-export function movedTo(incident: Incident, place: Coordinates, km: number): Incident {
+export function movedTo(incident: SampleFire, place: Coordinates, km: number): SampleFire {
   const bearing = toRadians(bearingBetween(place, incident));
   let [moved, originKm] = [incident, km + 50];
   for (let tries = 0; tries < 8; tries++) {

@@ -3,10 +3,10 @@ import { longitudeSchema } from '@/core/geo';
 import { toIso } from '@/core/time';
 import type { StandInKit } from '@/dev/server/kit';
 import { SMOKE_FEED } from '@/server/fires/smoke';
-import type { FireSources, Incident } from '@/server/fires/source';
+import type { FireSources } from '@/server/fires/source';
 import { FIRE_FEED } from '@/server/fires/view';
 import type { Server } from '@/server/server';
-import { asItWas, movedTo, newIncident, perimeterOf, usualIncidents } from './burning';
+import { asItWas, movedTo, newIncident, perimeterOf, usualIncidents, type SampleFire } from './burning';
 import { sampleSmokeSource } from './smoke';
 
 const DAYS_OF_HISTORY = 6;
@@ -21,7 +21,7 @@ export function sampleFireSources(kit: StandInKit): FireSources {
 
   const poll = ({ platform }: Server) => platform.jobs.runNow(FIRE_FEED);
   const pollSmoke = ({ platform }: Server) => platform.jobs.runNow(SMOKE_FEED);
-  function report(incident: Incident, server: Server) {
+  function report(incident: SampleFire, server: Server) {
     burning.set(incident.id, { ...incident, updatedAt: toIso(clock.now()) });
     return poll(server);
   }

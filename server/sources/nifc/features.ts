@@ -1,8 +1,7 @@
 import * as z from 'zod';
-import { coordinatesSchema, wrapLongitude, type Coordinates } from '@/core/geo';
+import { coordinatesSchema, type Coordinates } from '@/core/geo';
 import { roundTo } from '@/core/numbers';
 import { toIso } from '@/core/time';
-import { boundsOf } from '@/core/shapes';
 import type { FireReport, Incident } from '@/server/fires/source';
 import { tidyCapitals } from '@/server/sources/names';
 import { outlineSchema } from '@/server/sources/outlines';
@@ -55,16 +54,17 @@ export const PERIMETER_FIELDS = [
 const pointAt = (lon: unknown, lat: unknown): Coordinates | undefined =>
   lon === 0 && lat === 0 ? undefined : coordinatesSchema.safeParse({ lat, lon }).data;
 
-const firstReportedAt = (fields: Attributes) => pointAt(fields.InitialLongitude, fields.InitialLatitude);
-
-const toIncident = (fields: Attributes, origin: Coordinates): Incident => ({
+const toIncident = (
+  fields: Attributes,
+  origin = pointAt(fields.InitialLongitude, fields.InitialLatitude),
+): Incident => ({
   id: fields.IrwinID,
   name: tidyCapitals(fields.IncidentName ?? 'Unnamed'),
   kind: KINDS[fields.IncidentTypeCategory],
   acres: fields.IncidentSize,
   containedPct: fields.ContainmentDateTime ? 100 : fields.PercentContained,
-  lat: roundTo(origin.lat, 5),
-  lon: roundTo(origin.lon, 5),
+  lat: origin ? roundTo(origin.lat, 5) : null,
+  lon: origin ? roundTo(origin.lon, 5) : null,
   state: fields.POOState?.replace(/^US-/, '') ?? null,
   county: fields.POOCounty,
   cause: fields.FireCause,
@@ -78,13 +78,9 @@ export const incidentFeatureSchema = z
     geometry: orUnknown(z.object({ coordinates: z.array(z.unknown()) })),
     properties: attributesSchema,
   })
-  .transform(({ geometry, properties }, context) => {
-    const [lon, lat] = geometry?.coordinates ?? [];
-    const origin = pointAt(lon, lat) ?? firstReportedAt(properties);
-    if (origin) return toIncident(properties, origin);
-    context.addIssue({ code: 'custom', path: ['geometry'], message: 'gives no position' });
-    return z.NEVER;
-  });
+  .transform(({ geometry, properties }) =>
+    toIncident(properties, pointAt(geometry?.coordinates[0], geometry?.coordinates[1])),
+  );
 
 export const perimeterFeatureSchema = z
   .object({ geometry: outlineSchema, properties: mappingSchema.loose() })
@@ -98,10 +94,8 @@ export const perimeterFeatureSchema = z
       context.addIssue({ code: 'custom', path: ['poly_IRWINID'], message: 'names no fire' });
       return z.NEVER;
     }
-    const [west, south, east, north] = boundsOf(geometry.coordinates[0]?.[0] ?? []);
-    const middle = { lat: (south + north) / 2, lon: wrapLongitude((west + east) / 2) };
     return {
-      incident: toIncident(fields, firstReportedAt(fields) ?? middle),
+      incident: toIncident(fields),
       perimeter: {
         geometry,
         mappedAt: mapping.poly_PolygonDateTime ?? mapping.poly_DateCurrent,

@@ -1,0 +1,149 @@
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { DEFAULT_ALERT_PREFS } from '@/core/alerts/preferences';
+import { readLiveData } from '@/core/live/data-message';
+import { unknownNextHour } from '@/core/precipitation/minutes';
+import { precipitationTiming } from '@/core/precipitation/timing';
+import { MINUTE_MS } from '@/core/time';
+import { createLivePrecipitation, LIVE_JOB } from '@/server/live/live';
+import { createApnsSender } from '@/server/push/apns';
+import { createPush } from '@/server/push/push';
+import { startApnsServer } from '@/test/support/apns-server';
+import { HOME, LIFETIME, recordingSenders, registerDevice } from '@/test/support/devices';
+import { createTestPlatform, stoppedClock } from '@/test/support/platform';
+import { hourWithShowers } from './showers';
+
+/** 14:00 in Denver. */
+const START = Date.parse('2026-06-10T20:00:00Z');
+const [START_TOKEN, FIRST_TOKEN] = ['a', 'b'].map((digit) => digit.repeat(64));
+const LIVE = { enabled: true, startToken: START_TOKEN, activityToken: null };
+
+async function serverWith(showers, fields = {}) {
+  const clock = stoppedClock(START);
+  const radar = { isUp: true };
+  const [apns, platform] = await Promise.all([startApnsServer(), createTestPlatform({ clock })]);
+  onTestFinished(() => platform.stop().then(apns.close));
+
+  const hourNow = () =>
+    radar.isUp ? hourWithShowers(START, showers, clock.now()) : unknownNextHour(clock.now());
+  const nowcast = {
+    nextHourAt: async () => hourNow(),
+    scan: async () => ({ timingAt: () => precipitationTiming(hourNow(), clock.now()) }),
+  };
+  const android = recordingSenders();
+  const push = await createPush(platform, {
+    senders: { ...android.senders, ios: createApnsSender(apns.options) },
+  });
+  await createLivePrecipitation(platform, { nowcast, push });
+  const phone = await registerDevice(platform, {
+    entitlement: LIFETIME,
+    activePlaceId: HOME.id,
+    live: LIVE,
+    ...fields,
+  });
+  await push.flush();
+
+  async function pass(minutes) {
+    for (let minute = 0; minute < minutes; minute++) {
+      clock.advance(MINUTE_MS);
+      await platform.jobs.runNow(LIVE_JOB);
+      await push.flush();
+    }
+  }
+  const pushes = () =>
+    apns.received.map(
+      ({ payload: { aps } }) =>
+        `${(aps.timestamp * 1000 - START) / MINUTE_MS} ${aps.event}: ${JSON.parse(aps['content-state'].props).sentence}`,
+    );
+  return { apns, android, phone, radar, pass, pushes };
+}
+
+describe('live precipitation with the app closed', () => {
+  it('follows a shower through start, update and end pushes, each under 4 KB', async () => {
+    const { apns, phone, pass, pushes } = await serverWith([[12, 24]], {
+      places: [{ ...HOME, name: '"雨'.repeat(60) }],
+    });
+    await phone.update({ live: { ...LIVE, activityToken: FIRST_TOKEN } });
+    await pass(30);
+
+    expect(pushes()).toEqual([
+      '0 start: Rain starts in 12 min',
+      '5 update: Rain starts in 7 min',
+      '10 update: Rain starts in 2 min',
+      '12 update: Rain stops in 12 min',
+      '17 update: Rain stops in 7 min',
+      '22 update: Rain stops in 2 min',
+      '24 end: Dry for the next hour',
+    ]);
+    const [start, ...rest] = apns.received;
+    expect(start).toMatchObject({
+      token: START_TOKEN,
+      payload: {
+        aps: { 'attributes-type': 'LiveActivityAttributes', 'stale-date': START / 1000 + 600, alert: {} },
+      },
+    });
+    expect(new Set(rest.map(({ token }) => token))).toEqual(new Set([FIRST_TOKEN]));
+    expect(Math.max(...apns.received.map(({ bytes }) => bytes))).toBeLessThan(4096);
+  });
+
+  it("starts afresh for the next shower, though the registration still holds the ended one's token", async () => {
+    const { phone, pass, pushes } = await serverWith([
+      [1, 3],
+      [66, 80],
+    ]);
+    await phone.update({ live: { ...LIVE, activityToken: FIRST_TOKEN } });
+    await pass(14);
+    expect(pushes().slice(-2)).toEqual(['3 end: Dry for the next hour', '7 start: Rain starts in 59 min']);
+  });
+
+  it('never starts a second one beside one that it cannot reach', async () => {
+    const { pass, pushes } = await serverWith([
+      [1, 3],
+      [66, 80],
+    ]);
+    await pass(12);
+    expect(pushes()).toEqual(['0 start: Rain starts in 1 min']);
+  });
+
+  it('takes over one that the phone started, and ends it when it is switched off', async () => {
+    const live = { ...LIVE, activityToken: FIRST_TOKEN };
+    const { phone, pass, pushes } = await serverWith([[12, 24]], { live });
+    await phone.update({ live: { ...live, enabled: false } });
+    await pass(7);
+    expect(pushes().map((line) => line.split(':')[0])).toEqual(['0 update', '1 end']);
+  });
+
+  it('waits for quiet hours to end', async () => {
+    const prefs = { ...DEFAULT_ALERT_PREFS, quietStart: '13:00', quietEnd: '14:03' };
+    const { pass, pushes } = await serverWith([[12, 24]], { places: [{ ...HOME, prefs }] });
+    await pass(4);
+    expect(pushes()).toEqual(['3 start: Rain starts in 9 min']);
+  });
+
+  it('sends nothing to a free phone', async () => {
+    const { pass, pushes } = await serverWith([[12, 24]], { entitlement: undefined });
+    await pass(2);
+    expect(pushes()).toEqual([]);
+  });
+
+  it('lets it go stale, and does not call it dry, when radar stops', async () => {
+    const { radar, pass, pushes } = await serverWith([[12, 24]], {
+      live: { ...LIVE, activityToken: FIRST_TOKEN },
+    });
+    radar.isUp = false;
+    await pass(36);
+    expect(pushes()).toEqual(['0 update: Rain starts in 12 min', '35 end: Next hour unknown']);
+  });
+
+  it("draws and removes Android's ongoing notification with silent pushes", async () => {
+    const { android, pass } = await serverWith([[2, 4]], {
+      platform: 'android',
+      live: { ...LIVE, startToken: null },
+    });
+    await pass(5);
+    expect(android.sent.map(({ message }) => readLiveData(message.data))).toMatchObject([
+      { sentence: 'Rain starts in 2 min' },
+      { sentence: 'Rain stops in 2 min' },
+      null,
+    ]);
+  });
+});

@@ -10,6 +10,8 @@ export interface MetricDisplay {
   label: string;
   quantity: Quantity;
   scale?: ColorScale;
+  /** Whether it is charted as a bar for each hour, rather than a curve. */
+  bars?: boolean;
   /** Values that its axis always includes, so that a quiet day looks quiet. */
   axisIncludes?: readonly number[];
   /** The least range that its axis spans, for the same reason. */
@@ -30,13 +32,13 @@ export const METRIC_DISPLAY: Record<MetricId, MetricDisplay> = {
   gustKph: { label: 'Gusts', ...wind },
   windDeg: { label: 'From', quantity: 'angle' },
   pressureMb: { label: 'Pressure', quantity: 'pressure', scale: SCALES.pressure, axisSpan: 12 },
-  cloud: { label: 'Clouds', ...percent, scale: SCALES.clouds },
+  cloud: { label: 'Clouds', ...percent, scale: SCALES.clouds, bars: true },
   visKm: { label: 'Visibility', quantity: 'distance', scale: SCALES.visibility, axisIncludes: [0, 16] },
   uv: { label: 'UV', quantity: 'index', scale: SCALES.uv, axisIncludes: [0, 6] },
   popPct: { label: 'Chance', ...percent },
-  precipMm: { label: 'Amount', quantity: 'rain', scale: SCALES.rain, axisIncludes: [0, 2.5] },
-  snowMm: { label: 'Snow', quantity: 'snow', axisIncludes: [0, 20] },
-  aqi: { label: 'AQI', quantity: 'index', scale: SCALES.aqi, axisIncludes: [0, 100] },
+  precipMm: { label: 'Amount', quantity: 'rain', scale: SCALES.rain, bars: true, axisIncludes: [0, 2.5] },
+  snowMm: { label: 'Snow', quantity: 'snow', bars: true, axisIncludes: [0, 20] },
+  aqi: { label: 'AQI', quantity: 'index', scale: SCALES.aqi, bars: true, axisIncludes: [0, 100] },
   pm25: { label: 'PM2.5', quantity: 'concentration', axisIncludes: [0, 20] },
   smokeUgM3: { label: 'Smoke', quantity: 'concentration', scale: SCALES.smoke, axisIncludes: [0, 20] },
 };

@@ -44,3 +44,6 @@ export function sayDay({ today }: Outlook, date: string): string {
   const name = formatDay(date, today, 'long');
   return Math.abs(daysBetween(today, date)) <= 1 ? name.toLowerCase() : `on ${name}`;
 }
+
+/** What follows "the next": "hour", "6 hours". */
+export const sayHours = (count: number): string => (count === 1 ? 'hour' : `${count} hours`);

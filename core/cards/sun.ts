@@ -1,10 +1,24 @@
 import type { Day } from '@/core/forecast/snapshot';
-import { DAY_MS } from '@/core/time';
+import { DASH } from '@/core/format/quantity';
+import { formatDuration, formatTime } from '@/core/format/time';
+import { DAY_MS, MINUTE_MS } from '@/core/time';
+import type { Outlook } from './outlook';
+import type { Fact } from './topic';
 
 /** Null on the one day a year when the sun rises without setting, or the reverse. */
 export function daylightMs({ polar, sunrise, sunset }: Day): number | null {
   if (polar) return polar === 'day' ? DAY_MS : 0;
   return sunrise && sunset ? Date.parse(sunset) - Date.parse(sunrise) : null;
+}
+
+export function sunSentence({ daily: [today, tomorrow] }: Outlook): string {
+  if (today?.polar) return `The sun stays ${today.polar === 'day' ? 'up' : 'down'} all day.`;
+  const [todayMs, tomorrowMs] = [today && daylightMs(today), tomorrow && daylightMs(tomorrow)];
+  if (todayMs == null) return 'No sunrise and sunset times for today.';
+  const length = `${formatDuration(todayMs)} of daylight`;
+  if (tomorrowMs == null || Math.abs(tomorrowMs - todayMs) < MINUTE_MS / 2) return `${length} today.`;
+  const change = `${formatDuration(tomorrowMs - todayMs)} ${tomorrowMs > todayMs ? 'more' : 'less'}`;
+  return `${length}, and ${change} tomorrow.`;
 }
 
 export interface SunEvent {
@@ -37,12 +51,26 @@ export function sunArc({ solarNoon, sunrise, sunset, polar }: Day) {
 
 const LUNAR_MONTH_DAYS = 29.53;
 
-/** Whichever of the full and the new moon comes first. */
-export function nextMoon({ moonCycle }: Day): { name: string; inDays: number } {
-  const isWaxing = moonCycle < 0.5;
-  const inDays = Math.round(((isWaxing ? 0.5 : 1) - moonCycle) * LUNAR_MONTH_DAYS);
-  return { name: isWaxing ? 'Full moon' : 'New moon', inDays };
+/** Whichever of the full and the new moon comes next, other than the one it is now. */
+export function nextMoonSentence({ moonCycle, moonPhase }: Day): string {
+  const isFullNext = moonPhase === 'New moon' || (moonPhase !== 'Full moon' && moonCycle < 0.5);
+  const days = Math.round((((isFullNext ? 1.5 : 1) - moonCycle) % 1) * LUNAR_MONTH_DAYS);
+  return `${isFullNext ? 'Full' : 'New'} moon in about ${days > 1 ? `${days} days` : 'a day'}.`;
 }
+
+export const sayClock = ({ timeZone, units }: Outlook, time: string | null): string =>
+  time === null ? DASH : formatTime(Date.parse(time), timeZone, units);
+
+export const sunFacts = (outlook: Outlook, { dawn, solarNoon, dusk }: Day): Fact[] => [
+  { label: 'First light', value: sayClock(outlook, dawn) },
+  { label: 'Solar noon', value: sayClock(outlook, solarNoon) },
+  { label: 'Last light', value: sayClock(outlook, dusk) },
+];
+
+export const moonFacts = (outlook: Outlook, { moonrise, moonset }: Day): Fact[] => [
+  { label: 'Moonrise', value: moonrise ? sayClock(outlook, moonrise) : 'None today' },
+  { label: 'Moonset', value: moonset ? sayClock(outlook, moonset) : 'None today' },
+];
 
 /** The SVG path of the lit part of a moon centred on the origin: half the rim, then back along the terminator. */
 export function litMoonPath(

@@ -22,9 +22,10 @@ export function formatQuantity(
   quantity: Quantity,
   baseValue: number | null | undefined,
   units: Units,
+  precision?: Pick<DisplayUnit, 'decimals'>,
 ): FormattedQuantity {
   if (baseValue == null || !Number.isFinite(baseValue)) return UNKNOWN;
-  const unit = displayUnit(quantity, units);
+  const unit = { ...displayUnit(quantity, units), ...precision };
   const number = writeNumber(toDisplay(quantity, baseValue, units), unit);
   const spokenNumber = number.replace('-', 'minus ').replace('<', 'under ');
   return {

@@ -1,4 +1,3 @@
-import * as z from 'zod';
 import type { MetricId } from '@/core/forecast/metrics';
 import type { Units } from '@/core/units/units';
 
@@ -21,8 +20,7 @@ export const CARD_TYPES = [
   'tides',
   'goodHours',
 ] as const;
-export const cardTypeSchema = z.enum(CARD_TYPES);
-export type CardType = z.infer<typeof cardTypeSchema>;
+export type CardType = (typeof CARD_TYPES)[number];
 
 export const DETAIL_LEVELS = ['compact', 'standard', 'expanded'] as const;
 export type DetailLevel = (typeof DETAIL_LEVELS)[number];

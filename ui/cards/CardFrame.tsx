@@ -48,7 +48,8 @@ export const CardFrame = memo(function CardFrame({ type, detail: asked, width, .
   function open() {
     if (lockedFeature) openPaywall(lockedFeature);
     else if ('open' in detail) detail.open(given.place);
-    else openDetail(given.place, 'topic' in detail ? detail.topic : type);
+    else if ('topic' in detail) openDetail(given.place, detail.topic, detail.range);
+    else openDetail(given.place, type);
   }
 
   // A larger card holds controls of its own, so there the caret is the button that a screen reader meets.

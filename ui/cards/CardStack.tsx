@@ -8,7 +8,6 @@ import { useMeasuredWidth } from '@/ui/charts/Measured';
 import { useScreenInsets } from '@/ui/primitives/layout';
 import { CardGrid } from './CardGrid';
 import { useOutlook } from './outlook';
-import { CARDS } from './registry';
 
 /** The user's cards for one place. */
 export const CardStack = memo(function CardStack({
@@ -21,7 +20,7 @@ export const CardStack = memo(function CardStack({
   const { left, right } = useScreenInsets();
   const pageWidth = Math.min(useWindowDimensions().width - left - right, contentWidth.dashboard);
   const [width, onLayout] = useMeasuredWidth(pageWidth - 2 * GUTTER);
-  const cards = useLayoutCards().filter(({ type }) => type in CARDS);
+  const cards = useLayoutCards();
   const outlook = useOutlook(snapshot);
   // Each minute redraws every card, which must not hold up a swipe.
   const weather = useDeferredValue(useMemo(() => ({ place, outlook }), [place, outlook]));

@@ -1,16 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import type { FormattedQuantity } from '@/core/format/quantity';
+import type { Fact } from '@/core/cards/topic';
 import { space } from '@/theme/metrics';
 import { Text } from '@/ui/primitives/Text';
 import { useTheme } from '@/ui/primitives/theme';
 import { spokenAs } from './spoken';
 
-export interface Fact {
-  label: string;
-  value: FormattedQuantity | string;
-  /** When, where or how it was found. */
-  note?: string;
-}
+export type { Fact };
 
 /** Rows of a label and its value, each under a hairline. */
 export function Facts({ facts }: { facts: Fact[] }) {

@@ -1,16 +1,10 @@
 import { StyleSheet, View } from 'react-native';
+import type { Headline } from '@/core/cards/topic';
 import type { FormattedQuantity } from '@/core/format/quantity';
 import { Text } from '@/ui/primitives/Text';
 import { spokenAs } from './spoken';
 
-export interface FigureProps {
-  /** A quantity, or a few words such as a time or a name. */
-  value: FormattedQuantity | string;
-  /** What the figure means: "Moderate", "Next 24 hours". */
-  caption?: string;
-}
-
-function toParts(value: FigureProps['value']): Omit<FormattedQuantity, 'text'> {
+function toParts(value: Headline['value']): Omit<FormattedQuantity, 'text'> {
   if (typeof value !== 'string')
     return value.suffix === '°' ? { ...value, number: value.text, suffix: '' } : value;
   const number = value.replace(/ [AP]M$/, '');
@@ -18,7 +12,7 @@ function toParts(value: FigureProps['value']): Omit<FormattedQuantity, 'text'> {
 }
 
 /** A card's one large reading, with its unit small and muted. */
-export function Figure({ value, caption }: FigureProps) {
+export function Figure({ value, caption }: Headline) {
   const { number, suffix, spoken } = toParts(value);
   return (
     <View style={styles.figure} {...spokenAs(spoken, caption)}>

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Headline } from '@/core/cards/topic';
 import { space } from '@/theme/metrics';
 import { Text } from '@/ui/primitives/Text';
 import { useTheme } from '@/ui/primitives/theme';
-import { Figure, type FigureProps } from './Figure';
+import { Figure } from './Figure';
 
 /** A card's one useful sentence. */
 export function Sentence({ children }: { children: string }) {
@@ -11,7 +12,7 @@ export function Sentence({ children }: { children: string }) {
 }
 
 /** A compact card: its figure, then a slim picture and a short note along the bottom. */
-export function Tile({ note, children, ...figure }: FigureProps & { note?: string; children?: ReactNode }) {
+export function Tile({ note, children, ...figure }: Headline & { note?: string; children?: ReactNode }) {
   return (
     <View style={styles.tile}>
       <Figure {...figure} />
@@ -21,7 +22,7 @@ export function Tile({ note, children, ...figure }: FigureProps & { note?: strin
   );
 }
 
-interface SummaryProps extends FigureProps {
+interface SummaryProps extends Headline {
   sentence: string;
   /** A dial or a disc, which stands beside the words while there is room. */
   picture?: ReactNode;

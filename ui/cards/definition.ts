@@ -4,6 +4,7 @@ import type { TopicId } from '@/core/cards/topics';
 import type { CardOptions, DetailLevel } from '@/core/layout/layout';
 import type { Place } from '@/core/places/place';
 import type { PremiumFeature } from '@/core/premium/features';
+import type { DetailRange } from '@/ui/detail/links';
 import type { IconShape } from '@/ui/primitives/Icon';
 
 export interface PlaceWeather {
@@ -16,6 +17,13 @@ export interface CardProps extends PlaceWeather {
   /** The room inside the card's padding. A compact card without a partner has a whole row. */
   width: number;
   options?: CardOptions;
+}
+
+interface TopicDetail {
+  topic: TopicId;
+  range?: DetailRange;
+  /** The top of the card, which also leads its detail view. */
+  Lead?: ComponentType<{ outlook: Outlook }>;
 }
 
 export interface CardDefinition {
@@ -31,5 +39,5 @@ export interface CardDefinition {
   /** Drawn above the lock, to show what lies behind it. */
   LockedPicture?: ComponentType<CardProps>;
   /** What a press opens: a topic's charts, a view of the card's own under the same header, or any screen. */
-  detail: { topic: TopicId } | { View: ComponentType<PlaceWeather> } | { open(place: Place): void };
+  detail: TopicDetail | { View: ComponentType<PlaceWeather> } | { open(place: Place): void };
 }

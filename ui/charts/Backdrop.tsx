@@ -38,6 +38,7 @@ export function Backdrop({ chart, geometry }: LaidOutChart) {
   return (
     <G>
       {shade(chart.nights, palette.night, 'chart-night')}
+      {shade(chart.cautions, palette.warningWash, 'chart-caution')}
       {shade(chart.highlights, palette.goodWash, 'chart-highlight')}
       <G stroke={palette.hairline}>
         {axis.levels.map(({ value }) => (

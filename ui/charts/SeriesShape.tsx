@@ -24,7 +24,7 @@ function Bars({ chart, geometry: { x, yOf, plot }, series }: ShapeProps) {
   return pointsWithin(chart, series)
     .filter(isKnown)
     .filter(({ value }) => value > 0)
-    .map(({ timeMs, value }) => {
+    .map(({ timeMs, value, color }) => {
       const height = Math.max(SHORTEST_BAR, plot.bottom - y(value));
       return (
         <Rect
@@ -34,7 +34,7 @@ function Bars({ chart, geometry: { x, yOf, plot }, series }: ShapeProps) {
           width={width}
           height={height}
           rx={Math.min(3, width / 3)}
-          fill={seriesColor(series, value)}
+          fill={color ?? seriesColor(series, value)}
           stroke={slot > 3 ? palette.hairline : undefined}
         />
       );

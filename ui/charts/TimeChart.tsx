@@ -9,7 +9,7 @@ import { Legend } from './Legend';
 import { Measured } from './Measured';
 import { Plot } from './Plot';
 
-interface TimeChartProps extends Chart {
+export interface TimeChartProps extends Chart {
   /** Names the chart for a screen reader. */
   label: string;
   height?: number;

@@ -6,8 +6,8 @@ import type { Quantity } from '@/core/units/quantities';
 export interface ChartSeries {
   name: string;
   quantity: Quantity;
-  /** In base units and in order of time. A null breaks the line. */
-  points: TimedValue[];
+  /** In base units and in order of time. A null breaks the line. A bar may have a colour of its own. */
+  points: (TimedValue & { color?: string })[];
   /** A bar covers the time from its point to the next. */
   shape: 'line' | 'area' | 'dashed' | 'bars';
   color: string | ColorScale;
@@ -31,7 +31,10 @@ export interface Chart extends TimeSpan {
   /** Drawn behind the first series. */
   band?: SpreadPoint[];
   nights?: TimeSpan[];
+  /** Hours that match the user's rules. */
   highlights?: TimeSpan[];
+  /** Hours that call for care, such as those of strong sun. */
+  cautions?: TimeSpan[];
   /** Labelled dots, such as a high and a low. */
   marks?: ChartMark[];
   /** A few more words under the cursor's reading. */

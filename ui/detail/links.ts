@@ -3,9 +3,11 @@ import type { TopicId } from '@/core/cards/topics';
 import type { CardType } from '@/core/layout/layout';
 import type { Place } from '@/core/places/place';
 
+export type DetailRange = 'past' | 'day' | 'week';
+
 /** A topic's charts, or the view that a card brings. */
-export const openDetail = (place: Place, subject: TopicId | CardType): void =>
-  router.push({ pathname: '/detail/[subject]', params: { subject, place: place.id } });
+export const openDetail = (place: Place, subject: TopicId | CardType, range: DetailRange = 'day'): void =>
+  router.push({ pathname: '/detail/[subject]', params: { subject, range, place: place.id } });
 
 export const openDay = (place: Place, date: string, topic: TopicId = 'temperature'): void =>
   router.push({ pathname: '/day/[date]', params: { date, topic, place: place.id } });

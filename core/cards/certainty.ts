@@ -1,11 +1,13 @@
-import { sayDay, sayValue, type Outlook } from '@/core/cards/outlook';
-import { isKnown, seriesOf } from '@/core/cards/series';
+import { HISTORY_HOURS, type History } from '@/core/forecast/history';
 import type { MetricId } from '@/core/forecast/metrics';
 import type { Day } from '@/core/forecast/snapshot';
 import { firstDisagreement, type SpreadFigure } from '@/core/forecast/spread';
 import type { TimedHour } from '@/core/forecast/timeline';
 import { formatHour } from '@/core/format/time';
 import { localDate } from '@/core/format/zone';
+import { sayDay, sayValue, type Outlook } from './outlook';
+import { isKnown, seriesOf } from './series';
+import { basisOf, type TimelineHour } from './timeline';
 
 const FIGURES: Record<SpreadFigure, { name: string; metric: MetricId }> = {
   maxC: { name: 'the high', metric: 'tempC' },
@@ -31,4 +33,18 @@ export function shortForecastSentence(outlook: Outlook, hours: TimedHour[], metr
   const { timeZone, units } = outlook;
   const day = sayDay(outlook, localDate(last.timeMs, timeZone));
   return `This forecast ends at ${formatHour(last.timeMs, timeZone, units)} ${day}.`;
+}
+
+/** Whether past hours were measured or modelled, and how many are on record. */
+export function pastSentence(past: TimelineHour[], metrics: readonly MetricId[], history?: History): string {
+  const hours = past.map((hour) => metrics.flatMap((metric) => basisOf(hour, metric) ?? []));
+  const onRecord = hours.filter((bases) => bases.length > 0).length;
+  if (onRecord === 0) return 'Nothing is on record for this place yet.';
+
+  const bases = new Set(hours.flat());
+  const where = history?.station && !metrics.includes('aqi') ? `at ${history.station.name}` : 'nearby';
+  const origin = bases.has('Measured')
+    ? `Past hours were measured ${where}${bases.has('Modelled') ? ', with gaps modelled' : ''}.`
+    : 'Past hours are modelled, not measured.';
+  return onRecord < HISTORY_HOURS ? `${origin} Only ${onRecord} of ${HISTORY_HOURS} on record.` : origin;
 }

@@ -1,36 +1,15 @@
-import { sayAround, sayDay, sayHour, sayValue, type Outlook } from '@/core/cards/outlook';
-import { highest, lowest, whileKnown } from '@/core/cards/series';
-import { conditionOf } from '@/core/forecast/conditions';
-import { formatQuantity } from '@/core/format/quantity';
+import { conditionName, conditionOf } from '@/core/forecast/conditions';
+import type { Day } from '@/core/forecast/snapshot';
+import { compassWord } from '@/core/format/compass';
 import { capitalize, joinWithAnd } from '@/core/format/words';
+import { formatMetric } from './metric-display';
+import { sayAround, sayDay, sayHour, sayValue, type Outlook } from './outlook';
+import { whileKnown } from './series';
+import { sayClock } from './sun';
+import type { Fact, Headline } from './topic';
+import { temperatureSentence } from './topics/temperature';
 
-const NOTICEABLE_C = 1.5;
 const FALLING_NAMES = { rain: 'rain', snow: 'snow', mixed: 'wintry mix' };
-
-export function temperatureSentence(outlook: Outlook): string {
-  const [high, low] = [highest(outlook.hourly, 'tempC'), lowest(outlook.hourly, 'tempC')];
-  if (!high || !low) return 'No temperature forecast for the coming hours.';
-  const say = (value: number) => sayValue(outlook, 'tempC', value);
-  if (high.value - low.value < NOTICEABLE_C) return `Steady near ${say(high.value)}.`;
-
-  const turns = [
-    { ...high, direction: 'up' },
-    { ...low, direction: 'down' },
-  ]
-    .filter(({ timeMs }) => timeMs > outlook.nowMs)
-    .sort((one, other) => one.timeMs - other.timeMs)
-    .map(({ direction, value, timeMs }) => `${direction} to ${say(value)} by ${sayHour(outlook, timeMs)}`);
-  return `${capitalize(turns.join(', then ').replace(/(tomorrow.*) tomorrow/, '$1'))}.`;
-}
-
-export function feelsLikeSentence(outlook: Outlook): string {
-  const { tempC, feelsC } = outlook.current ?? {};
-  if (tempC == null || feelsC == null) return 'No feels-like reading right now.';
-  const gapC = Math.abs(feelsC - tempC);
-  if (gapC < NOTICEABLE_C) return 'It feels about the same as the air temperature.';
-  const gap = formatQuantity('temperatureChange', gapC, outlook.units).text;
-  return feelsC < tempC ? `Wind makes it feel ${gap} colder.` : `Humidity makes it feel ${gap} warmer.`;
-}
 
 /** When something starts or stops falling; on a dry day, where the temperature is going. */
 export function hourlySentence(outlook: Outlook): string {
@@ -71,4 +50,42 @@ export function dailySentence(outlook: Outlook): string {
     warmest && `Warmest ${sayDay(outlook, warmest.date)}, at ${sayValue(outlook, 'tempC', warmest.maxC)}.`,
   ];
   return sentences.filter(Boolean).join(' ') || 'No forecast for the coming days.';
+}
+
+export function dayHeadline(outlook: Outlook, day: Day): Headline & { sentence: string } {
+  const [high, low] = [
+    formatMetric('tempC', day.maxC, outlook.units),
+    formatMetric('tempC', day.minC, outlook.units),
+  ];
+  const suffix = ` / ${low.text}`;
+  return {
+    value: {
+      number: high.text,
+      suffix,
+      text: high.text + suffix,
+      spoken: `High ${high.spoken}, low ${low.spoken}`,
+    },
+    caption: conditionName(day.condCode) ?? undefined,
+    sentence: day.polar
+      ? `The sun stays ${day.polar === 'day' ? 'up' : 'down'} all day.`
+      : `Daylight ${sayClock(outlook, day.sunrise)} to ${sayClock(outlook, day.sunset)}.`,
+  };
+}
+
+export function dayFacts(outlook: Outlook, day: Day): Fact[] {
+  const value = (metric: 'precipMm' | 'snowMm' | 'windKph') =>
+    formatMetric(metric, day[metric], outlook.units);
+  const wind = [
+    day.windDeg !== null && `from the ${compassWord(day.windDeg)}`,
+    day.gustKph !== null && `gusts to ${sayValue(outlook, 'gustKph', day.gustKph)}`,
+  ];
+  return [
+    ...(day.snowMm ? [{ label: 'Snow', value: value('snowMm') }] : []),
+    {
+      label: day.snowMm ? 'As water' : 'Precipitation',
+      value: value('precipMm'),
+      note: day.popPct === null ? undefined : `${sayValue(outlook, 'popPct', day.popPct)} chance`,
+    },
+    { label: 'Strongest wind', value: value('windKph'), note: capitalize(wind.filter(Boolean).join(', ')) },
+  ];
 }

@@ -1,0 +1,110 @@
+import { METRIC_DISPLAY } from '@/core/cards/metric-display';
+import { sayValue, type Outlook } from '@/core/cards/outlook';
+import { highest, lowest, type TimeSpan } from '@/core/cards/series';
+import {
+  basisOf,
+  hoursWithin,
+  nightsOf,
+  spanAround,
+  spanOfDay,
+  type TimelineHour,
+} from '@/core/cards/timeline';
+import type { MetricId } from '@/core/forecast/metrics';
+import { hoursOf } from '@/core/forecast/timeline';
+import { colorAt } from '@/core/scales/scale';
+import { SCALES } from '@/core/scales/scales';
+import { DAY_MS } from '@/core/time';
+import type { ColorName, Palette } from '@/theme/palette';
+import { useTheme } from '@/ui/primitives/theme';
+import type { ChartMark, ChartSeries } from './chart';
+import { TimeChart, type TimeChartProps } from './TimeChart';
+
+/** For metrics without a colour scale. */
+const PLAIN_COLORS: Partial<Record<MetricId, ColorName>> = { popPct: 'rain', snowMm: 'snow' };
+
+/** A snowy hour's water takes the colour of snow, as on the map. */
+export const snowyColor = ({ snowMm, precipMm }: TimelineHour): string | undefined =>
+  snowMm && precipMm ? colorAt(SCALES.snow, precipMm) : undefined;
+
+function toSeries(hours: TimelineHour[], metric: MetricId, leads: boolean, palette: Palette): ChartSeries {
+  const { label, quantity, scale, bars } = METRIC_DISPLAY[metric];
+  return {
+    name: label,
+    quantity,
+    points: hours.map((hour) => ({
+      timeMs: hour.timeMs,
+      value: hour[metric],
+      color: metric === 'precipMm' ? snowyColor(hour) : undefined,
+    })),
+    shape: !leads ? 'dashed' : bars ? 'bars' : 'area',
+    color: (leads && scale) || palette[PLAIN_COLORS[metric] ?? 'muted'],
+  };
+}
+
+/** The high and low; over a week of temperatures, each day's high. */
+function marksOf(outlook: Outlook, hours: TimelineHour[], metric: MetricId, span: TimeSpan): ChartMark[] {
+  const { bars, axisSpan, quantity } = METRIC_DISPLAY[metric];
+  const shown = hoursWithin(hours, span);
+  const [high, low] = [highest(shown, metric), lowest(shown, metric)];
+  const say = (value: number) => sayValue(outlook, metric, value);
+  if (bars || !high || !low || say(high.value) === say(low.value)) return [];
+
+  const isDaily = quantity === 'temperature' && span.toMs - span.fromMs > 3 * DAY_MS;
+  const highs = isDaily
+    ? outlook.daily.flatMap((day) => highest(hoursWithin(shown, spanOfDay(day)), metric) ?? [])
+    : [high];
+  const apart = highs.filter((mark, index) => mark.timeMs - (highs[index - 1]?.timeMs ?? 0) > DAY_MS * 0.6);
+  return [...apart, ...(axisSpan ? [{ ...low, below: true }] : [])].map((mark) => ({
+    ...mark,
+    text: say(mark.value),
+  }));
+}
+
+export type ChartedMetrics = readonly [MetricId, ...MetricId[]];
+
+interface MetricChartProps extends Pick<TimeChartProps, 'height' | 'band' | 'highlights' | 'cautions'> {
+  outlook: Outlook;
+  metrics: ChartedMetrics;
+  /** By default, the next 24 hours. */
+  span?: TimeSpan;
+  /** By default, the snapshot's. */
+  hours?: TimelineHour[];
+  /** A card's picture: no cursor, and a legend only where it has two things to tell apart. */
+  still?: boolean;
+}
+
+/** The forecast's metrics as a chart, each drawn as the metric table says. */
+export function MetricChart({
+  outlook,
+  metrics: [lead, ...others],
+  span = spanAround(outlook.nowMs, 0, 24),
+  hours = hoursOf(outlook.snapshot),
+  still = false,
+  ...rest
+}: MetricChartProps) {
+  const { palette } = useTheme();
+  const { label, axisIncludes, axisSpan } = METRIC_DISPLAY[lead];
+  const startsEarlier = span.fromMs < spanAround(outlook.nowMs, 0, 0).fromMs;
+  return (
+    <TimeChart
+      label={`${label} chart`}
+      series={[
+        toSeries(hours, lead, true, palette),
+        ...others.map((other) => toSeries(hours, other, false, palette)),
+      ]}
+      timeZone={outlook.timeZone}
+      nowMs={startsEarlier ? outlook.nowMs : undefined}
+      axisIncludes={axisIncludes}
+      axisSpan={axisSpan}
+      nights={nightsOf(hours, outlook.snapshot.daily)}
+      marks={marksOf(outlook, hours, lead, span)}
+      noteAt={(timeMs) =>
+        hours.filter((hour) => hour.timeMs === timeMs).map((hour) => basisOf(hour, lead))[0]
+      }
+      cursor={!still}
+      legend={!still || others.length > 0}
+      {...span}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import { useRef } from 'react';
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { GUTTER } from '@/theme/metrics';
+import { Pill, type PillOption } from '@/ui/primitives/PillSwitcher';
+
+/** How much of the pills before the chosen one shows at first. */
+const LEAD_IN = 72;
+
+interface PillStripProps<Value> {
+  label: string;
+  options: PillOption<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+/** Pills that run from edge to edge, and open with the chosen one in view. */
+export function PillStrip<Value extends string>({
+  label,
+  options,
+  value: chosen,
+  onChange,
+}: PillStripProps<Value>) {
+  const scroller = useRef<ScrollView>(null);
+  const reveal = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
+    scroller.current?.scrollTo({ x: Math.max(0, layout.x - LEAD_IN), animated: false });
+  return (
+    <ScrollView ref={scroller} horizontal showsHorizontalScrollIndicator={false} style={styles.strip}>
+      <View role="radiogroup" aria-label={label} style={styles.pills}>
+        {options.map(({ value, ...face }) => (
+          <View key={value} onLayout={(event) => value === chosen && reveal(event)}>
+            <Pill role="radio" selected={value === chosen} onPress={() => onChange(value)} {...face} />
+          </View>
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -GUTTER },
+  pills: { flexDirection: 'row', gap: 6, paddingHorizontal: GUTTER },
+});

@@ -53,6 +53,9 @@ export const unknownNextHour = (nowMs: number, radarGap: MinuteBasis['radarGap']
   minutelyBasis: { source: 'none', issuedAt: null, radarGap, motion: null },
 });
 
+export const firstMinuteOf = ({ minutely: [first] }: NextHour): number =>
+  first ? Date.parse(first.time) : 0;
+
 /** The minutes that have not ended yet. */
 export const minutesLeft = (minutely: Minute[], nowMs: number): Minute[] =>
   minutely.filter(({ time }) => Date.parse(time) + MINUTE_MS > nowMs);

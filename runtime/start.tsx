@@ -41,6 +41,6 @@ export function startApp(services: Services): void {
     ));
 
   void preventAutoHideAsync();
-  defineBackgroundTasks(openApp);
+  defineBackgroundTasks(openApp, services);
   registerRootComponent(() => <Root openApp={openApp} />);
 }

@@ -36,14 +36,15 @@ export function newPlace(app: App, locality: Locality): Place {
   });
 }
 
+const firstSavedOrder = (places: Place[]) => (places[0]?.isCurrentLocation ? 1 : 0);
+
 /** Saves a new place, or puts a deleted one back where it stood. Returns why not, if refused. */
 export function savePlace(app: App, place: Place): Refusal | null {
   const { places } = placesStore(app).getState();
   const refusal = refusalToSave(places, place);
-  const firstFree = places[0]?.isCurrentLocation ? 1 : 0;
   if (!refusal)
     placesStore(app).setState({
-      places: withPlace(places, { ...place, order: Math.max(firstFree, place.order) }),
+      places: withPlace(places, { ...place, order: Math.max(firstSavedOrder(places), place.order) }),
     });
   return refusal;
 }
@@ -51,8 +52,11 @@ export function savePlace(app: App, place: Place): Refusal | null {
 export const deletePlace = (app: App, id: string): void =>
   placesStore(app).setState(({ places }) => ({ places: withoutPlace(places, id) }));
 
-export const movePlace = (app: App, place: Place, order: number): void =>
-  placesStore(app).setState(({ places }) => ({ places: withPlace(places, { ...place, order }) }));
+/** `savedIndex` counts the saved places alone. */
+export const movePlace = (app: App, place: Place, savedIndex: number): void =>
+  placesStore(app).setState(({ places }) => ({
+    places: withPlace(places, { ...place, order: firstSavedOrder(places) + savedIndex }),
+  }));
 
 export const usePlaces = (): Place[] => useAppStore(placesStore, ({ places }) => places);
 

@@ -2,9 +2,11 @@ import * as z from 'zod';
 import type { App } from './app';
 import { definePersistedStore, useAppStore } from './store';
 
+export const APPEARANCES = ['system', 'light', 'dark'] as const;
+
 const settingsSchema = z.object({
   onboarded: z.boolean(),
-  appearance: z.enum(['system', 'light', 'dark']),
+  appearance: z.enum(APPEARANCES),
 });
 
 export type Appearance = z.infer<typeof settingsSchema>['appearance'];

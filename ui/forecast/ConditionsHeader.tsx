@@ -59,6 +59,7 @@ export function ConditionsHeader({ place, snapshot }: { place: Place; snapshot: 
       <View>
         <View style={styles.now}>
           <View style={styles.reading}>
+            <DataSetBadge />
             <Text variant="reading">{temperature.text}</Text>
             {!isLargeText && <Text variant="value">{condition}</Text>}
           </View>
@@ -78,15 +79,12 @@ export function ConditionsHeader({ place, snapshot }: { place: Place; snapshot: 
       </View>
       <Divider />
       <View style={styles.notes}>
-        <View style={styles.sentences}>
-          {comparison !== null && (
-            <Text variant="small" weight="semibold">
-              {comparison}
-            </Text>
-          )}
-          <Text variant="caption">{basis}</Text>
-        </View>
-        <DataSetBadge />
+        {comparison !== null && (
+          <Text variant="small" weight="semibold">
+            {comparison}
+          </Text>
+        )}
+        <Text variant="caption">{basis}</Text>
       </View>
     </Card>
   );
@@ -94,8 +92,7 @@ export function ConditionsHeader({ place, snapshot }: { place: Place; snapshot: 
 
 const styles = StyleSheet.create({
   now: { flexDirection: 'row', alignItems: 'center', paddingRight: space.xs },
-  reading: { flex: 1 },
+  reading: { flex: 1, alignItems: 'flex-start' },
   figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg },
-  notes: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
-  sentences: { flexGrow: 1, flexShrink: 1, flexBasis: 190, gap: 2 },
+  notes: { gap: 2 },
 });

@@ -1,11 +1,74 @@
-// SEED
+import { router } from 'expo-router';
+import { CircleHalfIcon } from 'phosphor-react-native/src/icons/CircleHalf';
+import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
+import { RulerIcon } from 'phosphor-react-native/src/icons/Ruler';
+import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
+import { SquaresFourIcon } from 'phosphor-react-native/src/icons/SquaresFour';
+import { summarizeUnits } from '@/core/units/choices';
+import { useApp } from '@/state/app';
+import { useLayoutCards, useUnits } from '@/state/layout';
+import { useAppearance } from '@/state/settings';
 import { AlertsSettingsRow } from '@/ui/alerts/AlertSettingsRows';
+import { Mark } from '@/ui/glyphs/Mark';
+import { usePlanWords } from '@/ui/premium/plan-words';
+import { openPaywall } from '@/ui/primitives/Lock';
+import { Row, RowGroup } from '@/ui/primitives/Row';
 import { Screen } from '@/ui/primitives/Screen';
+import { RulesSettingsRow } from '@/ui/rules/RulesSettingsRow';
+import { WidgetSettingsRows } from '@/ui/widgets/WidgetSettingsRows';
+import { APPEARANCE_NAMES } from './AppearanceScreen';
 
 export function SettingsScreen() {
+  const { appVersion } = useApp().services.system;
+  const plan = usePlanWords();
+  const units = summarizeUnits(useUnits());
+  const appearance = APPEARANCE_NAMES[useAppearance()];
+  const shownCards = useLayoutCards().filter(({ visible }) => visible).length;
   return (
     <Screen title="Settings">
-      <AlertsSettingsRow />
+      <RowGroup>
+        <Row
+          leading={<Mark size={48} />}
+          title="Premium"
+          value={plan.name}
+          detail={plan.status}
+          onPress={() => openPaywall()}
+        />
+      </RowGroup>
+      <RowGroup title="Display">
+        <Row icon={RulerIcon} title="Units" value={units} onPress={() => router.push('/settings/units')} />
+        <Row
+          icon={CircleHalfIcon}
+          title="Appearance"
+          value={appearance}
+          onPress={() => router.push('/settings/appearance')}
+        />
+        <Row
+          icon={SquaresFourIcon}
+          title="Cards"
+          value={`${shownCards} shown`}
+          onPress={() => router.push('/edit')}
+        />
+      </RowGroup>
+      <RowGroup title="Outside the app">
+        <AlertsSettingsRow />
+        <RulesSettingsRow />
+        <WidgetSettingsRows />
+      </RowGroup>
+      <RowGroup title="Petrel">
+        <Row
+          icon={ShieldCheckIcon}
+          title="Privacy"
+          value="No tracking"
+          onPress={() => router.push('/settings/privacy')}
+        />
+        <Row
+          icon={InfoIcon}
+          title="About"
+          value={appVersion ?? undefined}
+          onPress={() => router.push('/settings/about')}
+        />
+      </RowGroup>
     </Screen>
   );
 }

@@ -1,0 +1,66 @@
+import { useIsFocused } from 'expo-router';
+import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
+import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
+import { StyleSheet, View } from 'react-native';
+import { useOnline } from '@/state/connection';
+import { useGlances } from '@/state/glances';
+import { usePlaces } from '@/state/places';
+import { CARD_PADDING, space } from '@/theme/metrics';
+import { DataSetBadge } from '@/ui/chrome/DataSetBadge';
+import { Notice } from '@/ui/primitives/Notice';
+import { EmptyState } from '@/ui/primitives/States';
+import { Text } from '@/ui/primitives/Text';
+import { GlanceCard } from './GlanceCard';
+import { LocationOffer } from './LocationOffer';
+
+export function PlaceGlances() {
+  const places = usePlaces();
+  const { glanceOf, isError, isFetching } = useGlances(places, useIsFocused());
+  const isOffline = !useOnline() || isError;
+  return (
+    <>
+      {places.length === 0 ? (
+        <View>
+          <EmptyState
+            icon={MapPinIcon}
+            title="Add a place"
+            message="Type a town, a US ZIP code or coordinates above."
+          />
+        </View>
+      ) : (
+        <View style={styles.list}>
+          <View style={styles.heading}>
+            <Text variant="label" role="heading" aria-level={2}>
+              Your places
+            </Text>
+            <DataSetBadge />
+          </View>
+          {isOffline && (
+            <Notice
+              tone="neutral"
+              icon={CloudSlashIcon}
+              message="Offline. This is saved weather, and new alerts cannot be checked."
+            />
+          )}
+          {places.map((place) => (
+            <GlanceCard key={place.id} place={place} glance={glanceOf(place)} isLoading={isFetching} />
+          ))}
+        </View>
+      )}
+      {!places.some((place) => place.isCurrentLocation) && <LocationOffer />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: 10 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.xs,
+    paddingLeft: CARD_PADDING,
+    paddingTop: space.xs,
+  },
+});

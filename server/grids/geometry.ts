@@ -1,4 +1,4 @@
-import { wrapLongitude, type Coordinates } from '@/core/geo';
+import { KM_PER_DEGREE, wrapLongitude, type Coordinates } from '@/core/geo';
 import { createProjector, type Projection } from './projection';
 
 /** Where a grid's cells lie. Values are stored row by row, each row from west to east. */
@@ -41,6 +41,9 @@ export const latLonGrid = ({ west, east, south, north }: Bounds, stepDeg: number
 /** Whether the last column lies beside the first. */
 export const circlesTheEarth = ({ projection, columns, columnStep }: GridGeometry): boolean =>
   projection.kind === 'latlon' && Math.abs(columns * columnStep - 360) < columnStep / 2;
+
+export const cellWidthKm = ({ projection, rowStep }: GridGeometry): number =>
+  Math.abs(rowStep) * (projection.kind === 'latlon' ? KM_PER_DEGREE : 0.001);
 
 export type Locator = ReturnType<typeof createLocator>;
 

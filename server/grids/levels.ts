@@ -34,7 +34,7 @@ export function ladder(first: number, ...flights: [upTo: number, step: number][]
   };
 }
 
-export function toLevels(values: Float32Array, { levelOf }: Ladder): Uint8Array {
+export function toLevels(values: Float32Array, levelOf: Ladder['levelOf']): Uint8Array {
   const levels = new Uint8Array(values.length);
   let lastValue = NaN;
   let lastLevel = UNKNOWN_LEVEL;
@@ -44,4 +44,43 @@ export function toLevels(values: Float32Array, { levelOf }: Ladder): Uint8Array 
     levels[index] = lastLevel;
   }
   return levels;
+}
+
+/** A Buffer's searches and comparisons run natively. */
+const asBuffer = (levels: Uint8Array) => Buffer.from(levels.buffer, levels.byteOffset, levels.length);
+
+export const isUniform = (levels: Uint8Array): boolean =>
+  Buffer.compare(levels.subarray(1), levels.subarray(0, -1)) === 0;
+
+export const hasLevel = (levels: Uint8Array, level: number): boolean => asBuffer(levels).includes(level);
+
+export const hasUnknown = (levels: Uint8Array): boolean => hasLevel(levels, UNKNOWN_LEVEL);
+
+/** The index of each cell at a level. Quick when they are few. */
+export function* cellsAtLevel(levels: Uint8Array, level: number): Generator<number> {
+  const bytes = asBuffer(levels);
+  for (let at = bytes.indexOf(level); at >= 0; at = bytes.indexOf(level, at + 1)) yield at;
+}
+
+/**
+ * The level between the cell at `at` and its neighbours to the right and below, leaving out unknown ones.
+ * It is unknown where those weigh more than half.
+ */
+export function interpolateLevels(
+  levels: Uint8Array,
+  at: number,
+  width: number,
+  across: number,
+  down: number,
+) {
+  let sum = 0;
+  let known = 0;
+  for (let corner = 0; corner < 4; corner++) {
+    const level = levels[at + (corner & 1) + (corner >> 1) * width]!;
+    if (level === UNKNOWN_LEVEL) continue;
+    const weight = (corner & 1 ? across : 1 - across) * (corner >> 1 ? down : 1 - down);
+    sum += level * weight;
+    known += weight;
+  }
+  return known < 0.5 ? UNKNOWN_LEVEL : Math.round(sum / known);
 }

@@ -2,13 +2,19 @@ import type { GridGeometry } from './geometry';
 import type { Pack } from './pack';
 import { packPlane } from './plane';
 import { highestCode, meanLevel } from './pyramid';
-import { MAP_VARIABLES, type MapVariable, type Planes } from './variables';
+import { MAP_VARIABLES, type PlaneName, type Planes } from './variables';
 
 /** A frame that is ready to store. */
 export interface PackedFrame {
   validAt: number;
   geometry: GridGeometry;
-  planes: Partial<Record<MapVariable, Pack>>;
+  planes: Partial<Record<PlaneName, Pack>>;
+}
+
+export function checkFit(variable: string, cells: ArrayLike<number>, { columns, rows }: GridGeometry): void {
+  if (cells.length !== columns * rows) {
+    throw new RangeError(`${variable} does not fit a grid of ${columns} by ${rows}`);
+  }
 }
 
 /** Heavy work, for a worker thread. */
@@ -17,9 +23,7 @@ export function packFrame(validAt: number, geometry: GridGeometry, planes: Plane
   for (const variable of MAP_VARIABLES) {
     const levels = planes[variable];
     if (!levels) continue;
-    if (levels.length !== geometry.columns * geometry.rows) {
-      throw new RangeError(`${variable} does not fit a grid of ${geometry.columns} by ${geometry.rows}`);
-    }
+    checkFit(variable, levels, geometry);
     packed[variable] = packPlane(levels, geometry, variable === 'precipKind' ? highestCode : meanLevel);
   }
   return { validAt, geometry, planes: packed };

@@ -1,4 +1,4 @@
-import { UNKNOWN_LEVEL } from './levels';
+import { isUniform, UNKNOWN_LEVEL } from './levels';
 import { addBytes, joinParts, partOf, squeeze, subtractBytes, unsqueeze, wordsOf, type Pack } from './pack';
 import { BLOCK_SIZE, halve, meanLevel, tiersOf, type Extent, type Tier } from './pyramid';
 
@@ -15,8 +15,8 @@ const BLOCK_BYTES = BLOCK_SIZE * BLOCK_SIZE;
 const WORDS_A_ROW = BLOCK_SIZE / 4;
 
 /** Each row is stored as its difference from the row above. This overwrites the block. */
-function encodeBlock(block: Buffer): Uint8Array {
-  if (block.compare(block, 1, BLOCK_BYTES, 0, BLOCK_BYTES - 1) === 0) return Uint8Array.of(block[0]!);
+function encodeBlock(block: Uint8Array): Uint8Array {
+  if (isUniform(block)) return Uint8Array.of(block[0]!);
   const words = wordsOf(block);
   for (let at = words.length - 1; at >= WORDS_A_ROW; at--) {
     words[at] = subtractBytes(words[at]!, words[at - WORDS_A_ROW]!);
@@ -36,15 +36,14 @@ export function decodeBlock(part: Uint8Array): Block {
 /** Blocks at the grid's edge repeat its last row and column. */
 function encodeTier(levels: Uint8Array, { columns, rows }: Extent): Uint8Array[] {
   const parts: Uint8Array[] = [];
-  const block = Buffer.alloc(BLOCK_BYTES);
-  const cells = new Uint8Array(block.buffer);
+  const block = new Uint8Array(BLOCK_BYTES);
   for (let top = 0; top < rows; top += BLOCK_SIZE) {
     for (let left = 0; left < columns; left += BLOCK_SIZE) {
       const width = Math.min(BLOCK_SIZE, columns - left);
       for (let row = 0, to = 0; row < BLOCK_SIZE; row++, to += BLOCK_SIZE) {
         const from = Math.min(top + row, rows - 1) * columns + left;
-        cells.set(levels.subarray(from, from + width), to);
-        if (width < BLOCK_SIZE) cells.fill(levels[from + width - 1]!, to + width, to + BLOCK_SIZE);
+        block.set(levels.subarray(from, from + width), to);
+        if (width < BLOCK_SIZE) block.fill(levels[from + width - 1]!, to + width, to + BLOCK_SIZE);
       }
       parts.push(encodeBlock(block));
     }

@@ -11,10 +11,14 @@ export interface Product {
   reachMs: number;
   /** Over this distance from its edge, it fades into the product beneath. */
   fadeKm?: number;
+  /** The product whose place it takes, at the times that it has. */
+  refines?: string;
   /** Present when point forecasts read it. */
   series?: {
-    /** How much of earlier runs a series keeps before its own first step. */
+    /** How far back a series reaches, through the early steps of the runs before it. */
     pastMs: number;
+    /** The steps that count as early: those until the next run. */
+    earlyMs: number;
   };
 }
 
@@ -29,6 +33,11 @@ const model = (name: string, details: Partial<Product>): Product => ({
   ...details,
 });
 
+const withPast = (pastHours: number, earlyHours: number) => ({
+  pastMs: pastHours * HOUR_MS,
+  earlyMs: earlyHours * HOUR_MS,
+});
+
 const inEachRegion = <Prefix extends string>(prefix: Prefix, product: Product) =>
   Object.fromEntries(RADAR_REGIONS.map((region) => [`${prefix}-${region}`, product])) as Record<
     `${Prefix}-${RadarRegion}`,
@@ -39,14 +48,16 @@ const inEachRegion = <Prefix extends string>(prefix: Prefix, product: Product) =
 export const PRODUCTS = {
   ...inEachRegion('radar', RADAR),
   ...inEachRegion('nowcast', NOWCAST),
-  'hrrr-15min': model('HRRR', { reachMs: 8 * MINUTE_MS, fadeKm: 150 }),
-  hrrr: model('HRRR', { fadeKm: 150, series: { pastMs: 0 } }),
-  gfs: model('GFS', { reachMs: 90 * MINUTE_MS, series: { pastMs: 48 * HOUR_MS } }),
-  aqm: model('AQM', { fadeKm: 200, series: { pastMs: 24 * HOUR_MS } }),
-  'gefs-aerosols': model('GEFS-Aerosols', { reachMs: 90 * MINUTE_MS, series: { pastMs: 24 * HOUR_MS } }),
+  'hrrr-15min': model('HRRR', { reachMs: 8 * MINUTE_MS, fadeKm: 150, refines: 'hrrr' }),
+  hrrr: model('HRRR', { fadeKm: 150, series: withPast(0, 0) }),
+  gfs: model('GFS', { reachMs: 90 * MINUTE_MS, series: withPast(48, 6) }),
+  aqm: model('AQM', { fadeKm: 200, series: withPast(24, 18) }),
+  'gefs-aerosols': model('GEFS-Aerosols', { reachMs: 90 * MINUTE_MS, series: withPast(24, 6) }),
 } satisfies Record<string, Product>;
 
 export type ProductId = keyof typeof PRODUCTS;
 export const PRODUCT_IDS = Object.keys(PRODUCTS) as ProductId[];
 
 export type SeriesProductId = 'hrrr' | 'gfs' | 'aqm' | 'gefs-aerosols';
+
+export const isRadar = ({ product }: { product: ProductId }): boolean => PRODUCTS[product].role === 'radar';

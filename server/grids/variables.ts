@@ -27,6 +27,9 @@ export const LADDERS = {
 export type MapVariable = keyof typeof LADDERS;
 export const MAP_VARIABLES = Object.keys(LADDERS) as MapVariable[];
 
+/** `fade` is a regional grid's weight against the one beneath it. */
+export type PlaneName = MapVariable | 'fade';
+
 /** What point forecasts read, as 16-bit counts of these units. */
 export const SERIES_UNITS = {
   tempC: 0.1,

@@ -1,0 +1,77 @@
+import type { FastifyReply } from 'fastify';
+import { LRUCache } from 'lru-cache';
+import * as z from 'zod';
+import { FIELD_LAYERS, fieldLayerIdSchema, MAX_TILE_ZOOM } from '@/core/map/layers';
+import type { Grids } from '@/server/grids/grids';
+import { tileRateLimit } from '@/server/http/api';
+import { Problem } from '@/server/http/problem';
+import { integerBetween } from '@/server/http/query';
+import type { Platform } from '@/server/platform/platform';
+import type { TileRequest } from './map-tiles.worker';
+import { unknownFrame } from './painter';
+import { findScene } from './scene-name';
+
+const TILE_CACHE_BYTES = 128 * 2 ** 20;
+const ENTRY_OVERHEAD_BYTES = 700;
+const SCENE_PATH = '/v1/map/tiles/:dataSet/:layer/:frame';
+
+const tileIndex = integerBetween(0, 2 ** MAX_TILE_ZOOM - 1);
+const tileParams = z
+  .object({
+    dataSet: z.string(),
+    layer: fieldLayerIdSchema,
+    frame: z.string(),
+    z: integerBetween(0, MAX_TILE_ZOOM),
+    x: tileIndex,
+    y: tileIndex,
+  })
+  .refine((tile) => Math.max(tile.x, tile.y) < 2 ** tile.z, 'x and y must be less than 2 to the power of z');
+const rasterParams = tileParams.safeExtend({ size: z.enum(['256', '512']) });
+
+export function serveTiles(
+  platform: Platform,
+  { catalog }: Grids,
+  paint: (tile: TileRequest) => Promise<Buffer>,
+) {
+  const { api, settings } = platform;
+  const tiles = new LRUCache<string, Buffer, TileRequest>({
+    maxSize: TILE_CACHE_BYTES,
+    sizeCalculation: (tile) => tile.length + ENTRY_OVERHEAD_BYTES,
+    fetchMethod: (_key, _stale, { context }) => paint(context),
+    ignoreFetchAbort: true,
+  });
+
+  async function sendTile(
+    reply: FastifyReply,
+    params: z.output<typeof tileParams>,
+    form: TileRequest['form'],
+  ) {
+    const { dataSet, layer, frame, ...tile } = params;
+    if (dataSet !== platform.dataSet) throw unknownFrame();
+    const stack =
+      findScene(await catalog.current(), layer, frame) ?? findScene(await catalog.reload(), layer, frame);
+    if (!stack) throw unknownFrame();
+    const key = [layer, frame, form, tile.z, tile.x, tile.y].join('/');
+    const body = await tiles.forceFetch(key, { context: { layer, stack, tile, form } });
+    return reply
+      .type(typeof form === 'number' ? 'image/png' : 'application/vnd.mapbox-vector-tile')
+      .header('cache-control', 'public, max-age=86400, immutable')
+      .send(body);
+  }
+
+  const options = { config: tileRateLimit(settings), compress: false } as const;
+  api.get(
+    `${SCENE_PATH}/:size/:z/:x/:y.png`,
+    { ...options, schema: { summary: "A tile of a layer's frame", params: rasterParams } },
+    ({ params }, reply) => sendTile(reply, params, Number(params.size)),
+  );
+  api.get(
+    `${SCENE_PATH}/vectors/:z/:x/:y.mvt`,
+    { ...options, schema: { summary: "A frame's wind arrows or isobars", params: tileParams } },
+    ({ params }, reply) => {
+      const { vectors } = FIELD_LAYERS[params.layer];
+      if (!vectors) throw new Problem(404, `The ${params.layer} layer has no vector tiles.`);
+      return sendTile(reply, params, vectors);
+    },
+  );
+}

@@ -1,0 +1,54 @@
+import { MAP_FUTURE_MS, MAP_PAST_MS, type FieldLayerId } from '@/core/map/layers';
+import { floorTo, HOUR_MS, MINUTE_MS } from '@/core/time';
+import type { Catalog } from '@/server/grids/catalog';
+import type { Frame } from '@/server/grids/frame';
+import { framesByProduct, stackAt, timesOf } from '@/server/grids/stacks';
+import { RADAR_STEP_MS, spanning, thinRadar } from '@/server/grids/windows';
+import { LAYER_VARIABLES } from './layer-variables';
+
+/** One picture of a layer, and the stored frames that make it, finest first. */
+export interface Scene {
+  time: number;
+  stack: Frame[];
+}
+
+/** Beyond this, frames are an hour apart even where the model has them every quarter. */
+const QUARTER_HOURS_UNTIL_MS = 6 * HOUR_MS;
+const LEAST_GAP_MS = 5 * MINUTE_MS;
+
+/** Radar while it is there, then the nowcast, then the models. Each has the models beneath it. */
+function precipitationScenes(catalog: Catalog, modelScenes: Scene[], now: number): Scene[] {
+  const [radars, nowcasts, models] = (['radar', 'nowcast', 'model'] as const).map((role) =>
+    framesByProduct(catalog, role, 'precipMmHr'),
+  ) as [Frame[][], Frame[][], Frame[][]];
+  const since = floorTo(now - MAP_PAST_MS, RADAR_STEP_MS);
+  const observed = thinRadar(timesOf(radars).filter((time) => time >= since && time <= now));
+  const lastObserved = observed.at(-1) ?? now;
+  // Regions are forecast from frames a few minutes apart; the first sets the times for all.
+  const ahead = timesOf(nowcasts.slice(0, 1)).filter((time) => time >= lastObserved + LEAST_GAP_MS);
+
+  const fromRadar = [
+    ...observed.map((time) => ({ time, stack: stackAt([...radars, ...models], time) })),
+    ...ahead.map((time) => ({ time, stack: stackAt([...nowcasts, ...models], time) })),
+  ];
+  const [first, last] = [fromRadar[0], fromRadar.at(-1)];
+  if (!first || !last) return modelScenes;
+  return [
+    ...modelScenes.filter(({ time }) => time >= since && time <= first.time - RADAR_STEP_MS),
+    ...fromRadar,
+    ...modelScenes.filter(({ time }) => time >= last.time + LEAST_GAP_MS),
+  ];
+}
+
+/** A layer's pictures, from the last one two hours ago or more to the first one a whole day ahead. */
+export function scenesOf(catalog: Catalog, layer: FieldLayerId, now: number): Scene[] {
+  const models = framesByProduct(catalog, 'model', LAYER_VARIABLES[layer]);
+  const times = timesOf(models).filter(
+    (time) => time % HOUR_MS === 0 || time <= now + QUARTER_HOURS_UNTIL_MS,
+  );
+  const scenes = spanning(times, now - MAP_PAST_MS, now + MAP_FUTURE_MS).map((time) => ({
+    time,
+    stack: stackAt(models, time),
+  }));
+  return layer === 'precipitation' ? precipitationScenes(catalog, scenes, now) : scenes;
+}

@@ -69,11 +69,11 @@ export async function createGrids(platform: Platform, { sources }: { sources: Gr
   }
 
   /** A run may be dropped a moment before this process hears of it. */
-  async function withCatalog<T>(use: (current: Catalog) => Promise<T>): Promise<T> {
+  async function withCatalog<T>(query: (current: Catalog) => Promise<T>): Promise<T> {
     try {
-      return await use(await catalog.current());
+      return await query(await catalog.current());
     } catch (error) {
-      if (error instanceof RunGone) return use(await catalog.reload());
+      if (error instanceof RunGone) return query(await catalog.reload());
       throw error;
     }
   }

@@ -42,6 +42,8 @@ export const SERIES_UNITS = {
   gustKph: 0.5,
   visKm: 0.1,
   uv: 0.1,
+  /** The mean UV index since the run's last multiple of six hours, as GFS gives it. */
+  uvMean: 0.02,
   precipMmHr: 0.02,
   precipKind: 1,
   /** Since the start of the run. */

@@ -40,7 +40,7 @@ export const MODEL_FIELDS = {
   isSleet: { parameter: 'CICEP:surface', isOptional: true },
   isFreezingRain: { parameter: 'CFRZR:surface', isOptional: true },
   smokeUgM3: { parameter: 'MASSDEN:8 m above ground', factor: 1e9, isOptional: true },
-  uv: { parameter: 'DUVB:surface', timing: () => / fcst$/, factor: UV_INDEX_PER_UVB, isOptional: true },
+  uvMean: { parameter: 'DUVB:surface', timing: () => / fcst$/, factor: UV_INDEX_PER_UVB, isOptional: true },
   pm25: {
     parameter: 'PMTF:surface',
     timing: (time) => new RegExp(`^${time}:aerosol=Total aerosol:aerosol_size <2.5e-06$`),

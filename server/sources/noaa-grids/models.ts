@@ -82,7 +82,7 @@ export const GFS: Model = {
   leadHours: () => [...countFrom(1, 120, 1), ...countFrom(123, 180, 3)],
   files: [
     { path: gfsFile('pgrb2'), fields: SURFACE, groundFields },
-    { path: gfsFile('pgrb2b'), fields: ['uv'] },
+    { path: gfsFile('pgrb2b'), fields: ['uvMean'] },
   ],
 };
 

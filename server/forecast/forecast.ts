@@ -3,6 +3,7 @@ import { historySchema } from '@/core/forecast/history';
 import { snapshotSchema, type ForecastSnapshot } from '@/core/forecast/snapshot';
 import { sourceSeriesSchema } from '@/core/forecast/spread';
 import type { Coordinates } from '@/core/geo';
+import { unknownNextHour } from '@/core/precipitation/minutes';
 import { AIR_MONITORS, followAirMonitors } from '@/server/air/monitors';
 import type { Grids } from '@/server/grids/grids';
 import { PRODUCTS } from '@/server/grids/products';
@@ -77,7 +78,10 @@ export async function createForecasts(platform: Platform, needs: Needs): Promise
     const [observations, air, nextHour] = await Promise.all([
       stations.observationsAt(point, outlook.blend.elevationM),
       airNear(point),
-      needs.nowcast.nextHourAt(point),
+      needs.nowcast.nextHourAt(point).catch((err: unknown) => {
+        platform.log.error({ err }, 'a forecast went without its minutes');
+        return unknownNextHour(clock.now());
+      }),
     ]);
     const nowMs = clock.now();
     return composeSnapshot({ point, nowMs, outlook, credits, radarCredit, observations, air, nextHour });

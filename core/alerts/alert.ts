@@ -1,13 +1,9 @@
 import * as z from 'zod';
-import { MINUTE_MS } from '@/core/time';
 import { polygonsSchema } from '@/core/shapes';
 import { alertKindSchema } from './preferences';
 import { levelSchema, severitySchema } from './severity';
 
-/** After this long without a good poll, an empty list no longer means that there are no alerts. */
-export const ALERTS_STALE_AFTER_MS = 5 * MINUTE_MS;
-
-export const changeSchema = z.enum(['issued', 'updated', 'upgraded', 'ended']);
+const changeSchema = z.enum(['issued', 'updated', 'upgraded', 'ended']);
 export type Change = z.infer<typeof changeSchema>;
 
 /** An event as it stands at one place. Its id stays the same through the agency's updates. */
@@ -35,6 +31,11 @@ export const alertSchema = z.object({
   history: z.array(z.object({ at: z.iso.datetime(), change: changeSchema, note: z.string() })),
 });
 export type Alert = z.infer<typeof alertSchema>;
+
+export const alertDetailSchema = alertSchema.extend({
+  /** Whether it is in force at the point that was asked about. Null when that is not known. */
+  coversPoint: z.boolean().nullable(),
+});
 
 export const placeAlertsSchema = z.object({
   /** Worst first. */

@@ -19,6 +19,7 @@ export const REGISTRATION_LIMITS = {
 };
 
 const name = z.string().min(1).max(REGISTRATION_LIMITS.nameLength);
+export const mutedEventSchema = name;
 const placeId = z.string().regex(/^[\w-]{1,64}$/, 'must be 1 to 64 letters, digits or dashes');
 const APPLE_TOKEN = /^[0-9a-f]{32,512}$/i;
 const appleToken = z.string().regex(APPLE_TOKEN, 'must be hexadecimal');
@@ -72,7 +73,7 @@ export const registrationSchema = z
     entitlement: entitlementSchema.default(FREE_ENTITLEMENT),
     places: placesSchema,
     activePlaceId: placeId.nullable().default(null),
-    mutedEvents: listOf(name, REGISTRATION_LIMITS.mutedEvents, 'muted alerts'),
+    mutedEvents: listOf(mutedEventSchema, REGISTRATION_LIMITS.mutedEvents, 'muted alerts'),
     trackedItems: listOf(trackedItemSchema, REGISTRATION_LIMITS.trackedItems, 'tracked items'),
     rules: listOf(ruleSchema, REGISTRATION_LIMITS.rules, 'rules'),
     live: liveRegistrationSchema.default(NO_LIVE_ACTIVITY),

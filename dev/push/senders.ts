@@ -2,8 +2,9 @@ import * as z from 'zod';
 import type { Controls } from '@/dev/controls/controls';
 import type { Platform } from '@/server/platform/platform';
 import type { Delivery, PushSender, PushSenders } from '@/server/push/sender';
+import { INBOX_PATH, PERMISSION_PATH, permissionSchema } from './protocol';
 
-export interface InboxEntry extends Delivery {
+interface InboxEntry extends Delivery {
   /** Rises with each push, also across restarts. */
   serial: number;
 }
@@ -15,11 +16,19 @@ export function createStandInSenders({ api }: Platform, controls: Controls): Pus
   const inbox: InboxEntry[] = [];
   let serial = Date.now();
   let refusing = false;
+  let phones = permissionSchema.parse({ permission: 'granted' });
 
   const querystring = z.object({ token: z.string().optional(), after: z.coerce.number().default(0) });
-  api.get('/dev/push/inbox', { schema: { hide: true, querystring } }, ({ query }) =>
+  api.get(INBOX_PATH, { schema: { hide: true, querystring } }, ({ query }) =>
     inbox.filter((entry) => entry.serial > query.after && (!query.token || entry.token === query.token)),
   );
+  api.get(PERMISSION_PATH, { schema: { hide: true } }, () => phones);
+  controls.add({
+    name: 'push/permission',
+    label: "Set notifications in the phone's own settings",
+    input: permissionSchema,
+    run: (input) => void (phones = input),
+  });
   controls.add({
     name: 'push/sent',
     label: 'List the pushes sent',

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { alertSchema, placeAlertsSchema, type AlertShapes } from '@/core/alerts/alert';
+import { alertDetailSchema, placeAlertsSchema, type AlertShapes } from '@/core/alerts/alert';
 import { prepareJson, sendPrepared, type PreparedJson } from '@/server/http/prepared-json';
 import { Problem } from '@/server/http/problem';
 import { pointQuery } from '@/server/http/query';
@@ -39,7 +39,7 @@ export function serveAlerts(
           'One alert with its area, as it stands at a point if one is given. An ended one is kept for a day',
         params: z.object({ id: z.string() }),
         querystring: pointQuery.partial(),
-        response: { 200: alertSchema },
+        response: { 200: alertDetailSchema },
       },
     },
     async ({ params, query: { lat, lon } }) => {
@@ -49,8 +49,10 @@ export function serveAlerts(
       const pieces = (await board.read()).situation.piecesOf(params.id);
       const piece = here ?? pieces.find((candidate) => point && covers(candidate, point)) ?? pieces[0];
       if (!piece) throw new Problem(404, 'This alert has ended and is no longer kept.');
+      const isSurelyOutside = point !== undefined && pieces.every(({ shape }) => shape !== null);
       return {
         ...alertOf(piece),
+        coversPoint: here ? true : isSurelyOutside ? false : null,
         areaPolygon: areaOf(pieces.filter(({ part }) => part.id === piece.part.id)),
       };
     },

@@ -9,9 +9,9 @@ import { officialFeedChecks } from '@/server/sources/official';
 
 async function outcomeOf(check: FeedCheck): Promise<string> {
   try {
-    const { issuedAt, records } = await check.run();
+    const { issuedAt, records, skipped } = await check.run();
     const age = issuedAt === null ? 'undated' : `${Math.round((Date.now() - issuedAt) / MINUTE_MS)} min old`;
-    return `ok      ${records} records, ${age}`;
+    return `ok      ${records} records, ${age}${skipped ? `, ${skipped} unreadable` : ''}`;
   } catch (error) {
     process.exitCode = 1;
     return `FAILED  ${describeError(error)}`;

@@ -2,6 +2,7 @@ import { createAlerts } from './alerts/alerts';
 import { createBasemap } from './basemap/basemap';
 import { createFires } from './fires/fires';
 import { createForecasts } from './forecast/forecast';
+import { serveGlance } from './forecast/glance';
 import { createGrids } from './grids/grids';
 import { createLivePrecipitation } from './live/live';
 import { createMapLayers } from './map/map';
@@ -39,6 +40,7 @@ export async function createSubjects(platform: Platform, sources: Sources, sende
   await createTracking(platform, { ...weather, ...{ alerts }, storms, fires });
   await createRules(platform, { ...weather, ...{ tides } });
   await createLivePrecipitation(platform, weather);
+  serveGlance(platform, { forecasts, alerts });
   serveSearch(platform.api, { places, storms, fires });
   return { ...weather, alerts, storms, fires, tides };
 }

@@ -55,5 +55,5 @@ export const readJson =
 /** One line of `npm run check-feeds`. */
 export interface FeedCheck {
   name: string;
-  run(): Promise<{ issuedAt: number | null; records: number }>;
+  run(): Promise<{ issuedAt: number | null; records: number; skipped?: number }>;
 }

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@/core/time';
-import { minutesLeft, WET_MM_HR, type MinuteReading, type NextHour, type PrecipitationKind } from './minutes';
+import { minutesLeft, WET_MM_HR, type NextHour, type PrecipitationKind } from './minutes';
 
 const DRY_MINUTES_TO_STOP = 10;
 const EASED_SHARE_OF_PEAK = 0.5;
@@ -30,16 +30,24 @@ export function precipitationTiming(
   nowMs: number,
 ): PrecipitationTiming {
   const minutes = minutesLeft(minutely, nowMs);
-  const timing = timingOfReadings(minutes, minutes[0] ? Date.parse(minutes[0].time) : nowMs);
+  const timing = timingOfRates(
+    minutes.map(({ intensityMmHr }) => intensityMmHr),
+    minutes[0] ? Date.parse(minutes[0].time) : nowMs,
+    (minute) => minutes[minute]?.kind,
+  );
   return minutelyBasis.source === 'radar' ? timing : { ...timing, changesAt: null, toTheMinute: false };
 }
 
-/** Applies the rule to radar readings a minute apart. It reads no further than the first unknown one. */
-export function timingOfReadings(readings: MinuteReading[], firstMinuteMs: number): PrecipitationTiming {
+/** Applies the rule to radar rates a minute apart, in mm/h. It reads no further than the first unknown one. */
+export function timingOfRates(
+  series: (number | null)[],
+  firstMinuteMs: number,
+  kindAt?: (minute: number) => PrecipitationKind | null | undefined,
+): PrecipitationTiming {
   const rates: number[] = [];
-  for (const { intensityMmHr } of readings) {
-    if (intensityMmHr === null) break;
-    rates.push(intensityMmHr);
+  for (const rate of series) {
+    if (rate === null) break;
+    rates.push(rate);
   }
   const spell = firstSpell(rates);
   const [outlook, change] = spell ? headlineOf(spell) : ([rates.length > 0 ? 'dry' : 'unknown'] as const);
@@ -51,7 +59,7 @@ export function timingOfReadings(readings: MinuteReading[], firstMinuteMs: numbe
     easesAt: instant(spell?.ease),
     stopsAt: instant(spell?.stop),
     knownUntil: firstMinuteMs + rates.length * MINUTE_MS,
-    kind: spell ? (readings[spell.start]?.kind ?? 'rain') : null,
+    kind: spell ? (kindAt?.(spell.start) ?? 'rain') : null,
     peakMmHr: spell?.peakMmHr ?? null,
     toTheMinute: true,
   };

@@ -11,6 +11,7 @@ import {
 import { precipitationTiming } from '@/core/precipitation/timing';
 import { floorTo, MINUTE_MS, toIso } from '@/core/time';
 import type { StandInKit } from '@/dev/server/kit';
+import { NOWCAST_JOB } from '@/server/nowcast/job';
 import { NOWCAST_UPDATED, type MinuteSource } from '@/server/nowcast/nowcast';
 import { radarMinutes } from '@/server/nowcast/radar-minutes';
 
@@ -52,6 +53,9 @@ export function sampleMinuteSource({ clock, controls }: StandInKit): MinuteSourc
       return platform.signals.send(NOWCAST_UPDATED);
     },
   });
+
+  controls.on('start', ({ platform }) => platform.jobs.runNow(NOWCAST_JOB));
+  controls.on('weatherMoved', ({ platform }) => platform.jobs.runNow(NOWCAST_JOB));
 
   return async (platform, grids) => {
     const radar = await radarMinutes(platform, grids);

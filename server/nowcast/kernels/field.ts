@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@/core/time';
 import type { Extent } from '@/server/grids/pyramid';
-import { estimateMotion, type Observation, type Scene } from './motion';
+import { estimateMotion, type Scene } from './motion';
 import { levelAt, pyramidOf, rasterOf, strideFor } from './raster';
 import { evolve, type Stage } from './stages';
 import { flagsAround, surveyTiles, type Box } from './tiles';
@@ -24,15 +24,14 @@ const TILE_KM = 16;
 const SMALLEST_TILE = 8;
 
 /** Takes the frames newest first. */
-export function buildField([newest, ...older]: [RadarFrame, ...RadarFrame[]], extent: Extent, kmPerCell: number): RainField {
-  const observe = ({ validAt, levels }: RadarFrame): Observation => ({
-    ageMin: (newest.validAt - validAt) / MINUTE_MS,
+export function buildField(frames: RadarFrame[], extent: Extent, kmPerCell: number): RainField {
+  const observations = frames.map(({ validAt, levels }) => ({
+    ageMin: (frames[0]!.validAt - validAt) / MINUTE_MS,
     levelsAt: pyramidOf(rasterOf({ ...extent, stride: 1 }, levels)),
-  });
-  const present = observe(newest);
+  }));
   const scene: Scene = {
-    observations: [present, ...older.map(observe)],
-    tiles: surveyTiles(present.levelsAt(1), Math.max(SMALLEST_TILE, strideFor(TILE_KM, kmPerCell))),
+    observations,
+    tiles: surveyTiles(observations[0]!.levelsAt(1), Math.max(SMALLEST_TILE, strideFor(TILE_KM, kmPerCell))),
     kmPerCell,
   };
   const motion = estimateMotion(scene);
@@ -61,5 +60,8 @@ export function levelThen({ from, to, share }: Moment, x: number, y: number): nu
   return share === 0 ? level : level + (levelAt(to.levels, x, y) - level) * share;
 }
 
-/** What sampling a stage anywhere in the box could find. */
-export const flagsIn = ({ tiles, levels }: Stage, box: Box): number => flagsAround(tiles, box, levels.stride / 2);
+/** The flags of all that `levelThen` could find within `margin` of the box. */
+export function flagsIn({ from, to }: Moment, box: Box, margin = 0): number {
+  const reach = margin + to.levels.stride / 2;
+  return flagsAround(to.tiles, box, reach) | (from === to ? 0 : flagsAround(from.tiles, box, reach));
+}

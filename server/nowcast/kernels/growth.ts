@@ -16,7 +16,7 @@ export function growthBy(leadsMin: number[], scene: Scene, motion: Motion): Surf
   const { observations, tiles, kmPerCell } = scene;
   const stride = strideFor(CELL_KM, kmPerCell);
   const past = observations[2] ?? observations.at(-1)!;
-  const now = observations[0].levelsAt(stride);
+  const now = observations[0]!.levelsAt(stride);
   const groundSigma = TUNING.groundBlurKm / kmPerCell;
   const nearEcho = boxesNearEcho(tiles, stride);
   const surroundings = boxesNearEcho(tiles, 2 * groundSigma);

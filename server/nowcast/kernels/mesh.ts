@@ -17,7 +17,11 @@ export interface Mesh<Corner extends Position = Position> extends Extent {
   corners: Corner[][];
 }
 
-export function meshOver<Corner extends Position>({ columns, rows }: Extent, tileStride: number, cornerAt: (x: number, y: number) => Corner): Mesh<Corner> {
+export function meshOver<Corner extends Position>(
+  { columns, rows }: Extent,
+  tileStride: number,
+  cornerAt: (x: number, y: number) => Corner,
+): Mesh<Corner> {
   const tiles = reshaped({ columns, rows, stride: 1 }, tileStride);
   const corners = Array.from({ length: tiles.rows + 1 }, (_, row) =>
     Array.from({ length: tiles.columns + 1 }, (_, column) => cornerAt(column * tileStride, row * tileStride)),
@@ -63,7 +67,7 @@ export function warp({ columns, rows, tileStride, corners }: Mesh, source: Momen
     mixed.length = 0;
     for (let tile = 0; tile < upper.length - 1; tile++) {
       const box = boxAround(upper[tile]!, upper[tile + 1]!, lower[tile]!, lower[tile + 1]!);
-      const flags = flagsIn(source.from, box) | flagsIn(source.to, box);
+      const flags = flagsIn(source, box);
       if (flags === HAS_UNKNOWN) background.fill(UNKNOWN_LEVEL, tile * tileStride, (tile + 1) * tileStride);
       else if (flags !== HAS_DRY) mixed.push(tile);
     }

@@ -4,7 +4,7 @@ import { boxesNearEcho, forEachSpan, type Box, type Tiles } from './tiles';
 import { LEG_MINUTES, type Motion } from './trail';
 import { TUNING } from './tuning';
 
-export interface Observation {
+interface Observation {
   /** Minutes before the newest. */
   ageMin: number;
   levelsAt: Pyramid;
@@ -13,7 +13,7 @@ export interface Observation {
 /** What the radar has seen lately. */
 export interface Scene {
   /** Newest first. */
-  observations: [Observation, ...Observation[]];
+  observations: Observation[];
   /** Of the newest observation. */
   tiles: Tiles;
   kmPerCell: number;
@@ -63,7 +63,12 @@ interface Pair {
   weight: number;
 }
 
-function gatherEvidence(evidence: Evidence, motion: Motion, boxes: Box[], { earlier, later, legs, weight }: Pair) {
+function gatherEvidence(
+  evidence: Evidence,
+  motion: Motion,
+  boxes: Box[],
+  { earlier, later, legs, weight }: Pair,
+) {
   const { stride } = later;
   const tiles = motion.across;
   // A tile's cells and a border of one, with the earlier frame moved on by the estimate so far.

@@ -21,8 +21,10 @@ export const rasterOf = <Values>({ columns, rows, stride }: Shape, values: Value
   stride,
   values,
 });
-export const blankSurface = (shape: Shape): Surface => rasterOf(shape, new Float32Array(shape.columns * shape.rows));
-export const blankLevels = (shape: Shape): Levels => rasterOf(shape, new Uint8Array(shape.columns * shape.rows));
+export const blankSurface = (shape: Shape): Surface =>
+  rasterOf(shape, new Float32Array(shape.columns * shape.rows));
+export const blankLevels = (shape: Shape): Levels =>
+  rasterOf(shape, new Uint8Array(shape.columns * shape.rows));
 
 /** The same ground in cells of another size. */
 export const reshaped = ({ columns, rows, stride }: Shape, newStride: number): Shape => ({
@@ -42,7 +44,10 @@ export function pyramidOf(finest: Levels, merge: Merge = meanLevel): Pyramid {
   let coarser: Pyramid | undefined;
   return (stride) => {
     if (stride <= finest.stride) return finest;
-    coarser ??= pyramidOf(rasterOf(reshaped(finest, finest.stride * 2), halve(finest.values, finest, merge)), merge);
+    coarser ??= pyramidOf(
+      rasterOf(reshaped(finest, finest.stride * 2), halve(finest.values, finest, merge)),
+      merge,
+    );
     return coarser(stride);
   };
 }
@@ -56,7 +61,14 @@ export function valueAt({ columns, rows, stride, values }: Surface, x: number, y
   const at = row * columns + column;
   const right = column < columns - 1 ? 1 : 0;
   const below = row < rows - 1 ? at + columns : at;
-  return mix(values[at]!, values[at + right]!, values[below]!, values[below + right]!, across - column, down - row);
+  return mix(
+    values[at]!,
+    values[at + right]!,
+    values[below]!,
+    values[below + right]!,
+    across - column,
+    down - row,
+  );
 }
 
 /** Bilinear, but the nearest level beside an unknown one. NaN where unknown, as it is beyond the edge. */
@@ -81,7 +93,9 @@ export function levelAt(levels: Levels, x: number, y: number): number {
 export function nearestLevel({ columns, rows, stride, values }: Levels, x: number, y: number): number {
   const column = Math.floor(x / stride);
   const row = Math.floor(y / stride);
-  return column >= 0 && row >= 0 && column < columns && row < rows ? values[row * columns + column]! : UNKNOWN_LEVEL;
+  return column >= 0 && row >= 0 && column < columns && row < rows
+    ? values[row * columns + column]!
+    : UNKNOWN_LEVEL;
 }
 
 /** Between the corners of a square, given row by row. */

@@ -57,7 +57,8 @@ function countRoots(roots: Surface, seen: Levels, boxes: Box[], regions: Shape):
   forEachSpan(roots, boxes, (row, from, to) => {
     const firstRegion = (row >> shift) * regions.columns;
     for (let column = from, at = row * columns + from; column < to; column++, at++) {
-      if (seen.values[at] !== UNKNOWN_LEVEL) counts[firstRegion + (column >> shift)]![binOf(values[at]!)]! += stride * stride;
+      if (seen.values[at] !== UNKNOWN_LEVEL)
+        counts[firstRegion + (column >> shift)]![binOf(values[at]!)]! += stride * stride;
     }
   });
   return withNeighbours(regions, counts);
@@ -79,7 +80,13 @@ function matchRanks(rootCounts: Float32Array, levelCounts: Float32Array, widenin
 }
 
 /** Turns roots into levels. `seen` is the radar in cells of the same size; what it does not know stays unknown. */
-export function rescale(roots: Surface, seen: Levels, boxes: Box[], census: Census, widening: number): Levels {
+export function rescale(
+  roots: Surface,
+  seen: Levels,
+  boxes: Box[],
+  census: Census,
+  widening: number,
+): Levels {
   const { columns, stride, values } = roots;
   const { regions } = census;
   const tables = countRoots(roots, seen, boxes, regions).map((counts, region) =>
@@ -100,7 +107,16 @@ export function rescale(roots: Surface, seen: Levels, boxes: Box[], census: Cens
       const across = clamp((column + 0.5) * scale - 0.5, 0, regions.columns - 1);
       const left = Math.floor(across);
       const right = Math.ceil(across);
-      levels[at] = 0.5 + mix(tables[above + left]![bin]!, tables[above + right]![bin]!, tables[below + left]![bin]!, tables[below + right]![bin]!, across - left, shareBelow);
+      levels[at] =
+        0.5 +
+        mix(
+          tables[above + left]![bin]!,
+          tables[above + right]![bin]!,
+          tables[below + left]![bin]!,
+          tables[below + right]![bin]!,
+          across - left,
+          shareBelow,
+        );
     }
   });
   return rasterOf(roots, levels);

@@ -27,7 +27,7 @@ const REGION_KM = 256;
 
 export function evolve(scene: Scene, motion: Motion): Stage[] {
   const { tiles, kmPerCell } = scene;
-  const { levelsAt } = scene.observations[0];
+  const { levelsAt } = scene.observations[0]!;
   const echoes = boxesNearEcho(tiles, 0);
   const census = countLevels(levelsAt(1), echoes, strideFor(REGION_KM, kmPerCell));
   const leadsMin = STAGES.map(({ leadMin }) => leadMin);

@@ -7,7 +7,9 @@ const SIGMAS_KEPT = 2.5;
 /** From the middle outward. */
 function gaussianWeights(sigma: number): Float64Array {
   const length = Math.round(sigma * SIGMAS_KEPT) + 1;
-  const weights = Float64Array.from({ length }, (_, offset) => offset === 0 ? 1 : Math.exp(-((offset / sigma) ** 2) / 2));
+  const weights = Float64Array.from({ length }, (_, offset) =>
+    offset === 0 ? 1 : Math.exp(-((offset / sigma) ** 2) / 2),
+  );
   const total = 2 * weights.reduce((sum, weight) => sum + weight) - 1;
   return weights.map((weight) => weight / total);
 }
@@ -26,7 +28,8 @@ export function blur(surface: Surface, sigma: number, boxes = EVERYWHERE): Surfa
     const left = Math.max(from - radius, 0);
     const right = Math.min(to + radius, columns);
     const start = row * columns;
-    for (let column = left; column < right; column++) line[column + radius] = weights[0]! * values[start + column]!;
+    for (let column = left; column < right; column++)
+      line[column + radius] = weights[0]! * values[start + column]!;
     for (let offset = 1; offset <= radius; offset++) {
       const weight = weights[offset]!;
       const above = clamp(row - offset, 0, rows - 1) * columns;
@@ -66,7 +69,8 @@ export function addTo(target: Surface, other: Surface, weight: number, boxes = E
   const { columns, stride, values } = target;
   forEachSpan(target, boxes, (row, from, to) => {
     for (let column = from; column < to; column++) {
-      values[row * columns + column]! += weight * valueAt(other, (column + 0.5) * stride, (row + 0.5) * stride);
+      values[row * columns + column]! +=
+        weight * valueAt(other, (column + 0.5) * stride, (row + 0.5) * stride);
     }
   });
 }

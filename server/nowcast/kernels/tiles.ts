@@ -74,7 +74,13 @@ export function boxesNearEcho({ columns, rows, stride, values }: Tiles, reach: n
     for (let column = 0; column < columns; column++) {
       const first = column;
       while (column < columns && near[row * columns + column]) column++;
-      if (column > first) boxes.push({ left: first * stride, top: row * stride, right: column * stride, bottom: (row + 1) * stride });
+      if (column > first)
+        boxes.push({
+          left: first * stride,
+          top: row * stride,
+          right: column * stride,
+          bottom: (row + 1) * stride,
+        });
     }
   }
   return boxes;
@@ -88,6 +94,7 @@ export function forEachSpan(
 ): void {
   for (const { left, top, right, bottom } of boxes) {
     const to = Math.min(right / stride, columns) | 0;
-    for (let row = (top / stride) | 0; row < bottom / stride && row < rows; row++) visit(row, (left / stride) | 0, to);
+    for (let row = (top / stride) | 0; row < bottom / stride && row < rows; row++)
+      visit(row, (left / stride) | 0, to);
   }
 }

@@ -23,7 +23,12 @@ export class Trail {
   private legY = NaN;
   private legEndMin = 0;
 
-  constructor(private readonly motion: Motion, x: number, y: number, private readonly direction = UPSTREAM) {
+  constructor(
+    private readonly motion: Motion,
+    x: number,
+    y: number,
+    private readonly direction = UPSTREAM,
+  ) {
     this.x = this.endX = x;
     this.y = this.endY = y;
     this.legX = this.legY = 0;

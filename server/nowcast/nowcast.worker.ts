@@ -1,0 +1,93 @@
+import { MINUTE_MS } from '@/core/time';
+import { createLocator, type GridGeometry } from '@/server/grids/geometry';
+import type { Pack } from '@/server/grids/pack';
+import { packFrame, type PackedFrame } from '@/server/grids/packed-frame';
+import { unpackPlane } from '@/server/grids/plane';
+import { highestCode } from '@/server/grids/pyramid';
+import { FUTURE_LEADS_MIN } from './history';
+import { buildField } from './kernels/field';
+import { fadeIntoModel, modelShareAt } from './kernels/handover';
+import { enlarge, mapKinds, type KindReport } from './kernels/kinds';
+import { futureFrames, meshOver, warp, type Mesh } from './kernels/mesh';
+import { pyramidOf, rasterOf, reshaped, strideFor, type Levels } from './kernels/raster';
+import { surveyTiles } from './kernels/tiles';
+import { kmPerCellOf, packRun, placeOn, positionOn, type PackedRun } from './run';
+
+export interface InputFrame {
+  validAt: number;
+  geometry: GridGeometry;
+  rates: Pack;
+  kinds?: Pack;
+}
+
+export interface NowcastTask {
+  /** Newest first. */
+  radar: InputFrame[];
+  /** The model's frame for each lead time that has one. */
+  model: Map<number, InputFrame>;
+}
+
+export interface NowcastResult {
+  run: PackedRun;
+  frames: PackedFrame[];
+}
+
+const KIND_CELL_KM = 4;
+/** As far as an echo travels in two hours. */
+const KIND_REACH_KM = 300;
+const MODEL_TILE = 4;
+
+const unpack = (pack: Pack, geometry: GridGeometry): Levels =>
+  rasterOf({ ...geometry, stride: 1 }, unpackPlane(pack, geometry));
+
+export default function runNowcast({ radar, model }: NowcastTask): NowcastResult {
+  const { validAt: observedAt, geometry } = radar[0]!;
+  const open = ({ validAt, rates }: InputFrame) => ({ validAt, levels: unpackPlane(rates, geometry) });
+  const field = buildField(radar.map(open), geometry, kmPerCellOf(geometry));
+  const { levels: seen, tiles } = field.stages[0]!;
+
+  const sightings = [radar.find(({ kinds }) => kinds), ...new Set(model.values())];
+  const kindShape = reshaped(seen, strideFor(KIND_CELL_KM, field.kmPerCell));
+  const kinds = mapKinds(
+    kindShape,
+    sightings.flatMap((frame) => (frame?.kinds ? reportKinds(frame, frame.kinds, geometry) : [])),
+    KIND_REACH_KM / (kindShape.stride * field.kmPerCell),
+  );
+  const kindPlane = packFrame(observedAt, geometry, { precipKind: enlarge(kinds, seen) }).planes;
+
+  const regrid = createRegridder(geometry, tiles.stride);
+  const frames = Array.from(futureFrames(field, FUTURE_LEADS_MIN), ({ leadMin, levels }) => {
+    const modelFrame = model.get(leadMin);
+    const modelShare = modelShareAt(leadMin);
+    if (modelFrame && modelShare > 0) fadeIntoModel(levels, regrid(modelFrame), modelShare);
+    const frame = packFrame(observedAt + leadMin * MINUTE_MS, geometry, { precipMmHr: levels });
+    return { ...frame, planes: { ...frame.planes, ...kindPlane } };
+  });
+  return { run: packRun({ observedAt, geometry, field, kinds }), frames };
+}
+
+function reportKinds({ rates, geometry }: InputFrame, kinds: Pack, radarGeometry: GridGeometry): KindReport {
+  const [own, radar] = [createLocator(geometry), createLocator(radarGeometry)];
+  const stride = strideFor(KIND_CELL_KM, kmPerCellOf(geometry));
+  return {
+    rates: pyramidOf(unpack(rates, geometry))(stride),
+    kinds: pyramidOf(unpack(kinds, geometry), highestCode)(stride).values,
+    positionOf: (column, row) =>
+      positionOn(radar, placeOn(own, (column + 0.5) * stride, (row + 0.5) * stride)),
+  };
+}
+
+/** Redraws a model's rates on the radar's grid. */
+function createRegridder(radarGeometry: GridGeometry, tileStride: number) {
+  const radar = createLocator(radarGeometry);
+  const meshes: Record<string, Mesh> = {};
+  return ({ rates, geometry }: InputFrame): Uint8Array => {
+    const locator = createLocator(geometry);
+    const mesh = (meshes[JSON.stringify(geometry)] ??= meshOver(radarGeometry, tileStride, (x, y) =>
+      positionOn(locator, placeOn(radar, x, y)),
+    ));
+    const levels = unpack(rates, geometry);
+    const still = { leadMin: 0, levels, tiles: surveyTiles(levels, MODEL_TILE) };
+    return warp(mesh, { from: still, to: still, share: 0 });
+  };
+}

@@ -1,5 +1,29 @@
-// SEED
+import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
+import { registerTaskAsync as registerPushTask, type NotificationTaskPayload } from 'expo-notifications';
+import { defineTask } from 'expo-task-manager';
+import type { Services } from '@/services/services';
 import type { App } from '@/state/app';
+import { refreshInBackground } from '@/state/background-refresh';
+import { applyLivePush } from '@/state/live-driver';
+import { currentWidgetPayload } from '@/state/widgets';
+
+const REFRESH_TASK = 'petrel-refresh';
+const PUSH_TASK = 'petrel-silent-push';
+const REFRESH_EVERY_MINUTES = 30;
 
 /** Called while the entry module loads, as the system requires of tasks. */
-export function defineBackgroundTasks(_openApp: () => Promise<App>): void {}
+export function defineBackgroundTasks(openApp: () => Promise<App>, { widgets }: Services): void {
+  defineTask(REFRESH_TASK, async () =>
+    (await refreshInBackground(await openApp())) ? BackgroundTaskResult.Success : BackgroundTaskResult.Failed,
+  );
+  defineTask<NotificationTaskPayload>(PUSH_TASK, async ({ data: push }) => {
+    if ('data' in push) await applyLivePush(await openApp(), push.data);
+  });
+  widgets.serve(async () => currentWidgetPayload(await openApp()));
+
+  // Either is refused where the user has turned background activity off.
+  void Promise.allSettled([
+    registerTaskAsync(REFRESH_TASK, { minimumInterval: REFRESH_EVERY_MINUTES }),
+    registerPushTask(PUSH_TASK),
+  ]);
+}

@@ -6,6 +6,7 @@ import { createApp, type App } from '@/state/app';
 import { watchConnection } from '@/state/connection';
 import { keepForecastsFresh } from '@/state/forecast';
 import { followLocation } from '@/state/location';
+import { startLive } from '@/state/live-driver';
 import { startTicking } from '@/state/now';
 import { watchEntitlement } from '@/state/premium';
 import { startPush } from '@/state/push';
@@ -22,6 +23,7 @@ const EFFECTS = [
   watchEntitlement,
   startPush,
   startWidgets,
+  startLive,
 ];
 
 /** Starts Petrel on the given services. Screens and background tasks share one app. */

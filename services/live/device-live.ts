@@ -1,4 +1,9 @@
-// SEED
 import type { LiveService } from './live';
 
-export const createDeviceLive = (): LiveService => ({});
+/** A browser has no Lock Screen. */
+export const createDeviceLive = (): LiveService => ({
+  isShowing: () => false,
+  show: async () => {},
+  end: async () => {},
+  onTokens: () => {},
+});

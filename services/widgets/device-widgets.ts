@@ -1,4 +1,4 @@
-// SEED
 import type { WidgetService } from './widgets';
 
-export const createDeviceWidgets = (): WidgetService => ({});
+/** A browser has no widgets. */
+export const createDeviceWidgets = (): WidgetService => ({ publish: async () => {}, serve: () => {} });

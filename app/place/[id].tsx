@@ -1,0 +1,1 @@
+export { PlaceLink as default } from '@/ui/widgets/PlaceLink';

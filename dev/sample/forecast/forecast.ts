@@ -26,7 +26,7 @@ export function sampleForecastSources(kit: StandInKit): ForecastSources {
   const temperaturePins: TemperaturePin[] = [];
   const airPins: AirPin[] = [];
   const truth = createTruth(kit.atmosphere, temperaturePins);
-  const points = sampleForecasters(kit, truth);
+  const points = sampleForecasters(kit, truth, temperaturePins);
 
   controls.on('weatherMoved', askAgain);
   controls.on('start', async (server) => {

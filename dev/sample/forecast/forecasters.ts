@@ -5,9 +5,10 @@ import { WET_MM_HR } from '@/core/precipitation/minutes';
 import { floorTo, HOUR_MS, MINUTE_MS } from '@/core/time';
 import type { Conditions } from '@/dev/atmosphere/sky';
 import type { StandInKit } from '@/dev/server/kit';
+import { addAirIndex } from '@/server/air/modelled-index';
 import { columnOf, emptySeries, type HourlySeries } from '@/server/forecast/series';
 import type { ForecastSource } from '@/server/forecast/source';
-import { fallingCode, sampleCredit, type Truth } from './truth';
+import { fallingCode, pinAt, sampleCredit, type Truth } from './truth';
 
 /** How each metric is read from the true weather, given an error of about -1 to 1. */
 const READERS = {
@@ -22,6 +23,8 @@ const READERS = {
   uv: ({ uv }, error) => uv * (1 + 0.06 * error),
   popPct: ({ precipChancePct }, error) => clamp(precipChancePct * (1 - 0.12 * error), 0, 100),
   precipMm: ({ precipMmHr }, error) => precipMmHr * Math.exp(-0.4 * error),
+  pm25: ({ pm25 }, error) => pm25 * (1 + 0.15 * error),
+  smokeUgM3: ({ smokeUgM3 }, error) => smokeUgM3 * (1 + 0.15 * error),
 } satisfies Partial<Record<MetricId, (conditions: Conditions, error: number) => number>>;
 
 type SampleMetric = keyof typeof READERS;
@@ -47,7 +50,7 @@ const FORECASTERS: Forecaster[] = [
     hours: 192,
     everyHours: 6,
     lean: -0.4,
-    lacks: ['gustKph', 'popPct', 'visKm'],
+    lacks: ['gustKph', 'popPct', 'visKm', 'pm25', 'smokeUgM3'],
   },
   {
     id: 'sample-c',
@@ -56,7 +59,7 @@ const FORECASTERS: Forecaster[] = [
     hours: 60,
     everyHours: 3,
     lean: 0.5,
-    lacks: ['uv'],
+    lacks: ['uv', 'pm25'],
   },
 ];
 
@@ -73,9 +76,9 @@ function run(forecaster: Forecaster, truth: Truth, point: Coordinates, timeMs: n
   const span = { startMs: issuedAt, endMs: issuedAt + forecaster.hours * HOUR_MS };
   const series = emptySeries(issuedAt, span, weather[0]?.elevationM);
 
-  const errors = weather.map((_, hour) => {
+  const errors = weather.map(({ pinned = 0 }, hour) => {
     const phase = (issuedAt / HOUR_MS + hour) / (3 + forecaster.weight) + (point.lat + point.lon) / 5;
-    return forecaster.lean + (0.4 + hour / 140) * Math.sin(phase);
+    return (1 - pinned) * (forecaster.lean + (0.4 + hour / 140) * Math.sin(phase));
   });
   for (const metric of Object.keys(READERS) as SampleMetric[]) {
     if (forecaster.lacks.includes(metric)) continue;
@@ -87,17 +90,26 @@ function run(forecaster: Forecaster, truth: Truth, point: Coordinates, timeMs: n
   columnOf(series, 'condCode').set(
     weather.map((conditions) => (mayFall(conditions) ? fallingCode(conditions) : NaN)),
   );
+  addAirIndex(
+    series,
+    Float32Array.from(weather, ({ ozonePpb }) => ozonePpb),
+  );
   return series;
 }
 
-export const sampleForecasters = ({ clock, outages }: StandInKit, truth: Truth): SampleForecaster[] =>
+export const sampleForecasters = (
+  { clock, outages }: StandInKit,
+  truth: Truth,
+  pins: Coordinates[],
+): SampleForecaster[] =>
   FORECASTERS.map((forecaster) => {
     const checkOutage = outages.breakable(forecaster.id);
     const runAt = (point: Coordinates, timeMs: number) => run(forecaster, truth, point, timeMs);
     return {
       credit: sampleCredit(forecaster.id, forecaster.name),
       spendsBudget: true,
-      weight: () => forecaster.weight,
+      // The sample grids know nothing of pins, and are outvoted around one.
+      weight: (point) => forecaster.weight * (pinAt(pins, point) ? 1e4 : 1),
       runAt,
       async forecast(point) {
         await checkOutage();

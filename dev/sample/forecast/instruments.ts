@@ -1,13 +1,13 @@
 import { aqiFromOzone, aqiFromPm25 } from '@/core/air/aqi';
 import { HISTORY_HOURS } from '@/core/forecast/history';
-import { kmBetween, type Coordinates } from '@/core/geo';
+import type { Coordinates } from '@/core/geo';
 import { roundTo } from '@/core/numbers';
 import { WET_MM_HR } from '@/core/precipitation/minutes';
 import { floorTo, HOUR_MS, MINUTE_MS } from '@/core/time';
 import type { StandInKit } from '@/dev/server/kit';
 import type { MonitorReading, SiteSource, StationReport } from '@/server/forecast/source';
 import { SAMPLE_SITES, type SampleSite } from './sites';
-import { fallingCode, PIN_REACH_KM, sampleCredit, type Truth } from './truth';
+import { fallingCode, pinAt, sampleCredit, type Truth } from './truth';
 
 export interface AirPin extends Coordinates {
   pm25: number;
@@ -78,7 +78,7 @@ export function sampleAirMonitors(
       const observedAt = floorTo(clock.now(), HOUR_MS);
       return sitesWith(pins).flatMap((site): MonitorReading[] => {
         const conditions = truth(site, observedAt);
-        const pin = pins.findLast((each) => kmBetween(each, site) <= PIN_REACH_KM);
+        const pin = pinAt(pins, site);
         const pm25 = roundTo(pin?.pm25 ?? conditions.pm25, 1);
         const monitor = {
           ...site,

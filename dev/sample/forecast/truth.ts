@@ -1,3 +1,5 @@
+import { CONDITIONS } from '@/core/forecast/conditions';
+import type { Credit } from '@/core/forecast/snapshot';
 import { kmBetween, type Coordinates } from '@/core/geo';
 import { lerp } from '@/core/numbers';
 import { HOUR_MS } from '@/core/time';
@@ -5,18 +7,20 @@ import type { Atmosphere } from '@/dev/atmosphere/atmosphere';
 import { ramp } from '@/dev/atmosphere/noise';
 import { Sky, type Conditions } from '@/dev/atmosphere/sky';
 import { wetCode } from '@/server/forecast/condition';
-import { CONDITIONS } from '@/core/forecast/conditions';
-import type { Credit } from '@/core/forecast/snapshot';
 
 export interface TemperaturePin extends Coordinates {
   tempC: number;
   atMs: number;
 }
 
-export type Truth = (point: Coordinates, timeMs: number) => Conditions;
+/** `pinned` runs from 0 to 1, which is while a pin holds the temperature. */
+export type Truth = (point: Coordinates, timeMs: number) => Conditions & { pinned?: number };
 
-export const PIN_REACH_KM = 30;
+const PIN_REACH_KM = 30;
 const MOST_SKIES = 1000;
+
+export const pinAt = <Pin extends Coordinates>(pins: Pin[], point: Coordinates): Pin | undefined =>
+  pins.findLast((pin) => kmBetween(pin, point) <= PIN_REACH_KM);
 
 export const sampleCredit = (id: string, name: string): Credit => ({
   id,
@@ -43,9 +47,10 @@ export function createTruth(atmosphere: Atmosphere, pins: TemperaturePin[]): Tru
 
   return (point, timeMs) => {
     const conditions = skyAt(timeMs).conditions(point.lat, point.lon);
-    const pin = pins.findLast((each) => kmBetween(each, point) <= PIN_REACH_KM);
+    const pin = pinAt(pins, point);
     if (!pin) return conditions;
-    const tempC = lerp(pin.tempC, conditions.tempC, ramp(Math.abs(timeMs - pin.atMs) / HOUR_MS, 3, 12));
-    return { ...conditions, tempC, dewC: conditions.dewC + tempC - conditions.tempC };
+    const pinned = ramp(Math.abs(timeMs - pin.atMs) / HOUR_MS, 12, 3);
+    const tempC = lerp(conditions.tempC, pin.tempC, pinned);
+    return { ...conditions, pinned, tempC, dewC: conditions.dewC + tempC - conditions.tempC };
   };
 }

@@ -2,7 +2,7 @@ import type { MetricId } from '@/core/forecast/metrics';
 import type { ForecastSnapshot } from '@/core/forecast/snapshot';
 import { weatherAt, type WeatherAt } from '@/core/forecast/timeline';
 import { formatDay, formatHour } from '@/core/format/time';
-import { daysBetween, localDate } from '@/core/format/zone';
+import { daysBetween, localDate, localTime } from '@/core/format/zone';
 import type { Units } from '@/core/units/units';
 import { formatMetric } from './metric-display';
 
@@ -29,10 +29,15 @@ export const outlookOf = (snapshot: ForecastSnapshot, nowMs: number, units: Unit
 export const sayValue = ({ units }: Outlook, metric: MetricId, value: number | null | undefined): string =>
   formatMetric(metric, value, units).text;
 
-/** "3 PM", "9 AM tomorrow" */
-export function sayHour({ timeZone, units, today }: Outlook, timeMs: number): string {
-  const hour = formatHour(timeMs, timeZone, units);
-  return localDate(timeMs, timeZone) > today ? `${hour} tomorrow` : hour;
+/** People count the hours before this as tonight. */
+const MORNING_FROM_HOUR = 5;
+
+/** "3 PM", "9 AM tomorrow". No line breaks inside the time. */
+export function sayHour({ timeZone, units, today, nowMs }: Outlook, timeMs: number): string {
+  const time = formatHour(timeMs, timeZone, units).replace(' ', '\u00A0');
+  const { date, hour } = localTime(timeMs, timeZone);
+  const isTonight = hour < MORNING_FROM_HOUR && localTime(nowMs, timeZone).hour >= MORNING_FROM_HOUR;
+  return date > today && !isTonight ? `${time} tomorrow` : time;
 }
 
 /** "around 3 PM", or "this hour" for the one under way. */

@@ -17,12 +17,15 @@ function speakMetric(metric: MetricId, value: number | null, windDeg: number | n
   return `${METRICS[metric].name}${direction} ${formatMetric(metric, value, units).spoken}`;
 }
 
-/** The wind's direction is spoken with its speed. */
-const spokenAlone = (metrics: readonly MetricId[]) => metrics.filter((metric) => metric !== 'windDeg');
+/** The wind's direction is spoken with its speed, and any snow after its water. */
+const worthSpeaking = (metrics: readonly MetricId[], { snowMm }: { snowMm: number | null }) =>
+  metrics
+    .filter((metric) => metric !== 'windDeg' && metric !== 'snowMm')
+    .flatMap((metric): MetricId[] => (metric === 'precipMm' && snowMm ? [metric, 'snowMm'] : [metric]));
 
 /** A day as one stop for a screen reader. */
 export function speakDay({ today, units }: Listener, day: Day, metrics: readonly MetricId[]): string {
-  const readings = spokenAlone(metrics).map((metric) => {
+  const readings = worthSpeaking(metrics, day).map((metric) => {
     const [high, low] = [dayValue(day, metric), dayLow(day, metric)];
     if (low === undefined) return speakMetric(metric, high, day.windDeg, units);
     const range = `high ${formatMetric(metric, high, units).spoken}, low ${formatMetric(metric, low, units).spoken}`;
@@ -41,7 +44,7 @@ export function speakHour(
 ): string {
   const date = localDate(hour.timeMs, timeZone);
   const time = formatHour(hour.timeMs, timeZone, units);
-  const readings = spokenAlone(metrics).map((metric) => {
+  const readings = worthSpeaking(metrics, hour).map((metric) => {
     const reading = speakMetric(metric, hour[metric], hour.windDeg, units);
     return basisOf(hour, metric) === 'Modelled' ? `${reading} modelled` : reading;
   });

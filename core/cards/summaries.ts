@@ -1,10 +1,12 @@
 import { conditionName, conditionOf } from '@/core/forecast/conditions';
+import type { MetricId } from '@/core/forecast/metrics';
 import type { Day } from '@/core/forecast/snapshot';
 import { compassWord } from '@/core/format/compass';
+import type { FormattedQuantity } from '@/core/format/quantity';
 import { capitalize, joinWithAnd } from '@/core/format/words';
 import { formatMetric } from './metric-display';
 import { sayAround, sayDay, sayHour, sayValue, type Outlook } from './outlook';
-import { whileKnown } from './series';
+import { dayLow, dayValue, whileKnown } from './series';
 import { sayClock } from './sun';
 import type { Fact, Headline } from './topic';
 import { temperatureSentence } from './topics/temperature';
@@ -52,19 +54,23 @@ export function dailySentence(outlook: Outlook): string {
   return sentences.filter(Boolean).join(' ') || 'No forecast for the coming days.';
 }
 
-export function dayHeadline(outlook: Outlook, day: Day): Headline & { sentence: string } {
-  const [high, low] = [
-    formatMetric('tempC', day.maxC, outlook.units),
-    formatMetric('tempC', day.minC, outlook.units),
-  ];
+/** A day's figure: "37° / 31°" where it has a high and a low. */
+export function formatDayValue({ units }: Outlook, day: Day, metric: MetricId): FormattedQuantity {
+  const high = formatMetric(metric, dayValue(day, metric), units);
+  if (dayLow(day, metric) === undefined) return high;
+  const low = formatMetric(metric, dayLow(day, metric), units);
   const suffix = ` / ${low.text}`;
   return {
-    value: {
-      number: high.text,
-      suffix,
-      text: high.text + suffix,
-      spoken: `High ${high.spoken}, low ${low.spoken}`,
-    },
+    number: high.text,
+    suffix,
+    text: high.text + suffix,
+    spoken: `High ${high.spoken}, low ${low.spoken}`,
+  };
+}
+
+export function dayHeadline(outlook: Outlook, day: Day): Headline & { sentence: string } {
+  return {
+    value: formatDayValue(outlook, day, 'tempC'),
     caption: conditionName(day.condCode) ?? undefined,
     sentence: day.polar
       ? `The sun stays ${day.polar === 'day' ? 'up' : 'down'} all day.`

@@ -98,9 +98,9 @@ export const SCALES = {
     [940, '#7A2F9E'],
     [980, '#4659C4', 'Low'],
     [1000, '#4AA3DA'],
-    [1009, '#A5D2D6', 'Normal'],
-    [1016, '#E3DDB0'],
-    [1023, '#EDB55A', 'High'],
+    [1009, '#5DBDBD', 'Normal'],
+    [1016, '#A9C878'],
+    [1023, '#E9B245', 'High'],
     [1045, '#CB5236'],
   ]),
   clouds: scale('percent', [

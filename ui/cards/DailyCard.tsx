@@ -1,11 +1,11 @@
 import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
 import { StyleSheet, View } from 'react-native';
 import { disagreementSentence, shortForecastSentence } from '@/core/cards/certainty';
-import { formatMetric } from '@/core/cards/metric-display';
+
 import { sayValue, type Outlook } from '@/core/cards/outlook';
 import { dayLow, dayValue } from '@/core/cards/series';
 import { speakDay } from '@/core/cards/spoken';
-import { dailySentence } from '@/core/cards/summaries';
+import { dailySentence, formatDayValue } from '@/core/cards/summaries';
 import { spanOfWeek } from '@/core/cards/timeline';
 import { METRICS } from '@/core/forecast/metrics';
 import type { Day } from '@/core/forecast/snapshot';
@@ -27,11 +27,9 @@ import { Sentence, Tile } from './Summary';
 const DAYS_WORTH_DOUBTING = 3;
 
 function FewDays({ outlook, today, metric }: { outlook: Outlook; today: Day; metric: ListedMetric }) {
-  const [high, low] = [dayValue(today, metric), dayLow(today, metric)];
-  const range = high === null ? 'Today’s low' : `High today, low ${sayValue(outlook, metric, low)}`;
-  const caption = metric === 'tempC' ? range : `${METRICS[metric].name} today`;
+  const caption = metric === 'tempC' ? 'Today' : `${METRICS[metric].name} today`;
   return (
-    <Tile value={formatMetric(metric, high ?? low, outlook.units)} caption={caption}>
+    <Tile value={formatDayValue(outlook, today, metric)} caption={caption}>
       <View>
         {outlook.daily.slice(1, 4).map((day) => (
           <View key={day.date} style={styles.day} {...spokenAs(speakDay(outlook, day, [metric]))}>
@@ -41,7 +39,7 @@ function FewDays({ outlook, today, metric }: { outlook: Outlook; today: Day; met
             <WeatherGlyph condCode={day.condCode} size={24} />
             <Text variant="caption" weight="bold" tone="heading" align="right" tabular style={styles.value}>
               {sayValue(outlook, metric, dayValue(day, metric))}
-              {low !== undefined && (
+              {dayLow(day, metric) !== undefined && (
                 <Text variant="caption" tabular>{` ${sayValue(outlook, metric, dayLow(day, metric))}`}</Text>
               )}
             </Text>

@@ -50,9 +50,9 @@ export function DayRows({ place, outlook, metrics }: PlaceWeather & { metrics: L
   const hasRange = metrics.includes('tempC');
   const further = metrics.filter((metric) => metric !== 'tempC' && metric !== 'popPct');
   const spoken = LISTED_METRICS.filter((metric) => [...metrics, 'tempC', 'windKph'].includes(metric));
-  const nameWidth = 47 * textScale;
+  const nameWidth = 49 * textScale;
   const reading = (day: Day, metric: ListedMetric) => (
-    <Reading key={metric} metric={metric} value={dayValue(day, metric)} windDeg={day.windDeg} units={units} />
+    <Reading key={metric} metric={metric} read={(one) => dayValue(day, one)} units={units} />
   );
 
   return (

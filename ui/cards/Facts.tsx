@@ -13,11 +13,11 @@ export function Facts({ facts }: { facts: Fact[] }) {
   if (facts.length === 0) return null;
   return (
     <View style={styles.facts}>
-      {facts.map(({ label, value, note }) => {
+      {facts.map(({ label, value, note }, index) => {
         const { text, spoken } = typeof value === 'string' ? { text: value, spoken: value } : value;
         return (
           <View
-            key={label}
+            key={index}
             style={[styles.row, { borderColor: palette.hairline }]}
             {...spokenAs(label, spoken, note)}
           >

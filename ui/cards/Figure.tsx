@@ -12,11 +12,11 @@ function toParts(value: Headline['value']): Omit<FormattedQuantity, 'text'> {
 }
 
 /** A card's one large reading, with its unit small and muted. */
-export function Figure({ value, caption }: Headline) {
+export function Figure({ value, caption, inline }: Headline & { inline?: boolean }) {
   const { number, suffix, spoken } = toParts(value);
   return (
-    <View style={styles.figure} {...spokenAs(spoken, caption)}>
-      <Text variant="title">
+    <View style={[styles.figure, inline && styles.inline]} {...spokenAs(spoken, caption)}>
+      <Text variant="title" style={styles.figure}>
         {number}
         {suffix ? (
           <Text variant="small" weight="semibold" tone="muted" maxScale={1.4}>
@@ -25,7 +25,7 @@ export function Figure({ value, caption }: Headline) {
         ) : null}
       </Text>
       {caption ? (
-        <Text variant="small" weight="semibold">
+        <Text variant="small" weight="semibold" style={styles.figure}>
           {caption}
         </Text>
       ) : null}
@@ -33,4 +33,7 @@ export function Figure({ value, caption }: Headline) {
   );
 }
 
-const styles = StyleSheet.create({ figure: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  figure: { flexShrink: 1 },
+  inline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 10 },
+});

@@ -43,14 +43,7 @@ export function HourCell({ title, hour, metrics, units, tense }: HourCellProps) 
             {formatMetric(metric, hour.tempC, units).text}
           </Text>
         ) : (
-          <Reading
-            key={metric}
-            narrow
-            metric={metric}
-            value={hour[metric]}
-            windDeg={hour.windDeg}
-            units={units}
-          />
+          <Reading key={metric} narrow metric={metric} read={(one) => hour[one]} units={units} />
         ),
       )}
     </View>

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useDeferredValue, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
@@ -16,7 +17,15 @@ import { Touchable } from '@/ui/primitives/Touchable';
 import type { PlaceWeather } from './definition';
 import { HourCell } from './HourCell';
 
-const CELL_WIDTH = 56;
+const NARROWEST_CELL = { plain: 53, wordy: 64 };
+const EDGE = 10;
+
+/** Cells are sized so that the last one in view is cut in half, which shows that the strip scrolls. */
+function cellWidthFor(cardWidth: number, narrowest: number): number {
+  const room = cardWidth + 2 * CARD_PADDING - EDGE;
+  const whole = Math.floor(room / narrowest - 0.5);
+  return Math.floor(room / (whole + 0.5));
+}
 
 /** The next 24 hours, opening on now. A swipe the other way reaches up to 48 hours back. */
 export function HourStrip({
@@ -32,8 +41,16 @@ export function HourStrip({
   const [looksBack, setLooksBack] = useState(false);
   const isPainted = useDeferredValue(true, false);
 
-  const cellWidth = Math.round(CELL_WIDTH * Math.max(1, textScale * 0.9));
   const past = pastHours(snapshot, history, nowMs).filter(hasReadings);
+  // Under a row of chances, a row of nothing but zeros says nothing more.
+  const isAllDry = !past.some(({ precipMm }) => precipMm) && hourly.every(({ precipMm }) => precipMm === 0);
+  const metrics =
+    isAllDry && chosen.includes('popPct') ? chosen.filter((metric) => metric !== 'precipMm') : chosen;
+  const narrowest =
+    NARROWEST_CELL[
+      metrics.some(isWordy) || [...past, ...hourly].some(({ snowMm }) => snowMm) ? 'wordy' : 'plain'
+    ];
+  const cellWidth = cellWidthFor(width, narrowest * Math.max(1, textScale * 0.9));
   const nowOffset = past.length * cellWidth;
   const showNow = () => scroller.current?.scrollTo({ x: nowOffset, animated: false });
   useLayoutEffect(showNow, [nowOffset]);
@@ -41,9 +58,6 @@ export function HourStrip({
   // Hours out of sight wait: those ahead for the first paint, and those behind for a swipe toward them.
   const drawnPast = looksBack ? past : past.slice(-1);
   const drawnAhead = isPainted ? hourly : hourly.slice(0, Math.ceil(width / cellWidth) + 1);
-  const isAllDry = !past.some(({ precipMm }) => precipMm) && hourly.every(({ precipMm }) => precipMm === 0);
-  const metrics =
-    isAllDry && chosen.includes('popPct') ? chosen.filter((metric) => metric !== 'precipMm') : chosen;
 
   function cell(hour: TimelineHour, tense?: 'past' | 'now') {
     const local = localTime(hour.timeMs, timeZone);
@@ -75,32 +89,42 @@ export function HourStrip({
 
   return (
     <>
-      <ScrollView
-        ref={scroller}
-        testID="hour-strip"
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        scrollEventThrottle={32}
-        onScroll={({ nativeEvent }) => setLooksBack(nativeEvent.contentOffset.x < nowOffset - space.sm)}
-        onContentSizeChange={showNow}
-        style={styles.strip}
-        contentContainerStyle={styles.content}
-      >
-        <View style={[styles.row, styles.past, { width: nowOffset }]}>
-          {drawnPast.map((hour) => cell(hour, 'past'))}
-        </View>
-        <View style={[styles.row, { width: hourly.length * cellWidth }]}>
-          {drawnAhead.map((hour, index) => (index === 0 ? cell({ ...hour, ...current }, 'now') : cell(hour)))}
-        </View>
-      </ScrollView>
+      <View style={styles.strip}>
+        <ScrollView
+          ref={scroller}
+          testID="hour-strip"
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          scrollEventThrottle={32}
+          onScroll={({ nativeEvent }) => setLooksBack(nativeEvent.contentOffset.x < nowOffset - space.sm)}
+          onContentSizeChange={showNow}
+          contentContainerStyle={styles.content}
+        >
+          <View style={[styles.row, styles.past, { width: nowOffset }]}>
+            {drawnPast.map((hour) => cell(hour, 'past'))}
+          </View>
+          <View style={[styles.row, { width: hourly.length * cellWidth }]}>
+            {drawnAhead.map((hour, index) =>
+              index === 0 ? cell({ ...hour, ...current }, 'now') : cell(hour),
+            )}
+          </View>
+        </ScrollView>
+        <LinearGradient
+          colors={[palette.card, `${palette.card}00`]}
+          start={{ x: 0.3, y: 0.5 }}
+          end={{ x: 1, y: 0.5 }}
+          style={styles.fade}
+        />
+      </View>
       {looksBack && <Text variant="caption">{pastSentence(past, metrics, history)}</Text>}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, marginHorizontal: -CARD_PADDING, marginBottom: -space.xs },
-  content: { paddingHorizontal: 10 },
+  fade: { position: 'absolute', top: 0, bottom: space.sm, width: EDGE, pointerEvents: 'none' },
+  strip: { marginHorizontal: -CARD_PADDING, marginBottom: -space.xs },
+  content: { paddingHorizontal: EDGE },
   row: { flexDirection: 'row' },
   past: { justifyContent: 'flex-end' },
   cell: { paddingVertical: space.sm, borderRadius: radius.field },

@@ -71,6 +71,7 @@ function Hourly(props: CardProps) {
           key={group[0]}
           outlook={outlook}
           metrics={group}
+          stacked={charted.length > 1}
           height={isExpanded ? 160 : index === 0 ? 132 : 100}
         />
       ))}

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { litMoonPath, nextMoonSentence } from '@/core/cards/sun';
-import type { Day } from '@/core/forecast/snapshot';
+import type { Sky } from '@/core/forecast/snapshot';
 import { space } from '@/theme/metrics';
 import { palettes } from '@/theme/palette';
 import { glyphColors } from '@/theme/sky';
@@ -19,7 +19,7 @@ const SEAS = [
   { cx: 1, cy: 11, r: 2 },
 ];
 
-export function MoonDisc({ day, size }: { day: Day; size: number }) {
+export function MoonDisc({ day, size }: { day: Sky; size: number }) {
   return (
     <Svg aria-hidden width={size} height={size} viewBox="-21 -21 42 42">
       <Circle r={21} fill={UNLIT} />
@@ -33,7 +33,7 @@ export function MoonDisc({ day, size }: { day: Day; size: number }) {
   );
 }
 
-export function MoonSummary({ day }: { day: Day }) {
+export function MoonSummary({ day }: { day: Sky }) {
   const sentence = `${day.moonIllum}% lit. ${nextMoonSentence(day)}`;
   return (
     <View style={styles.row} {...spokenAs(day.moonPhase, sentence)}>

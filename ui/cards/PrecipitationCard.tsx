@@ -10,12 +10,13 @@ export const precipitationCard = topicCard({
   icon: UmbrellaIcon,
   heights: { compact: 190, standard: 340, expanded: 520 },
   slim: ({ hourly }, width) => <SparkBars hours={hourly} metric="precipMm" width={width} />,
-  chart: (outlook, look) => (
-    <>
-      <MetricChart outlook={outlook} metrics={precipitation.charted} {...look} />
-      {!look.still && expectedFall(outlook).snowMm ? (
-        <MetricChart outlook={outlook} metrics={['snowMm']} height={112} />
-      ) : null}
-    </>
-  ),
+  chart(outlook, look) {
+    const chartsDepth = !look.still && Boolean(expectedFall(outlook).snowMm);
+    return (
+      <>
+        <MetricChart outlook={outlook} metrics={precipitation.charted} stacked={chartsDepth} {...look} />
+        {chartsDepth && <MetricChart outlook={outlook} metrics={['snowMm']} stacked height={112} />}
+      </>
+    );
+  },
 });

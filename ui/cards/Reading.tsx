@@ -2,8 +2,10 @@ import { CloudIcon } from 'phosphor-react-native/src/icons/Cloud';
 import { DropIcon } from 'phosphor-react-native/src/icons/Drop';
 import { EyeIcon } from 'phosphor-react-native/src/icons/Eye';
 import { GaugeIcon } from 'phosphor-react-native/src/icons/Gauge';
+import { SnowflakeIcon } from 'phosphor-react-native/src/icons/Snowflake';
 import { StyleSheet, View } from 'react-native';
 import { formatMetric } from '@/core/cards/metric-display';
+import type { MetricId } from '@/core/forecast/metrics';
 import type { ListedMetric } from '@/core/layout/layout';
 import type { Units } from '@/core/units/units';
 import { Icon, type IconShape } from '@/ui/primitives/Icon';
@@ -11,9 +13,10 @@ import { Text } from '@/ui/primitives/Text';
 import { WindArrow } from './WindArrow';
 
 /** What tells one small figure from another: a word or an icon. */
-const TAGS: Partial<Record<ListedMetric, string | IconShape>> = {
+const TAGS: Partial<Record<MetricId, string | IconShape>> = {
   feelsC: 'Feels',
   popPct: DropIcon,
+  snowMm: SnowflakeIcon,
   gustKph: 'Gust',
   uv: 'UV',
   humidity: 'RH',
@@ -28,29 +31,44 @@ const LONG_WITH_UNIT: ListedMetric[] = ['windKph', 'gustKph', 'pressureMb'];
 /** A lower chance stays muted, so that the hours worth an umbrella stand out. */
 const LIKELY_PCT = 20;
 
+/** Whether a metric's figures need more than a plain hour column. */
+export const isWordy = (metric: ListedMetric): boolean =>
+  metric in TAGS && metric !== 'popPct' && metric !== 'uv';
+
 interface ReadingProps {
   metric: ListedMetric;
-  value: number | null;
-  windDeg: number | null;
+  read(metric: MetricId): number | null;
   units: Units;
   /** Leaves out a unit that an hour's column has no room for. */
   narrow?: boolean;
 }
 
-/** One small figure of an hour or a day. */
-export function Reading({ metric, value, windDeg, units, narrow }: ReadingProps) {
-  const tag = TAGS[metric];
+/** One small figure of an hour or a day. Where it snows, the amount is the snow's depth, and is marked so. */
+export function Reading({ metric: asked, read, units, narrow }: ReadingProps) {
+  const metric = asked === 'precipMm' && read('snowMm') ? 'snowMm' : asked;
+  const [tag, value, windDeg] = [TAGS[metric], read(metric), read('windDeg')];
   const { number, text } = formatMetric(metric, value, units);
   const isWet =
-    value !== null && ((metric === 'popPct' && value >= LIKELY_PCT) || (metric === 'precipMm' && value > 0));
-  const figure = narrow && LONG_WITH_UNIT.includes(metric) ? number : text;
+    value !== null && (metric === 'popPct' ? value >= LIKELY_PCT : asked === 'precipMm' && value > 0);
+  const fall = metric === 'snowMm' ? 'snow' : 'rain';
+  const figure = narrow && LONG_WITH_UNIT.includes(asked) ? number : text;
   return (
     <View style={styles.reading}>
       {metric === 'windKph' && windDeg !== null && <WindArrow fromDeg={windDeg} />}
       {typeof tag === 'function' && (
-        <Icon icon={tag} size={11} tone={isWet ? 'rain' : 'faint'} weight="fill" />
+        <Icon
+          icon={tag}
+          size={11}
+          tone={isWet ? fall : metric === 'popPct' ? 'faint' : 'muted'}
+          weight={metric === 'popPct' ? 'fill' : 'bold'}
+        />
       )}
-      <Text variant="caption" weight={isWet ? 'bold' : 'medium'} tone={isWet ? 'rainText' : 'muted'} tabular>
+      <Text
+        variant="caption"
+        weight={isWet ? 'bold' : 'medium'}
+        tone={isWet ? `${fall}Text` : 'muted'}
+        tabular
+      >
         {typeof tag === 'string' ? `${tag} ${figure}` : figure}
       </Text>
     </View>

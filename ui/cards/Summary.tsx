@@ -34,7 +34,7 @@ export function Summary({ sentence, picture, ...figure }: SummaryProps) {
   return (
     <View style={styles.summary}>
       <View style={[styles.words, { flexBasis: 115 * textScale }]}>
-        <Figure {...figure} />
+        <Figure {...figure} inline={!picture} />
         <Sentence>{sentence}</Sentence>
       </View>
       {picture ? <View aria-hidden>{picture}</View> : null}

@@ -25,6 +25,10 @@ export function Backdrop({ chart, geometry }: LaidOutChart) {
         />
       ));
 
+  const percents = (axis.hasPercentAxis ? axis.levels : [])
+    .map((_, index) => (100 * index) / (axis.levels.length - 1))
+    .filter(Number.isInteger);
+
   const fittingLabels = times.filter(({ labelMs, label }) => {
     const half = textWidth(label, size.fontSize) / 2;
     return (
@@ -62,12 +66,11 @@ export function Backdrop({ chart, geometry }: LaidOutChart) {
           {label}
         </ChartText>
       ))}
-      {axis.hasPercentAxis &&
-        [0, 50, 100].map((percent) => (
-          <ChartText key={percent} x={plot.right + 6} y={percentY(percent) + toBaseline} textAnchor="start">
-            {`${percent}%`}
-          </ChartText>
-        ))}
+      {percents.map((percent) => (
+        <ChartText key={percent} x={plot.right + 6} y={percentY(percent) + toBaseline} textAnchor="start">
+          {`${percent}%`}
+        </ChartText>
+      ))}
       {fittingLabels.map(({ labelMs, label }) => (
         <ChartText key={labelMs} x={x(labelMs)} y={size.height - toBaseline}>
           {label}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
-import { isKnown } from '@/core/cards/series';
+import { isKnown, type TimeSpan } from '@/core/cards/series';
 import { unitLabel } from '@/core/units/quantities';
 import { useUnits } from '@/state/layout';
 import { space } from '@/theme/metrics';
@@ -42,6 +42,8 @@ export function Legend({ chart }: { chart: Chart }) {
   const { palette } = useTheme();
   const units = useUnits();
   const { fromMs, toMs } = chart;
+  const isShown = (span: TimeSpan) => span.toMs > fromMs && span.fromMs < toMs;
+  const tinted = pointsWithin(chart, chart.series[0]).find(({ colorMeans }) => colorMeans);
   return (
     <View aria-hidden style={styles.legend}>
       {chart.series.map((series) => (
@@ -52,12 +54,22 @@ export function Legend({ chart }: { chart: Chart }) {
           <Swatch chart={chart} series={series} />
         </Key>
       ))}
+      {tinted?.colorMeans ? (
+        <Key label={tinted.colorMeans}>
+          <Rect x={3} width={8} height={10} rx={2} fill={tinted.color} />
+        </Key>
+      ) : null}
+      {chart.cautions?.some(isShown) && (
+        <Key label="Use protection">
+          <Rect width={14} height={10} rx={3} fill={palette.warningWash} />
+        </Key>
+      )}
       {chart.band?.some(({ timeMs, low, high }) => timeMs > fromMs && timeMs < toMs && high > low) && (
         <Key label="Range of sources">
           <Rect width={14} height={10} rx={3} fill={palette.outline} opacity={BAND_OPACITY} />
         </Key>
       )}
-      {chart.highlights?.some((span) => span.toMs > fromMs && span.fromMs < toMs) && (
+      {chart.highlights?.some(isShown) && (
         <Key label="Matches your rule">
           <Rect width={14} height={10} fill={palette.goodWash} />
           <Rect y={7} width={14} height={3} fill={palette.good} />

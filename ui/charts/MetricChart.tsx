@@ -11,8 +11,7 @@ import {
 } from '@/core/cards/timeline';
 import type { MetricId } from '@/core/forecast/metrics';
 import { hoursOf } from '@/core/forecast/timeline';
-import { colorAt } from '@/core/scales/scale';
-import { SCALES } from '@/core/scales/scales';
+
 import { DAY_MS } from '@/core/time';
 import type { ColorName, Palette } from '@/theme/palette';
 import { useTheme } from '@/ui/primitives/theme';
@@ -22,26 +21,22 @@ import { TimeChart, type TimeChartProps } from './TimeChart';
 /** For metrics without a colour scale. */
 const PLAIN_COLORS: Partial<Record<MetricId, ColorName>> = { popPct: 'rain', snowMm: 'snow' };
 
-/** A snowy hour's water takes the colour of snow, as on the map. */
-export const snowyColor = ({ snowMm, precipMm }: TimelineHour): string | undefined =>
-  snowMm && precipMm ? colorAt(SCALES.snow, precipMm) : undefined;
-
 function toSeries(hours: TimelineHour[], metric: MetricId, leads: boolean, palette: Palette): ChartSeries {
   const { label, quantity, scale, bars } = METRIC_DISPLAY[metric];
   return {
-    name: label,
+    name: metric === 'precipMm' && hours.some(({ snowMm }) => snowMm) ? 'Water' : label,
     quantity,
     points: hours.map((hour) => ({
       timeMs: hour.timeMs,
       value: hour[metric],
-      color: metric === 'precipMm' ? snowyColor(hour) : undefined,
+      ...(metric === 'precipMm' && hour.snowMm ? { color: palette.snow, colorMeans: 'Falling as snow' } : {}),
     })),
     shape: !leads ? 'dashed' : bars ? 'bars' : 'area',
     color: (leads && scale) || palette[PLAIN_COLORS[metric] ?? 'muted'],
   };
 }
 
-/** The high and low; over a week of temperatures, each day's high. */
+/** The extremes that matter for a metric; over a week of temperatures, each day's high. */
 function marksOf(outlook: Outlook, hours: TimelineHour[], metric: MetricId, span: TimeSpan): ChartMark[] {
   const { bars, axisSpan, quantity } = METRIC_DISPLAY[metric];
   const shown = hoursWithin(hours, span);
@@ -54,7 +49,8 @@ function marksOf(outlook: Outlook, hours: TimelineHour[], metric: MetricId, span
     ? outlook.daily.flatMap((day) => highest(hoursWithin(shown, spanOfDay(day)), metric) ?? [])
     : [high];
   const apart = highs.filter((mark, index) => mark.timeMs - (highs[index - 1]?.timeMs ?? 0) > DAY_MS * 0.6);
-  return [...apart, ...(axisSpan ? [{ ...low, below: true }] : [])].map((mark) => ({
+  const marks = metric === 'visKm' ? [low] : [...apart, ...(axisSpan ? [{ ...low, below: true }] : [])];
+  return marks.map((mark) => ({
     ...mark,
     text: say(mark.value),
   }));
@@ -62,7 +58,10 @@ function marksOf(outlook: Outlook, hours: TimelineHour[], metric: MetricId, span
 
 export type ChartedMetrics = readonly [MetricId, ...MetricId[]];
 
-interface MetricChartProps extends Pick<TimeChartProps, 'height' | 'band' | 'highlights' | 'cautions'> {
+interface MetricChartProps extends Pick<
+  TimeChartProps,
+  'height' | 'stacked' | 'band' | 'highlights' | 'cautions'
+> {
   outlook: Outlook;
   metrics: ChartedMetrics;
   /** By default, the next 24 hours. */
@@ -97,7 +96,7 @@ export function MetricChart({
       axisIncludes={axisIncludes}
       axisSpan={axisSpan}
       nights={nightsOf(hours, outlook.snapshot.daily)}
-      marks={marksOf(outlook, hours, lead, span)}
+      marks={marksOf(outlook, hours, others.includes('gustKph') ? 'gustKph' : lead, span)}
       noteAt={(timeMs) =>
         hours.filter((hour) => hour.timeMs === timeMs).map((hour) => basisOf(hour, lead))[0]
       }

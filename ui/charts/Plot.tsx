@@ -4,11 +4,41 @@ import type { SpreadPoint } from '@/core/forecast/spread';
 import { clamp } from '@/core/numbers';
 import { useTheme } from '@/ui/primitives/theme';
 import { Backdrop } from './Backdrop';
+import type { ChartMark } from './chart';
 import { ChartText } from './ChartText';
 import { textWidth, type LaidOutChart } from './geometry';
 import { seriesColor, SeriesShape } from './SeriesShape';
 
 export const BAND_OPACITY = 0.24;
+
+function Mark({ chart, geometry: { size, plot, x, y }, mark }: LaidOutChart & { mark: ChartMark }) {
+  const { palette } = useTheme();
+  const { timeMs, value, text, below } = mark;
+  const half = textWidth(text, size.fontSize) / 2;
+  const underDot = y(value) + size.fontSize + 5;
+  const label = {
+    x: clamp(x(timeMs), plot.left + half, plot.right - half),
+    y: below && underDot <= plot.bottom ? underDot : y(value) - 9,
+    tone: 'heading',
+    weight: 'bold',
+  } as const;
+  return (
+    <G>
+      <ChartText {...label} stroke={palette.card} strokeWidth={3} strokeLinejoin="round" opacity={0.85}>
+        {text}
+      </ChartText>
+      <ChartText {...label}>{text}</ChartText>
+      <Circle
+        cx={x(timeMs)}
+        cy={y(value)}
+        r={3.5}
+        fill={palette.card}
+        stroke={seriesColor(chart.series[0], value)}
+        strokeWidth={2.25}
+      />
+    </G>
+  );
+}
 
 /** The still part of a chart, which the cursor never redraws. */
 export function Plot({ chart, geometry }: LaidOutChart) {
@@ -53,29 +83,9 @@ export function Plot({ chart, geometry }: LaidOutChart) {
           <Circle cx={x(nowMs)} cy={plot.top} r={2.5} fill={palette.outline} />
         </G>
       )}
-      {chart.marks?.filter(isShown).map(({ timeMs, value, text, below }) => {
-        const half = textWidth(text, size.fontSize) / 2;
-        return (
-          <G key={timeMs}>
-            <Circle
-              cx={x(timeMs)}
-              cy={y(value)}
-              r={3.5}
-              fill={palette.card}
-              stroke={seriesColor(chart.series[0], value)}
-              strokeWidth={2.25}
-            />
-            <ChartText
-              x={clamp(x(timeMs), plot.left + half, plot.right - half)}
-              y={y(value) + (below ? size.fontSize + 5 : -9)}
-              tone="heading"
-              weight="bold"
-            >
-              {text}
-            </ChartText>
-          </G>
-        );
-      })}
+      {chart.marks?.filter(isShown).map((mark) => (
+        <Mark key={mark.timeMs} chart={chart} geometry={geometry} mark={mark} />
+      ))}
     </Svg>
   );
 }

@@ -44,8 +44,10 @@ function Bars({ chart, geometry: { x, yOf, plot }, series }: ShapeProps) {
 function Curve({ chart, geometry: { x, yOf, plot, axis }, series }: ShapeProps) {
   const id = useId();
   const y = yOf(series);
-  const points = pointsWithin(chart, series);
-  const pointX = ({ timeMs }: TimedValue) => x(timeMs);
+  // Over bars, a line passes through their middles.
+  const shiftMs = barMs(chart.series[0]) / 2;
+  const points = pointsWithin(chart, series).filter(({ timeMs }) => timeMs + shiftMs <= chart.toMs);
+  const pointX = ({ timeMs }: TimedValue) => x(timeMs + shiftMs);
   const pointY = ({ value }: TimedValue) => y(value ?? NaN);
   const [low, high] = hasOwnAxis(series, chart) ? [0, 100] : [axis.low, axis.high];
   const paint = typeof series.color === 'string' ? series.color : `url(#${id})`;
@@ -75,7 +77,8 @@ function Curve({ chart, geometry: { x, yOf, plot, axis }, series }: ShapeProps) 
     <G>
       <Defs>
         {typeof series.color !== 'string' && gradient(id, () => 1)}
-        {series.shape === 'area' && gradient(`${id}fill`, (offset) => lerp(0.08, 0.42, offset))}
+        {series.shape === 'area' &&
+          gradient(`${id}fill`, (offset) => lerp(0.03, chart.band?.length ? 0.2 : 0.42, offset))}
       </Defs>
       {series.shape === 'area' && (
         <Path

@@ -6,7 +6,6 @@ import type { TimedHour } from '@/core/forecast/timeline';
 import { colorAt } from '@/core/scales/scale';
 import { useTheme } from '@/ui/primitives/theme';
 import { ChartText } from './ChartText';
-import { snowyColor } from './MetricChart';
 
 const TALLEST = 22;
 const SHORTEST = 2;
@@ -37,7 +36,7 @@ export function SparkBars({ hours, metric, width }: { hours: TimedHour[]; metric
             width={slot * 0.72}
             height={height}
             rx={Math.min(2, slot / 4)}
-            fill={(metric === 'precipMm' && snowyColor(hour)) || color}
+            fill={metric === 'precipMm' && hour.snowMm ? palette.snow : color}
           />
         );
       })}

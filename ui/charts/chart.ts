@@ -3,11 +3,17 @@ import type { SpreadPoint } from '@/core/forecast/spread';
 import type { ColorScale } from '@/core/scales/scale';
 import type { Quantity } from '@/core/units/quantities';
 
+export interface ChartPoint extends TimedValue {
+  /** A bar's own colour, and what the legend says that it means. */
+  color?: string;
+  colorMeans?: string;
+}
+
 export interface ChartSeries {
   name: string;
   quantity: Quantity;
-  /** In base units and in order of time. A null breaks the line. A bar may have a colour of its own. */
-  points: (TimedValue & { color?: string })[];
+  /** In base units and in order of time. A null breaks the line. */
+  points: ChartPoint[];
   /** A bar covers the time from its point to the next. */
   shape: 'line' | 'area' | 'dashed' | 'bars';
   color: string | ColorScale;
@@ -28,12 +34,14 @@ export interface Chart extends TimeSpan {
   axisIncludes?: readonly number[];
   /** The least range that the axis spans, in base units. */
   axisSpan?: number;
+  /** Keeps equal margins, so that charts above one another share their hours. */
+  stacked?: boolean;
   /** Drawn behind the first series. */
   band?: SpreadPoint[];
   nights?: TimeSpan[];
   /** Hours that match the user's rules. */
   highlights?: TimeSpan[];
-  /** Hours that call for care, such as those of strong sun. */
+  /** Hours that call for protection from the sun. */
   cautions?: TimeSpan[];
   /** Labelled dots, such as a high and a low. */
   marks?: ChartMark[];

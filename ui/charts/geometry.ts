@@ -31,8 +31,7 @@ function valueRange(chart: Chart): [low: number, high: number] {
   if (values.length === 0) return [0, 1];
   const [low, high] = [Math.min(...values), Math.max(...values)];
   const padding = Math.max(0, (chart.axisSpan ?? 0) - (high - low)) / 2;
-  const roomForMark = chart.marks?.some(({ below }) => below) ? (high - low) * 0.16 : 0;
-  return [low - Math.max(padding, roomForMark), high + padding];
+  return [low - padding, high + padding];
 }
 
 /** Where everything on a chart falls. Axes are round in the user's units, and `y` takes base values. */
@@ -49,15 +48,20 @@ export function layOutChart(chart: Chart, units: Units, { width, height, fontSiz
     clamp(Math.floor((bottom - top) / (fontSize * 2.2)), 2, 5),
   );
   const { suffix } = displayUnit(quantity, units);
+  const decimals = Math.max(...shown.map((value) => String(value).split('.')[1]?.length ?? 0));
   const levels = shown.map((value) => ({
     value: fromDisplay(quantity, value, units),
-    label: `${value}${suffix.length === 1 ? suffix : ''}`,
+    label: `${value.toFixed(value === 0 ? 0 : decimals)}${suffix.length === 1 ? suffix : ''}`,
   }));
   const [low, high] = [levels[0]?.value ?? 0, levels[levels.length - 1]?.value ?? 1];
 
   const hasPercentAxis = chart.series.some((series) => hasOwnAxis(series, chart));
-  const left = Math.max(...levels.map(({ label }) => textWidth(label, fontSize))) + 8;
-  const right = width - (hasPercentAxis ? textWidth('100%', fontSize) + 8 : 2);
+  const marginFor = (label: string) => textWidth(label, fontSize) + 8;
+  const left = Math.max(
+    ...levels.map(({ label }) => marginFor(label)),
+    chart.stacked ? marginFor('100%') : 0,
+  );
+  const right = width - (hasPercentAxis || chart.stacked ? marginFor('100%') : 2);
   const y = (value: number) => lerp(bottom, top, (value - low) / (high - low));
   const percentY = (percent: number) => lerp(bottom, top, percent / 100);
 

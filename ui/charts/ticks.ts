@@ -1,6 +1,6 @@
 import type { TimeSpan } from '@/core/cards/series';
-import { formatHour, formatWeekday } from '@/core/format/time';
-import { localTime } from '@/core/format/zone';
+import { formatDate, formatHour, formatWeekday } from '@/core/format/time';
+import { localDate, localTime } from '@/core/format/zone';
 import { roundTo } from '@/core/numbers';
 import { DAY_MS, floorTo, HOUR_MS, MINUTE_MS } from '@/core/time';
 import type { Units } from '@/core/units/units';
@@ -27,8 +27,23 @@ export interface TimeTick {
 
 const STEP_MINUTES = [15, 30, 60, 120, 180, 360, 480, 720];
 const DAYS_FROM_MS = 40 * HOUR_MS;
+const DATES_FROM_MS = 10 * DAY_MS;
 
-/** Round times on the place's clock, with room for `mostLabels` clock labels; over days, its midnights. */
+function midnightBefore(timeMs: number, zone: string): number {
+  const { hour, minute } = localTime(timeMs, zone);
+  return floorTo(timeMs, MINUTE_MS) - hour * HOUR_MS - minute * MINUTE_MS;
+}
+
+function dateTicks({ fromMs, toMs }: TimeSpan, zone: string, mostLabels: number): TimeTick[] {
+  const stepMs = Math.ceil((toMs - fromMs) / DAY_MS / Math.max(1, mostLabels)) * DAY_MS;
+  const firstNoonMs = midnightBefore(fromMs, zone) + 1.5 * DAY_MS;
+  return Array.from({ length: Math.ceil((toMs - firstNoonMs) / stepMs) }, (_, index) => {
+    const timeMs = firstNoonMs + index * stepMs;
+    return { timeMs, labelMs: timeMs, label: formatDate(localDate(timeMs, zone)) };
+  });
+}
+
+/** Round times on the place's clock; over days, its weekdays; over weeks, its dates. */
 export function timeTicks(
   { fromMs, toMs }: TimeSpan,
   zone: string,
@@ -36,13 +51,13 @@ export function timeTicks(
   mostLabels: number,
 ): TimeTick[] {
   const spanMs = toMs - fromMs;
+  if (spanMs >= DATES_FROM_MS) return dateTicks({ fromMs, toMs }, zone, mostLabels);
   const byDay = spanMs >= DAYS_FROM_MS;
   const stepMinutes = STEP_MINUTES.find((step) => spanMs / (step * MINUTE_MS) <= mostLabels) ?? 720;
   const weekdayLetters = spanMs / DAY_MS <= mostLabels * 1.8 ? 3 : 1;
 
   const ticks: TimeTick[] = [];
-  const start = localTime(fromMs, zone);
-  const midnightMs = floorTo(fromMs, MINUTE_MS) - start.hour * HOUR_MS - start.minute * MINUTE_MS;
+  const midnightMs = midnightBefore(fromMs, zone);
   for (let timeMs = midnightMs; timeMs <= toMs; timeMs += Math.min(stepMinutes * MINUTE_MS, HOUR_MS)) {
     const { date, hour, minute } = localTime(timeMs, zone);
     if (byDay && hour === 0) {

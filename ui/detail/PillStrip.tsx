@@ -2,9 +2,10 @@ import { useRef } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { GUTTER } from '@/theme/metrics';
 import { Pill, type PillOption } from '@/ui/primitives/PillSwitcher';
+import { useTheme } from '@/ui/primitives/theme';
 
-/** How much of the pills before the chosen one shows at first. */
-const LEAD_IN = 72;
+/** How far from the edge the chosen pill may start: in view even on a small phone. */
+const LEAD_IN = 140;
 
 interface PillStripProps<Value> {
   label: string;
@@ -20,9 +21,13 @@ export function PillStrip<Value extends string>({
   value: chosen,
   onChange,
 }: PillStripProps<Value>) {
+  const { isLargeText } = useTheme();
   const scroller = useRef<ScrollView>(null);
   const reveal = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
-    scroller.current?.scrollTo({ x: Math.max(0, layout.x - LEAD_IN), animated: false });
+    scroller.current?.scrollTo({
+      x: Math.max(0, layout.x - (isLargeText ? GUTTER : LEAD_IN)),
+      animated: false,
+    });
   return (
     <ScrollView ref={scroller} horizontal showsHorizontalScrollIndicator={false} style={styles.strip}>
       <View role="radiogroup" aria-label={label} style={styles.pills}>

@@ -29,7 +29,8 @@ export function TopicChart({ topic, hours, span, ...weather }: TopicChartProps) 
   const days = outlook.daily.filter((day) => hoursWithin(shown, spanOfDay(day)).length > 0);
   const limit = shortForecastSentence(outlook, shown.filter(isAhead), lead);
   const disagreement = disagreementSentence(outlook, days, topic.disputed);
-  const chart = { outlook, hours, span };
+  const chartsSnow = lead === 'precipMm' && shown.some(({ snowMm }) => snowMm);
+  const chart = { outlook, hours, span, stacked: chartsSnow };
   return (
     <>
       {highest(shown, lead) && (
@@ -41,9 +42,7 @@ export function TopicChart({ topic, hours, span, ...weather }: TopicChartProps) 
           highlights={highlights}
         />
       )}
-      {lead === 'precipMm' && shown.some(({ snowMm }) => snowMm) && (
-        <MetricChart {...chart} metrics={['snowMm']} height={120} />
-      )}
+      {chartsSnow && <MetricChart {...chart} metrics={['snowMm']} height={120} />}
       {limit && (
         <Text variant="small" tone="muted">
           {limit}

@@ -1,7 +1,8 @@
 import { METRIC_DISPLAY } from '@/core/cards/metric-display';
 import { sayValue, type Outlook } from '@/core/cards/outlook';
-import { dayLow, dayValue } from '@/core/cards/series';
+import { dayValue } from '@/core/cards/series';
 import { speakDay, speakHour } from '@/core/cards/spoken';
+import { formatDayValue } from '@/core/cards/summaries';
 import { basisOf, type TimelineHour } from '@/core/cards/timeline';
 import type { MetricId } from '@/core/forecast/metrics';
 import { compassPoint } from '@/core/format/compass';
@@ -21,10 +22,11 @@ const OCCASIONAL: MetricId[] = ['snowMm', 'smokeUgM3'];
 const worthAColumn = (metrics: readonly MetricId[], hasSome: (metric: MetricId) => boolean) =>
   metrics.filter((metric) => !OCCASIONAL.includes(metric) || hasSome(metric));
 
-const headingOf = (metric: MetricId) => (metric === 'tempC' ? 'Temp' : METRIC_DISPLAY[metric].label);
-
-const sayCell = (outlook: Outlook, metric: MetricId, value: number | null) =>
-  metric === 'windDeg' ? compassPoint(value) : sayValue(outlook, metric, value);
+const headingsOf = (metrics: MetricId[]) =>
+  metrics.map((metric) => {
+    if (metric === 'precipMm' && metrics.includes('snowMm')) return 'Water';
+    return metric === 'tempC' ? 'Temp' : METRIC_DISPLAY[metric].label;
+  });
 
 export function HourTable({ outlook, hours, ...table }: TableOf & { hours: TimelineHour[] }) {
   const { timeZone, units, today } = outlook;
@@ -39,11 +41,13 @@ export function HourTable({ outlook, hours, ...table }: TableOf & { hours: Timel
       note: bases.size > 1 ? 'Partly modelled' : [...bases][0],
       section: date === dateBefore ? undefined : formatDay(date, today, 'long'),
       picture: <WeatherGlyph condCode={hour.condCode} isDay={hour.isDay} size={24} />,
-      cells: metrics.map((metric) => sayCell(outlook, metric, hour[metric])),
+      cells: metrics.map((metric) =>
+        metric === 'windDeg' ? compassPoint(hour.windDeg) : sayValue(outlook, metric, hour[metric]),
+      ),
       spoken: speakHour(outlook, hour, metrics),
     };
   });
-  return <Table label="Hour by hour" columns={metrics.map(headingOf)} rows={rows} />;
+  return <Table label="Hour by hour" columns={headingsOf(metrics)} rows={rows} />;
 }
 
 export function DayTable({ outlook, onPressDay, ...table }: TableOf & { onPressDay(date: string): void }) {
@@ -53,11 +57,10 @@ export function DayTable({ outlook, onPressDay, ...table }: TableOf & { onPressD
     key: day.date,
     title: formatDay(day.date, today),
     picture: <WeatherGlyph condCode={day.condCode} size={24} />,
-    cells: metrics.map((metric) => {
-      const [high, low] = [sayCell(outlook, metric, dayValue(day, metric)), dayLow(day, metric)];
-      return low === undefined ? high : `${high} / ${sayValue(outlook, metric, low)}`;
-    }),
+    cells: metrics.map((metric) =>
+      metric === 'windDeg' ? compassPoint(day.windDeg) : formatDayValue(outlook, day, metric).text,
+    ),
     spoken: speakDay(outlook, day, metrics),
   }));
-  return <Table label="Day by day" columns={metrics.map(headingOf)} rows={rows} onPressRow={onPressDay} />;
+  return <Table label="Day by day" columns={headingsOf(metrics)} rows={rows} onPressRow={onPressDay} />;
 }

@@ -74,7 +74,9 @@ export const airQuality: Topic = {
     ...(airReading(outlook)?.pollutants ?? []).map(({ pollutant, index, monitor }) => ({
       label: `${POLLUTANT_NAMES[pollutant]} index`,
       value: formatMetric('aqi', index, outlook.units),
-      note: describeOrigin(outlook, monitor),
+      note: monitor
+        ? `${monitor.name}, ${formatQuantity('distance', monitor.distanceKm, outlook.units).text}`
+        : 'Modelled',
     })),
     currentFact('Fine particles now', outlook, 'pm25'),
     peakFact('Worst forecast', outlook, 'aqi', highest),

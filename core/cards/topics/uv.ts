@@ -2,6 +2,7 @@ import { formatMetric } from '@/core/cards/metric-display';
 import { sayDay, type Outlook } from '@/core/cards/outlook';
 import { highest } from '@/core/cards/series';
 import { currentValue, peakFact, scaleWord, type Topic } from '@/core/cards/topic';
+import type { Day } from '@/core/forecast/snapshot';
 import { hoursOfDay } from '@/core/forecast/timeline';
 import { formatDay, formatHour } from '@/core/format/time';
 import { labelAt } from '@/core/scales/scale';
@@ -10,10 +11,16 @@ import { HOUR_MS } from '@/core/time';
 
 /** The WHO advises protection from an index of 3, as it is shown. */
 const PROTECT_FROM_UV = 2.5;
+const LATE_AFTERNOON_MS = 4 * HOUR_MS;
 
-/** Today until the sun sets and then tomorrow, with the span that needs protection. */
-export function uvDay({ snapshot, daily, nowMs }: Outlook) {
-  const day = daily.find(({ sunset }) => !sunset || Date.parse(sunset) > nowMs);
+/** Today until its sun is spent and then tomorrow, with the span that needs protection. */
+export function uvDay({ snapshot, current, daily, nowMs }: Outlook) {
+  const isSpent = ({ solarNoon, sunset }: Day) =>
+    nowMs > Date.parse(sunset ?? '') ||
+    (nowMs > Date.parse(solarNoon) + LATE_AFTERNOON_MS &&
+      current?.uv != null &&
+      Math.round(current.uv) === 0);
+  const day = daily.find((one) => !isSpent(one));
   if (!day) return null;
   const hours = hoursOfDay(snapshot, day);
   const strongMs = hours.filter(({ uv }) => uv !== null && uv >= PROTECT_FROM_UV).map(({ timeMs }) => timeMs);

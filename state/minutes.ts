@@ -6,7 +6,7 @@ import {
   nextHourSchema,
   type NextHour,
 } from '@/core/precipitation/minutes';
-import { precipitationTiming } from '@/core/precipitation/timing';
+import { hourAhead, type HourAhead } from '@/core/precipitation/summary';
 import { useApp, type App } from './app';
 import { cachedQuery } from './cached-query';
 import { useNow } from './now';
@@ -23,13 +23,12 @@ export const minutesQuery = (app: App, { lat, lon }: Coordinates) =>
   });
 
 /** The place's newest minutes, be they its own or the snapshot's, kept fresh and timed from the present. */
-export function useNextHour(place: Coordinates, snapshot: NextHour) {
-  const { data = snapshot, isError } = useQuery({
+export function useNextHour(place: Coordinates, snapshot: NextHour): HourAhead {
+  const { data = snapshot } = useQuery({
     ...minutesQuery(useApp(), place),
     refetchInterval: FRESH_MS,
   });
   const hour = firstMinuteOf(snapshot) > firstMinuteOf(data) ? snapshot : data;
   // The clock ticks once a minute, so minutes that have just arrived may be ahead of it.
-  const nowMs = Math.max(useNow(), firstMinuteOf(hour));
-  return { hour, nowMs, timing: precipitationTiming(hour, nowMs), refreshFailed: isError };
+  return hourAhead(hour, Math.max(useNow(), firstMinuteOf(hour)));
 }

@@ -14,6 +14,9 @@ const WHOLE_HOUR_MINUTES = MINUTES_AHEAD - MINUTES_REFRESH_MS / MINUTE_MS;
 export const minutesUntil = (instantMs: number, nowMs: number): number =>
   Math.max(0, Math.ceil((instantMs - nowMs) / MINUTE_MS));
 
+export const coversTheHour = ({ knownUntil }: PrecipitationTiming, nowMs: number): boolean =>
+  minutesUntil(knownUntil, nowMs) >= WHOLE_HOUR_MINUTES;
+
 /** A sentence in two parts, for surfaces that count down by themselves. */
 export interface TimingPhrase {
   /** "Rain starts in", or the whole sentence when there is no countdown. */
@@ -30,7 +33,7 @@ export function timingPhrase(timing: PrecipitationTiming, nowMs: number): Timing
   if (changesAt !== null) return { words: `${subject} ${outlook} in`, countdownTo: changesAt };
 
   const knownMinutes = minutesUntil(knownUntil, nowMs);
-  const wholeHour = knownMinutes >= WHOLE_HOUR_MINUTES;
+  const wholeHour = coversTheHour(timing, nowMs);
   if (toTheMinute)
     return plainly(`${subject} for ${wholeHour ? 'the next hour' : `at least ${knownMinutes} min`}`);
   if (outlook === 'dry') return plainly(`Probably dry ${wholeHour ? 'for the next hour' : 'for now'}`);

@@ -8,9 +8,10 @@ import { FUTURE_LEADS_MIN } from './history';
 import { buildField } from './kernels/field';
 import { fadeIntoModel, modelShareAt } from './kernels/handover';
 import { enlarge, mapKinds, type KindReport } from './kernels/kinds';
-import { futureFrames, meshOver, warp, type Mesh } from './kernels/mesh';
+import { meshOver, type Mesh } from './kernels/mesh';
 import { pyramidOf, rasterOf, reshaped, strideFor, type Levels } from './kernels/raster';
 import { surveyTiles } from './kernels/tiles';
+import { futureFrames, warp } from './kernels/warp';
 import { kmPerCellOf, packRun, placeOn, positionOn, type PackedRun } from './run';
 
 export interface InputFrame {
@@ -88,6 +89,7 @@ function createRegridder(radarGeometry: GridGeometry, tileStride: number) {
     ));
     const levels = unpack(rates, geometry);
     const still = { leadMin: 0, levels, tiles: surveyTiles(levels, MODEL_TILE) };
-    return warp(mesh, { from: still, to: still, share: 0 });
+    const step = strideFor(kmPerCellOf(geometry) / 2, kmPerCellOf(radarGeometry));
+    return warp(mesh, { from: still, to: still, share: 0 }, Math.min(step, tileStride));
   };
 }

@@ -5,6 +5,8 @@ import type { RainScan } from './nowcast';
 import { cellCentre, isCovered, kindAt, tracerFrom } from './radar-hour';
 import type { HeldRun } from './store';
 
+const NOT_LOOKED_AT = -1;
+
 export function createScan(runs: HeldRun[], firstMinuteMs: number): RainScan {
   const unknown = timingOfRates([], firstMinuteMs);
   const scanners = runs.map((run) => ({ run, timingOf: scanRun(run, firstMinuteMs) }));
@@ -24,19 +26,19 @@ function scanRun(run: HeldRun, firstMinuteMs: number) {
   const { tiles, levels } = run.field.stages[0]!;
   const tracer = tracerFrom(run, firstMinuteMs);
   const dry = timingOfRates(Array<number>(MINUTES_AHEAD).fill(0), firstMinuteMs);
-  const staysDry = new Map<number, boolean>();
+  const eventful = new Int16Array(tiles.values.length).fill(NOT_LOOKED_AT);
   const timings = new Map<number, PrecipitationTiming>();
 
   return (position: Position): PrecipitationTiming => {
     const column = Math.floor(position.x / tiles.stride);
     const row = Math.floor(position.y / tiles.stride);
     const tile = row * tiles.columns + column;
-    if (!staysDry.has(tile)) staysDry.set(tile, tracer.tileStaysDry(column, row));
-    if (staysDry.get(tile)) return dry;
+    if (eventful[tile] === NOT_LOOKED_AT) eventful[tile] = tracer.eventfulStretches(column, row);
+    if (eventful[tile] === 0) return dry;
 
     const cell = Math.floor(position.y) * levels.columns + Math.floor(position.x);
     if (!timings.has(cell)) {
-      const rates = tracer.ratesAt(position);
+      const rates = tracer.ratesAt(position, eventful[tile]);
       const isDry = rates.every((rate) => rate === 0);
       timings.set(cell, isDry ? dry : timingOfRates(rates, firstMinuteMs, () => kindAt(run, position)));
     }

@@ -35,7 +35,7 @@ export const reshaped = ({ columns, rows, stride }: Shape, newStride: number): S
 
 /** The power of two whose cells come nearest to the size. */
 export const strideFor = (km: number, kmPerCell: number): number =>
-  2 ** Math.max(0, Math.round(Math.log2(km / kmPerCell)));
+  1 << Math.max(0, Math.round(Math.log2(km / kmPerCell)));
 
 /** Gives the copy with a stride, making each only once. */
 export type Pyramid = (stride: number) => Levels;
@@ -84,7 +84,7 @@ export function levelAt(levels: Levels, x: number, y: number): number {
     const b = values[at + 1]!;
     const c = values[at + columns]!;
     const d = values[at + columns + 1]!;
-    if (Math.max(a, b, c, d) !== UNKNOWN_LEVEL) return mix(a, b, c, d, across - column, down - row);
+    if (a !== UNKNOWN_LEVEL && b !== UNKNOWN_LEVEL && c !== UNKNOWN_LEVEL && d !== UNKNOWN_LEVEL) return mix(a, b, c, d, across - column, down - row);
   }
   const nearest = nearestLevel(levels, x, y);
   return nearest === UNKNOWN_LEVEL ? NaN : nearest;

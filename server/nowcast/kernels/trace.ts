@@ -1,4 +1,5 @@
 import { MINUTES_AHEAD, WET_MM_HR } from '@/core/precipitation/minutes';
+import { UNKNOWN_LEVEL } from '@/server/grids/levels';
 import { LADDERS } from '@/server/grids/variables';
 import { flagsIn, levelThen, momentAt, type Moment, type RainField } from './field';
 import { boxAround, type Position } from './mesh';
@@ -8,6 +9,7 @@ import { TUNING } from './tuning';
 
 const { values: MM_HR_OF_LEVEL, levelOf } = LADDERS.precipMmHr;
 const WET_LEVEL = levelOf(WET_MM_HR);
+const RATE_OF_LEVEL = Array.from(MM_HR_OF_LEVEL, (mmHr) => (mmHr < WET_MM_HR ? 0 : mmHr || null));
 
 const DOUBT_NOW_KM = 1;
 const DOUBT_SAMPLES = 40;
@@ -19,6 +21,11 @@ const POSITION_ERRORS = Array.from({ length: DOUBT_SAMPLES }, (_, index) => {
   return { x: distance * Math.cos(index * GOLDEN_ANGLE), y: distance * Math.sin(index * GOLDEN_ANGLE) };
 });
 
+/** A set of the hour's five-minute stretches, with a bit for each. */
+type Stretches = number;
+const STRETCH_MINUTES = 5;
+const WHOLE_HOUR: Stretches = -1;
+
 export type Tracer = ReturnType<typeof createTracer>;
 
 /** Tells sixty minutes for any position, each from its own origin, so that no small, fast shower slips by. */
@@ -26,42 +33,51 @@ export function createTracer(field: RainField, firstLeadMin: number) {
   const leadsMin = Array.from({ length: MINUTES_AHEAD }, (_, minute) => Math.max(0, firstLeadMin + minute));
   const moments = leadsMin.map((leadMin) => momentAt(field, leadMin));
 
-  function eachMinute<Value>(
-    { x, y }: Position,
-    read: (moment: Moment, origin: Trail, leadMin: number) => Value,
-  ) {
-    const trail = new Trail(field.motion, x, y);
-    return leadsMin.map((leadMin, minute) => read(moments[minute]!, trail.followTo(leadMin), leadMin));
-  }
-
   return {
-    /** In mm/h. Null where the weather comes from beyond radar coverage. */
-    ratesAt: (position: Position) => eachMinute(position, rateThen),
+    /** In mm/h, or null where the weather comes from beyond radar coverage. Stretches left out are dry. */
+    ratesAt({ x, y }: Position, stretches = WHOLE_HOUR): (number | null)[] {
+      const trail = new Trail(field.motion, x, y);
+      const rates = Array<number | null>(MINUTES_AHEAD).fill(0);
+      for (let minute = 0; minute < MINUTES_AHEAD; minute++) {
+        if (!((stretches >> (minute / STRETCH_MINUTES)) & 1)) continue;
+        trail.followTo(leadsMin[minute]!);
+        const level = levelThen(moments[minute]!, trail.x, trail.y);
+        rates[minute] = RATE_OF_LEVEL[level >= 0 ? (level + 0.5) | 0 : UNKNOWN_LEVEL] ?? null;
+      }
+      return rates;
+    },
+
     /** From 0 to 1. */
-    chancesAt: (position: Position) =>
-      eachMinute(position, (moment, origin, leadMin) =>
-        wetShareAround(moment, origin, (DOUBT_NOW_KM + TUNING.doubtKmPerMin * leadMin) / field.kmPerCell),
-      ),
-    /** True only when every position in the tile is sure to be dry all hour. */
-    tileStaysDry(column: number, row: number): boolean {
-      const { stride } = field.stages[0]!.tiles;
-      const corner = (right: number, down: number) =>
-        new Trail(field.motion, (column + right) * stride, (row + down) * stride);
-      const corners = [corner(0, 0), corner(1, 0), corner(0, 1), corner(1, 1)] as const;
-      return leadsMin.every((leadMin, minute) => {
-        // Half a tile's margin covers the two minutes on either side.
-        if (minute % 5 !== 2) return true;
-        for (const trail of corners) trail.followTo(leadMin);
-        return flagsIn(moments[minute]!, boxAround(...corners), stride / 2) === HAS_DRY;
+    chancesAt({ x, y }: Position): number[] {
+      const trail = new Trail(field.motion, x, y);
+      return leadsMin.map((leadMin, minute) => {
+        const doubtKm = DOUBT_NOW_KM + TUNING.doubtKmPerMin * leadMin;
+        return wetShareAround(moments[minute]!, trail.followTo(leadMin), doubtKm / field.kmPerCell);
       });
     },
-  };
-}
 
-function rateThen(moment: Moment, { x, y }: Position): number | null {
-  const level = Math.round(levelThen(moment, x, y));
-  if (Number.isNaN(level)) return null;
-  return level < WET_LEVEL ? 0 : MM_HR_OF_LEVEL[level]!;
+    /** Those in which some position in the tile may be wet or unknown. */
+    eventfulStretches(column: number, row: number): Stretches {
+      const { stride } = field.stages[0]!.tiles;
+      const [left, top] = [column * stride, row * stride];
+      const corners = [
+        new Trail(field.motion, left, top),
+        new Trail(field.motion, left + stride, top),
+        new Trail(field.motion, left, top + stride),
+        new Trail(field.motion, left + stride, top + stride),
+      ] as const;
+      let stretches = 0;
+      for (let first = 0; first < MINUTES_AHEAD; first += STRETCH_MINUTES) {
+        // No echo crosses a whole tile within a stretch, so its two ends tell about all of it.
+        for (const minute of [first, first + STRETCH_MINUTES - 1]) {
+          for (const trail of corners) trail.followTo(leadsMin[minute]!);
+          const flags = flagsIn(moments[minute]!, boxAround(...corners), stride / 4);
+          if (flags !== HAS_DRY) stretches |= 1 << (first / STRETCH_MINUTES);
+        }
+      }
+      return stretches;
+    },
+  };
 }
 
 function wetShareAround(moment: Moment, { x, y }: Position, spread: number): number {

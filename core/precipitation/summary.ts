@@ -4,7 +4,15 @@ import { clamp } from '@/core/numbers';
 import { labelAt } from '@/core/scales/scale';
 import { SCALES } from '@/core/scales/scales';
 import type { Units } from '@/core/units/units';
-import { MINUTES_AHEAD, minutesLeft, WET_MM_HR, type Minute, type MinuteBasis, type NextHour, type PrecipitationKind } from './minutes';
+import {
+  MINUTES_AHEAD,
+  minutesLeft,
+  WET_MM_HR,
+  type Minute,
+  type MinuteBasis,
+  type NextHour,
+  type PrecipitationKind,
+} from './minutes';
 import { coversTheHour, minutesUntil } from './sentences';
 import { precipitationTiming, type PrecipitationTiming } from './timing';
 
@@ -50,17 +58,24 @@ const NEAR_MISS_PCT = 15;
 export function followUp({ timing, minutes, basis, nowMs }: HourAhead, zone: Zone, units: Units): string {
   const { outlook, kind, peakMmHr, easesAt, stopsAt, toTheMinute } = timing;
   if (outlook === 'unknown') {
-    return minutes.length === 0 ? 'The last forecast has run out. Connect to get a new one.' : 'Neither radar nor a model has data for here just now.';
+    return minutes.length === 0
+      ? 'The last forecast has run out. Connect to get a new one.'
+      : 'Neither radar nor a model has data for here just now.';
   }
   if (!toTheMinute) {
     const reason = basis.radarGap === 'stale' ? 'Radar is delayed' : 'There’s no radar here';
     return `${reason}, so this is a model’s estimate, not timed to the minute.`;
   }
-  const limit = minutes.some(({ intensityMmHr }) => intensityMmHr === null) ? `Radar can’t see past ${minutesUntil(timing.knownUntil, nowMs)} min from now.` : '';
+  const limit = minutes.some(({ intensityMmHr }) => intensityMmHr === null)
+    ? `Radar can’t see past ${minutesUntil(timing.knownUntil, nowMs)} min from now.`
+    : '';
   if (!kind || peakMmHr === null) {
     const chancePct = highestChancePct(minutes) ?? 0;
-    if (chancePct >= NEAR_MISS_PCT) return `Showers pass close by: the chance reaches ${chancePct}%. ${limit}`.trim();
-    return coversTheHour(timing, nowMs) ? 'Radar shows nothing heading this way.' : limit || 'The last forecast reaches no further.';
+    if (chancePct >= NEAR_MISS_PCT)
+      return `Showers pass close by: the chance reaches ${chancePct}%. ${limit}`.trim();
+    return coversTheHour(timing, nowMs)
+      ? 'Radar shows nothing heading this way.'
+      : limit || 'The last forecast reaches no further.';
   }
 
   const around = (instantMs: number) => `around ${formatTime(instantMs, zone, units)}`;
@@ -81,7 +96,9 @@ const HEAVY_BAND_SPAN = 4;
 
 /** A bar's height from 0 to 1, with an equal band for each word, so that drizzle shows and a downpour fits. */
 export function barHeight(kind: PrecipitationKind, mmHr: number): number {
-  const floors = SCALES[kind].stops.filter(({ label = '' }) => STRENGTH_BANDS.includes(label)).map(({ value }) => value);
+  const floors = SCALES[kind].stops
+    .filter(({ label = '' }) => STRENGTH_BANDS.includes(label))
+    .map(({ value }) => value);
   const band = floors.filter((floor) => floor <= mmHr).length - 1;
   if (band < 0) return 0;
   const low = band === 0 ? 0 : Math.sqrt(floors[band]!);

@@ -10,7 +10,8 @@ const STILL_BELOW_KPH = 3;
 export function HourFacts({ hour: { minutes, timing, basis }, outlook: { timeZone, units } }: HourProps) {
   const facts: Fact[] = [];
   const addTime = (label: string, instantMs: number | null) => {
-    if (instantMs !== null && timing.toTheMinute) facts.push({ label, value: formatTime(instantMs, timeZone, units) });
+    if (instantMs !== null && timing.toTheMinute)
+      facts.push({ label, value: formatTime(instantMs, timeZone, units) });
   };
   addTime('Starts', timing.outlook === 'starts' ? timing.startsAt : null);
   addTime('Eases', timing.easesAt);
@@ -24,10 +25,14 @@ export function HourFacts({ hour: { minutes, timing, basis }, outlook: { timeZon
     );
   }
   const chancePct = highestChancePct(minutes);
-  if (chancePct !== null) facts.push({ label: 'Highest chance', value: formatQuantity('percent', chancePct, units) });
+  if (chancePct !== null)
+    facts.push({ label: 'Highest chance', value: formatQuantity('percent', chancePct, units) });
   if (timing.kind && basis.motion && basis.motion.speedKph >= STILL_BELOW_KPH) {
     const { fromDeg, speedKph } = basis.motion;
-    facts.push({ label: `Moving from the ${compassWord(fromDeg)}`, value: formatQuantity('wind', speedKph, units) });
+    facts.push({
+      label: `Moving from the ${compassWord(fromDeg)}`,
+      value: formatQuantity('wind', speedKph, units),
+    });
   }
   return <Facts facts={facts} />;
 }

@@ -31,7 +31,10 @@ export function MinuteBars({ hour: { minutes, timing }, width, height, labels }:
   const x = (minute: number) => left + minute * slot;
   const gap = timing.toTheMinute ? slot * 0.28 : 3;
   const bars = wettestOfEach(timing.toTheMinute ? 1 : MODEL_BAR_MINUTES, minutes);
-  const unknownFrom = Math.max(0, ...bars.filter(({ minute }) => minute.intensityMmHr !== null).map(({ to }) => to));
+  const unknownFrom = Math.max(
+    0,
+    ...bars.filter(({ minute }) => minute.intensityMmHr !== null).map(({ to }) => to),
+  );
   const unknownWidth = width - x(unknownFrom);
   const bandHeight = height / STRENGTH_BANDS.length;
   const tickMinutes = textWidth('60 min', fontSize) * 1.6 < 15 * slot ? [0, 15, 30, 45, 60] : [0, 30, 60];
@@ -45,12 +48,14 @@ export function MinuteBars({ hour: { minutes, timing }, width, height, labels }:
             return (
               <G key={word}>
                 <Line x2={width} y1={top} y2={top} stroke={palette.hairline} strokeDasharray="2 4" />
-                <ChartText y={top + bandHeight / 2 + fontSize / 3} textAnchor="start">{word}</ChartText>
+                <ChartText y={top + bandHeight / 2 + fontSize / 3} textAnchor="start">
+                  {word}
+                </ChartText>
               </G>
             );
           })}
         {bars.map(({ from, to, minute }) => {
-const [mmHr, kind] = [minute.intensityMmHr, minute.kind ?? 'rain'];
+          const [mmHr, kind] = [minute.intensityMmHr, minute.kind ?? 'rain'];
           if (mmHr === null) return null;
           const isWet = mmHr >= WET_MM_HR;
           const tall = isWet ? Math.max(2 * DRY_STUB, barHeight(kind, mmHr) * height) : DRY_STUB;
@@ -70,8 +75,16 @@ const [mmHr, kind] = [minute.intensityMmHr, minute.kind ?? 'rain'];
         })}
         {unknownWidth > textWidth(UNKNOWN_WORDS, fontSize) + radius.small && (
           <G>
-            <Rect x={x(unknownFrom) + gap} width={unknownWidth - gap} height={height} rx={radius.small} fill={palette.well} />
-            <ChartText x={width - unknownWidth / 2} y={height / 2 + fontSize / 3}>{UNKNOWN_WORDS}</ChartText>
+            <Rect
+              x={x(unknownFrom) + gap}
+              width={unknownWidth - gap}
+              height={height}
+              rx={radius.small}
+              fill={palette.well}
+            />
+            <ChartText x={width - unknownWidth / 2} y={height / 2 + fontSize / 3}>
+              {UNKNOWN_WORDS}
+            </ChartText>
           </G>
         )}
         {labels &&

@@ -24,8 +24,20 @@ export function MinuteChart({ hour: { minutes, timing, nowMs }, outlook }: HourP
       timeZone={outlook.timeZone}
       axisIncludes={AXIS_MM_HR}
       series={[
-        { name: KIND_NAMES[kind], quantity: 'rainRate', shape: 'bars', color: SCALES[kind], points: pointsOf('intensityMmHr') },
-        { name: 'Chance', quantity: 'percent', shape: 'dashed', color: palette.muted, points: pointsOf('chancePct') },
+        {
+          name: KIND_NAMES[kind],
+          quantity: 'rainRate',
+          shape: 'bars',
+          color: SCALES[kind],
+          points: pointsOf('intensityMmHr'),
+        },
+        {
+          name: 'Chance',
+          quantity: 'percent',
+          shape: 'dashed',
+          color: palette.muted,
+          points: pointsOf('chancePct'),
+        },
       ]}
     />
   );

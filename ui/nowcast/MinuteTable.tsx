@@ -29,5 +29,11 @@ export function MinuteTable({ hour, outlook: { timeZone, units } }: HourProps) {
       spoken: word ? spokenList(title, word, rate.spoken, `chance ${chance.spoken}`) : `${title}, unknown`,
     };
   });
-  return <Table label="Precipitation every five minutes" columns={['Strength', 'Peak rate', 'Chance']} rows={rows} />;
+  return (
+    <Table
+      label="Precipitation every five minutes"
+      columns={['Strength', 'Peak rate', 'Chance']}
+      rows={rows}
+    />
+  );
 }

@@ -11,7 +11,8 @@ import { NextHourDetail } from './NextHourDetail';
 
 function Body({ place, outlook, level, width }: CardProps) {
   const hour = useNextHour(place, outlook.snapshot);
-  if (level !== 'compact') return <HourOverview hour={hour} outlook={outlook} width={width} inFull={level === 'expanded'} />;
+  if (level !== 'compact')
+    return <HourOverview hour={hour} outlook={outlook} width={width} inFull={level === 'expanded'} />;
   return (
     <View style={styles.tile}>
       <Text variant="heading">{timingSentence(hour.timing, hour.nowMs)}</Text>

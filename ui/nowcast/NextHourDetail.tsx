@@ -44,7 +44,12 @@ export function NextHourDetail({ place, outlook }: PlaceWeather) {
         <CardLabel icon={BroadcastIcon} title="How this is made" />
         <Sentence>{LIMITS[hour.basis.source]}</Sentence>
         {source && <Text variant="caption">{source}</Text>}
-        <Button kind="secondary" icon={MapTrifoldIcon} label="See it on the map" onPress={() => router.dismissTo('/map')} />
+        <Button
+          kind="secondary"
+          icon={MapTrifoldIcon}
+          label="See it on the map"
+          onPress={() => router.dismissTo('/map')}
+        />
       </Card>
     </>
   );

@@ -84,7 +84,8 @@ export function levelAt(levels: Levels, x: number, y: number): number {
     const b = values[at + 1]!;
     const c = values[at + columns]!;
     const d = values[at + columns + 1]!;
-    if (a !== UNKNOWN_LEVEL && b !== UNKNOWN_LEVEL && c !== UNKNOWN_LEVEL && d !== UNKNOWN_LEVEL) return mix(a, b, c, d, across - column, down - row);
+    if (a !== UNKNOWN_LEVEL && b !== UNKNOWN_LEVEL && c !== UNKNOWN_LEVEL && d !== UNKNOWN_LEVEL)
+      return mix(a, b, c, d, across - column, down - row);
   }
   const nearest = nearestLevel(levels, x, y);
   return nearest === UNKNOWN_LEVEL ? NaN : nearest;

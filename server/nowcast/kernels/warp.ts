@@ -40,7 +40,11 @@ class Band {
   private readonly samplesASide: number;
   private readonly samples: Float64Array;
 
-  constructor(tileCount: number, private readonly side: number, private readonly step: number) {
+  constructor(
+    tileCount: number,
+    private readonly side: number,
+    private readonly step: number,
+  ) {
     this.width = tileCount * side;
     this.levels = new Uint8Array(this.width * side);
     this.samplesASide = (side / step + 1) | 0;
@@ -52,8 +56,12 @@ class Band {
     const mixed: number[] = [];
     levels.fill(0, 0, width);
     for (let tile = 0; tile < upper.length - 1; tile++) {
-      const flags = flagsIn(source, boxAround(upper[tile]!, upper[tile + 1]!, lower[tile]!, lower[tile + 1]!));
-      if (flags === HAS_UNKNOWN) for (let at = tile * side; at < (tile + 1) * side; at++) levels[at] = UNKNOWN_LEVEL;
+      const flags = flagsIn(
+        source,
+        boxAround(upper[tile]!, upper[tile + 1]!, lower[tile]!, lower[tile + 1]!),
+      );
+      if (flags === HAS_UNKNOWN)
+        for (let at = tile * side; at < (tile + 1) * side; at++) levels[at] = UNKNOWN_LEVEL;
       else if (flags !== HAS_DRY) mixed.push(tile);
     }
     for (let row = 1; row < side; row++) levels.copyWithin(row * width, 0, width);
@@ -85,11 +93,12 @@ class Band {
       let above = ((row * perCell) | 0) * samplesASide;
       let below = down > 0 ? above + samplesASide : above;
       let next = samples[above]! + (samples[below]! - samples[above]!) * down;
-      for (let at = row * width + left, rowEnd = at + side; at < rowEnd; ) {
+      for (let at = row * width + left, rowEnd = at + side; at < rowEnd;) {
         let level = next;
         next = samples[++above]! + (samples[++below]! - samples[above]!) * down;
         const rise = (next - level) * perCell;
-        for (const end = at + step; at < end; at++, level += rise) levels[at] = level >= 0 ? (level + 0.5) | 0 : UNKNOWN_LEVEL;
+        for (const end = at + step; at < end; at++, level += rise)
+          levels[at] = level >= 0 ? (level + 0.5) | 0 : UNKNOWN_LEVEL;
       }
     }
   }

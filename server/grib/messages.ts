@@ -16,6 +16,7 @@ export interface GribMessage extends GridDefinition {
 
 const LARGEST_MESSAGE_BYTES = 128 * 2 ** 20;
 const INDICATOR_BYTES = 16;
+const MOST_STRAY_BYTES = 3;
 const END_MARK = '7777';
 const GZIP_MAGIC = '\x1f\x8b';
 
@@ -89,12 +90,14 @@ function readFirstMessage(rest: Buffer): GribMessage {
   };
 }
 
-/** The messages of a file or a byte range, which may be gzipped. It must hold whole messages and nothing else. */
+/** The messages of a file or a byte range, which may be gzipped. A few stray bytes may follow each. */
 export function readMessages(file: Uint8Array): [GribMessage, ...GribMessage[]] {
-  const bytes = unzipped(Buffer.from(file.buffer, file.byteOffset, file.length));
-  const messages: [GribMessage, ...GribMessage[]] = [readFirstMessage(bytes)];
-  for (let at = messages[0].bytes.length; at < bytes.length; at += messages.at(-1)!.bytes.length) {
-    messages.push(readFirstMessage(bytes.subarray(at)));
+  let rest = unzipped(Buffer.from(file.buffer, file.byteOffset, file.length));
+  const messages: [GribMessage, ...GribMessage[]] = [readFirstMessage(rest)];
+  for (;;) {
+    rest = rest.subarray(messages.at(-1)!.bytes.length);
+    if (rest.length <= MOST_STRAY_BYTES) return messages;
+    rest = rest.subarray(Math.max(0, rest.subarray(0, MOST_STRAY_BYTES + 4).indexOf('GRIB')));
+    messages.push(readFirstMessage(rest));
   }
-  return messages;
 }

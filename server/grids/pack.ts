@@ -1,4 +1,5 @@
-import { constants, deflateRawSync, inflateRawSync } from 'node:zlib';
+import { constants, inflateRawSync } from 'node:zlib';
+import { deflateRuns } from './deflate-runs';
 
 /** Parts laid end to end, so that one can be read without the rest. */
 export interface Pack {
@@ -15,8 +16,8 @@ export function joinParts(parts: Uint8Array[]): Pack {
 export const partOf = ({ offsets, data }: Pack, index: number): Uint8Array =>
   data.subarray(offsets[index], offsets[index + 1]);
 
-/** For differences, which repeat only in runs: searching for longer matches gains little at thrice the time. */
-export const squeeze = (bytes: Uint8Array): Buffer => deflateRawSync(bytes, { strategy: constants.Z_RLE });
+/** The store's compression, which suits differences. */
+export const squeeze = deflateRuns;
 
 export const unsqueeze = (part: Uint8Array, length: number): Buffer =>
   inflateRawSync(part, { chunkSize: Math.max(length + 1, constants.Z_MIN_CHUNK) });

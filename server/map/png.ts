@@ -1,17 +1,25 @@
-import { constants, crc32, deflateSync } from 'node:zlib';
+import { crc32 } from 'node:zlib';
 import type { Rgba } from '@/core/scales/scale';
+import { deflateRuns } from '@/server/grids/deflate-runs';
 import { subtractBytes, wordsOf } from '@/server/grids/pack';
 
 const SIGNATURE = Buffer.from('\x89PNG\r\n\x1a\n', 'latin1');
 const INDEXED_COLOUR = 3;
 const UP_FILTER = 2;
+const ZLIB_HEADER = [0x78, 0x01];
+const ADLER_MODULUS = 65521;
 
-function chunk(type: string, data: ArrayLike<number>): Buffer {
-  const bytes = Buffer.allocUnsafe(data.length + 12);
-  bytes.writeUInt32BE(data.length);
-  bytes.write(type, 4, 'latin1');
-  bytes.set(data, 8);
-  bytes.writeUInt32BE(crc32(bytes.subarray(4, -4)), data.length + 8);
+const twoBytes = (value: number) => [value >> 8, value & 255];
+
+function chunk(type: string, ...parts: ArrayLike<number>[]): Buffer {
+  const length = parts.reduce((sum, part) => sum + part.length, 0);
+  const bytes = Buffer.allocUnsafe(length + 12);
+  let at = bytes.writeUInt32BE(length) + bytes.write(type, 4, 'latin1');
+  for (const part of parts) {
+    bytes.set(part, at);
+    at += part.length;
+  }
+  bytes.writeUInt32BE(crc32(bytes.subarray(4, at)), at);
   return bytes;
 }
 
@@ -29,28 +37,58 @@ export function paletteChunks(colors: Rgba[]): Buffer {
   ]);
 }
 
-/** Weather changes little from one line to the next, so the differences are mostly runs of zero. */
-function filterLines(indices: Uint8Array, size: number): Buffer {
-  const lines = Buffer.allocUnsafe(size * (size + 1));
-  const target = new DataView(lines.buffer, lines.byteOffset);
-  const words = wordsOf(indices);
+const LARGEST_SIZE = 512;
+const scratch = new Uint8Array(LARGEST_SIZE * (LARGEST_SIZE + 1));
+const scratchView = new DataView(scratch.buffer);
+
+const lookUpBytes = (table: Uint8Array, word: number) =>
+  table[word & 255]! |
+  (table[(word >> 8) & 255]! << 8) |
+  (table[(word >> 16) & 255]! << 16) |
+  (table[word >>> 24]! << 24);
+
+/**
+ * Each line as its difference from the one above, with the Adler-32 checksum that ends a zlib stream.
+ * Most pixels are like the one above, so colouring, filtering and summing share one pass that skips those.
+ */
+function filterLines(pixels: Uint8Array, size: number, indexTable: Uint8Array) {
+  const lines = scratch.subarray(0, size * (size + 1)).fill(0);
+  const { length } = lines;
+  const words = wordsOf(pixels);
   const wordsALine = size >> 2;
-  for (let word = 0, at = 0; word < words.length;) {
-    lines[at++] = UP_FILTER;
-    for (const end = word + wordsALine; word < end; word++, at += 4) {
-      target.setInt32(
-        at,
-        subtractBytes(words[word]!, word < wordsALine ? 0 : words[word - wordsALine]!),
-        true,
-      );
+  let sum = 1;
+  let sumOfSums = length;
+  for (let y = 0; y < size; y++) {
+    lines[y * (size + 1)] = UP_FILTER;
+    sum += UP_FILTER;
+    sumOfSums += UP_FILTER * (length - y * (size + 1));
+    for (let word = y * wordsALine, end = word + wordsALine; word < end; word++) {
+      if (y > 0 && words[word] === words[word - wordsALine]) continue;
+      const above = y > 0 ? lookUpBytes(indexTable, words[word - wordsALine]!) : 0;
+      const change = subtractBytes(lookUpBytes(indexTable, words[word]!), above);
+      const at = 4 * word + y + 1;
+      scratchView.setInt32(at, change, true);
+      const lastOne = change >>> 24;
+      const lastTwo = lastOne + ((change >> 16) & 255);
+      const lastThree = lastTwo + ((change >> 8) & 255);
+      const allFour = lastThree + (change & 255);
+      sum += allFour;
+      sumOfSums += allFour * (length - at) - lastThree - lastTwo - lastOne;
     }
   }
-  return lines;
+  return { lines, checksum: [...twoBytes(sumOfSums % ADLER_MODULUS), ...twoBytes(sum % ADLER_MODULUS)] };
 }
 
-/** A square PNG of palette indices. */
-export function encodePng(indices: Uint8Array, size: number, palette: Buffer): Buffer {
-  const header = [0, 0, size >> 8, size & 255, 0, 0, size >> 8, size & 255, 8, INDEXED_COLOUR, 0, 0, 0];
-  const data = deflateSync(filterLines(indices, size), { strategy: constants.Z_RLE });
-  return Buffer.concat([SIGNATURE, chunk('IHDR', header), palette, chunk('IDAT', data), END]);
+/** A square palette PNG. `indexTable` gives the palette index for each value of a pixel. */
+export function encodePng(pixels: Uint8Array, size: number, indexTable: Uint8Array, palette: Buffer): Buffer {
+  const side = [0, 0, ...twoBytes(size)];
+  const header = chunk('IHDR', [...side, ...side, 8, INDEXED_COLOUR, 0, 0, 0]);
+  const { lines, checksum } = filterLines(pixels, size, indexTable);
+  return Buffer.concat([
+    SIGNATURE,
+    header,
+    palette,
+    chunk('IDAT', ZLIB_HEADER, deflateRuns(lines), checksum),
+    END,
+  ]);
 }

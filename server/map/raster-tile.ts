@@ -1,5 +1,4 @@
 import { hasUnknown, UNKNOWN_LEVEL } from '@/server/grids/levels';
-import { wordsOf } from '@/server/grids/pack';
 import type { FrameRef, ReadAreas } from '@/server/grids/plane-reader';
 import type { MapVariable } from '@/server/grids/variables';
 import { composeWithCoverage, type Picture } from './compose';
@@ -9,21 +8,12 @@ import type { View } from './view';
 
 const HATCH_LINES = 32;
 
-function colorIndices({ levels, kinds }: Picture, { indices: table }: Palette): Uint8Array {
+const UNCHANGED = new Uint8Array(256).map((_, index) => index);
+
+function colorIndices({ levels, kinds }: Picture, table: Uint8Array): Uint8Array {
   const indices = new Uint8Array(levels.length);
-  if (kinds) {
-    for (let at = 0; at < levels.length; at++) indices[at] = table[(kinds[at]! << 8) | levels[at]!]!;
-    return indices;
-  }
-  const [from, to] = [wordsOf(levels), wordsOf(indices)];
-  for (let at = 0; at < from.length; at++) {
-    const four = from[at]!;
-    to[at] =
-      table[four & 255]! |
-      (table[(four >> 8) & 255]! << 8) |
-      (table[(four >> 16) & 255]! << 16) |
-      (table[four >>> 24]! << 24);
-  }
+  for (let at = 0; at < levels.length; at++)
+    indices[at] = table[(kinds ? kinds[at]! << 8 : 0) | levels[at]!]!;
   return indices;
 }
 
@@ -45,9 +35,10 @@ export async function drawRasterTile(
   view: View,
 ): Promise<Buffer> {
   const picture = await composeWithCoverage(readAreas, stack, variable, view);
-  const indices = colorIndices(picture, palette);
-  if (palette.hatchIndex && hasUnknown(picture.coverage)) {
-    hatch(indices, picture.coverage, view.size, palette.hatchIndex);
-  }
-  return encodePng(indices, view.size, palette.chunks);
+  const { indices: table, hatchIndex, chunks } = palette;
+  const isHatched = hatchIndex !== undefined && hasUnknown(picture.coverage);
+  if (!isHatched && !picture.kinds) return encodePng(picture.levels, view.size, table, chunks);
+  const indices = colorIndices(picture, table);
+  if (isHatched) hatch(indices, picture.coverage, view.size, hatchIndex);
+  return encodePng(indices, view.size, UNCHANGED, chunks);
 }

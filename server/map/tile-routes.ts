@@ -1,31 +1,25 @@
 import type { FastifyReply } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import * as z from 'zod';
-import { FIELD_LAYERS, fieldLayerIdSchema, MAX_TILE_ZOOM } from '@/core/map/layers';
+import { FIELD_LAYERS, fieldLayerIdSchema } from '@/core/map/layers';
 import type { Grids } from '@/server/grids/grids';
 import { tileRateLimit } from '@/server/http/api';
 import { Problem } from '@/server/http/problem';
-import { integerBetween } from '@/server/http/query';
 import type { Platform } from '@/server/platform/platform';
 import type { TileRequest } from './map-tiles.worker';
 import { unknownFrame } from './painter';
 import { findScene } from './scene-name';
+import { tileAddressSchema } from './tile-address';
 
 const TILE_CACHE_BYTES = 128 * 2 ** 20;
 const ENTRY_OVERHEAD_BYTES = 700;
 const SCENE_PATH = '/v1/map/tiles/:dataSet/:layer/:frame';
 
-const tileIndex = integerBetween(0, 2 ** MAX_TILE_ZOOM - 1);
-const tileParams = z
-  .object({
-    dataSet: z.string(),
-    layer: fieldLayerIdSchema,
-    frame: z.string(),
-    z: integerBetween(0, MAX_TILE_ZOOM),
-    x: tileIndex,
-    y: tileIndex,
-  })
-  .refine((tile) => Math.max(tile.x, tile.y) < 2 ** tile.z, 'x and y must be less than 2 to the power of z');
+const tileParams = tileAddressSchema.safeExtend({
+  dataSet: z.string(),
+  layer: fieldLayerIdSchema,
+  frame: z.string(),
+});
 const rasterParams = tileParams.safeExtend({ size: z.enum(['256', '512']) });
 
 export function serveTiles(

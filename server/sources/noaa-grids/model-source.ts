@@ -20,14 +20,14 @@ export const modelSource = (model: Model, fetcher: Fetcher, clock: Clock): GridS
     const leadHours = (validAt - runAt) / HOUR_MS;
     const time = model.countsMinutes ? `${leadHours * 60} min fcst` : `${leadHours} hour fcst`;
     const messages = {};
-    for (const { path, fields, groundFields = [] } of model.files) {
+    for (const { path, fields, groundFields = [], awaitedForMs = Infinity } of model.files) {
       const names = validAt === times[0] ? [...fields, ...groundFields] : fields;
       const wanted = names.map((name) => wantedField(name, time, leadHours, model.spellings?.[name]));
       const copies = model.roots.map((root) =>
         fileAt(root, path(dayStamp(runAt), hourStamp(runAt), leadHours)),
       );
       const found = await fromAnyCopy(copies, (copy) => fetchFields(fetcher, copy, wanted));
-      if (!found) return null;
+      if (!found && clock.now() - runAt < awaitedForMs) return null;
       Object.assign(messages, found);
     }
     return { format: 'model', messages };

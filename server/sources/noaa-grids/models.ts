@@ -9,6 +9,8 @@ export interface ModelFile {
   fields: ModelFieldName[];
   /** Fields that never change, and so are fetched with a run's first step only. */
   groundFields?: ModelFieldName[];
+  /** Once its run is this old, a step no longer waits for this file. */
+  awaitedForMs?: number;
 }
 
 /** A model whose steps are files with an inventory. */
@@ -82,7 +84,7 @@ export const GFS: Model = {
   leadHours: () => [...countFrom(1, 120, 1), ...countFrom(123, 180, 3)],
   files: [
     { path: gfsFile('pgrb2'), fields: SURFACE, groundFields },
-    { path: gfsFile('pgrb2b'), fields: ['uvMean'] },
+    { path: gfsFile('pgrb2b'), fields: ['uvMean'], awaitedForMs: 6 * HOUR_MS },
   ],
 };
 

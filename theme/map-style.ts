@@ -102,11 +102,15 @@ function layersIn(colors: MapColors): LayerSpecification[] {
       ...base('towns'),
       type: 'symbol',
       layout: {
-        'text-field': ['get', 'name'],
+        // A dot on the town and its name below, where a pin leaves it clear.
+        'text-field': ['concat', '•\n', ['get', 'name']],
+        'text-anchor': 'top',
+        'text-offset': [0, -0.6],
+        'text-line-height': 1.15,
         'text-font': ['case', isCity, ['literal', MAP_FONTS.bold], ['literal', MAP_FONTS.regular]],
         'text-size': byZoom(3, 11, 9, ['case', isCity, 15, 12.5]),
         'text-max-width': 8,
-        'text-padding': 8,
+        'text-padding': 5,
         'symbol-sort-key': ['-', ['get', 'population']],
       },
       paint: lettering(colors, ['case', isCity, colors.city, colors.town]),

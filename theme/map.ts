@@ -1,3 +1,4 @@
+import { parseHex } from '@/core/scales/scale';
 import type { Scheme } from './palette';
 
 const light = {
@@ -45,5 +46,16 @@ const dark: MapColors = {
 
 export const mapColors: Record<Scheme, MapColors> = { light, dark };
 
-/** Figures on a bubble that is filled with its value's colour. */
-export const bubbleInk = { onLight: '#04101F', onDark: '#FFFFFF' };
+const BUBBLE_INKS = { onLight: '#000000', onDark: '#FFFFFF' };
+/** The luminance at which both inks have the same contrast: 4.58 to 1. */
+const INK_TURNS_AT = 0.179;
+
+/** The ink for a figure on a bubble of this colour, by WCAG's relative luminance. */
+export function inkOn(fill: string): string {
+  const [red = 0, green = 0, blue = 0] = parseHex(fill).map(
+    (channel) => ((channel / 255 + 0.055) / 1.055) ** 2.4,
+  );
+  return 0.2126 * red + 0.7152 * green + 0.0722 * blue > INK_TURNS_AT
+    ? BUBBLE_INKS.onLight
+    : BUBBLE_INKS.onDark;
+}

@@ -15,6 +15,9 @@ export const ARROW_GLYPH = '↑';
 export const BASEMAP_PATH = '/v1/map/base';
 export const GLYPHS_PATH = `${BASEMAP_PATH}/glyphs/{fontstack}/{range}.pbf`;
 
+/** Copied into the web build, where the browser fetches them only with its first map. */
+export const MAPLIBRE_FILES = { worker: '/maplibre-gl-worker.mjs', stylesheet: '/maplibre-gl.css' };
+
 /** MapLibre checks the rest. */
 export const styleSchema = z
   .looseObject({

@@ -1,4 +1,4 @@
-import { toDegrees, toRadians, type Coordinates } from '@/core/geo';
+import { toDegrees, toRadians, wrapDegrees, type Coordinates } from '@/core/geo';
 import { clamp } from '@/core/numbers';
 
 /** West is less than east, so bounds across the date line pass ±180. */
@@ -26,10 +26,55 @@ export function toWorld({ lat, lon }: Coordinates): { x: number; y: number } {
   return { x: lon / 360 + 0.5, y: 0.5 - stretched / (2 * Math.PI) };
 }
 
+const fromWorld = (x: number, y: number): Coordinates => ({
+  lat: toDegrees(Math.atan(Math.sinh(Math.PI * (1 - 2 * y)))),
+  lon: x * 360 - 180,
+});
+
+export const worldWidthAt = (zoom: number): number => WORLD_POINTS * 2 ** zoom;
+
+/** The position that lies so many points right of and below another on the screen. */
+export function shifted(from: Coordinates, right: number, down: number, zoom: number): Coordinates {
+  const { x, y } = toWorld(from);
+  return fromWorld(x + right / worldWidthAt(zoom), y + down / worldWidthAt(zoom));
+}
+
+export const isWithin = ([west, south, east, north]: Bounds, { lat, lon }: Coordinates): boolean =>
+  lat >= south && lat <= north && wrapDegrees(lon - west) <= east - west;
+
 export function boundsOfTile({ z, x, y }: TileAddress): Bounds {
-  const lonAt = (column: number) => (column / 2 ** z) * 360 - 180;
-  const latAt = (row: number) => toDegrees(Math.atan(Math.sinh(Math.PI * (1 - (2 * row) / 2 ** z))));
-  return [lonAt(x), latAt(y + 1), lonAt(x + 1), latAt(y)];
+  const northWest = fromWorld(x / 2 ** z, y / 2 ** z);
+  const southEast = fromWorld((x + 1) / 2 ** z, (y + 1) / 2 ** z);
+  return [northWest.lon, southEast.lat, southEast.lon, northWest.lat];
+}
+
+export interface Picture {
+  center: Coordinates;
+  zoom: number;
+  width: number;
+  height: number;
+}
+
+/** The tiles that make up a picture, each with its square in it. */
+export function layOutTiles({ center, zoom, width, height }: Picture) {
+  const z = Math.ceil(zoom);
+  const count = 2 ** z;
+  const size = Math.round(worldWidthAt(zoom) / count);
+  const middle = toWorld(center);
+  const [left, top] = [middle.x * count * size - width / 2, middle.y * count * size - height / 2];
+  const placed = [];
+  for (let y = Math.max(0, Math.floor(top / size)); y < count && y * size < top + height; y++)
+    for (let x = Math.floor(left / size); x * size < left + width; x++)
+      placed.push({
+        address: { z, x: ((x % count) + count) % count, y },
+        square: {
+          left: Math.round(x * size - left),
+          top: Math.round(y * size - top),
+          width: size,
+          height: size,
+        },
+      });
+  return placed;
 }
 
 /** Each tile of one zoom that the bounds touch, once. */

@@ -56,7 +56,7 @@ function namesIn(path: string, object: string, firstZoom: number): Feature[] {
       .map(([outer = []]) => measureRing(outer))
       .sort((a, b) => b.size - a.size);
     if (!name || !largest) return [];
-    return label(largest.centre, name, {
+    return label(largest.centre, name.replace(' of America', ''), {
       minZoom: Math.max(firstZoom, zoomAtWhich(largest.size, REGION_POINTS)),
     });
   });

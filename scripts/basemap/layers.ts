@@ -16,6 +16,8 @@ import type { LayerRecipe } from './tiles';
 
 /** A lake that shows at this zoom has its shore drawn over the weather, like a coast. */
 const GREAT_LAKE_ZOOM = 2;
+/** The packages reduce a pond to a triangle, which is worse than leaving it out. */
+const FEWEST_CORNERS = 7;
 
 const shape = (geometry: Geometry, properties: GeoJsonProperties = {}): Feature => ({
   type: 'Feature',
@@ -30,9 +32,10 @@ function polygonsOf(packageName: string, points: number, firstZoom = 0) {
   );
   return geometries
     .flatMap(({ coordinates }) => coordinates)
-    .map((coordinates) => {
-      const zoom = zoomAtWhich(measureRing(coordinates[0] ?? []).size, points);
-      const minZoom = Math.min(BASEMAP_MAX_ZOOM, Math.max(firstZoom, zoom));
+    .flatMap((coordinates) => {
+      const [outer = []] = coordinates;
+      const minZoom = Math.max(firstZoom, zoomAtWhich(measureRing(outer).size, points));
+      if (minZoom > BASEMAP_MAX_ZOOM || outer.length < FEWEST_CORNERS) return [];
       return shape(
         { type: 'Polygon', coordinates },
         { minZoom, ...(minZoom <= GREAT_LAKE_ZOOM && { great: true }) },

@@ -1,4 +1,167 @@
-// SEED
+import { useIsFocused } from 'expo-router';
+import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
+import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
+import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { Coordinates } from '@/core/geo';
+import { FIELD_LAYERS } from '@/core/map/layers';
+import { roundTo } from '@/core/numbers';
+import { useOnline } from '@/state/connection';
+import { useMapLayers } from '@/state/map';
+import { useInForeground, useMapManifest } from '@/state/map-data';
+import { useActivePlace } from '@/state/places';
+import { space } from '@/theme/metrics';
+import { useScreenInsets } from '@/ui/primitives/layout';
+import { BaseMap, type BaseMapHandle } from './base/BaseMap';
+import { useCamera } from './camera';
+import { Credits } from './chrome/Credits';
+import { LayerTitle } from './chrome/LayerTitle';
+import { Legend } from './chrome/Legend';
+import { MapButtons } from './chrome/MapButtons';
+import { MapNotice } from './chrome/MapNotice';
+import { FieldFrames } from './field/FieldFrames';
+import { useLinkedLayer } from './linked-layer';
+import { Overlays } from './Overlays';
+import { PlaceMarkers } from './places/PlaceMarkers';
+import { SpotCard, SpotMarker, type Spot } from './places/SpotCard';
+import { usePlayback } from './timeline/playback';
+import { TimelinePanel } from './timeline/TimelinePanel';
+
+/** On a shorter screen, the card of a tapped spot takes the legend's room. */
+const ROOM_FOR_BOTH = 760;
+/** About a metre. */
+const SPOT_DECIMALS = 5;
+
 export function MapScreen() {
-  return null;
+  useLinkedLayer();
+  const insets = useScreenInsets();
+  const { height } = useWindowDimensions();
+  const online = useOnline();
+  const isFocused = useIsFocused();
+  const isWatched = useInForeground() && isFocused;
+  const showsWeather = isWatched && online;
+
+  const place = useActivePlace();
+  const map = useRef<BaseMapHandle>(null);
+  const camera = useCamera(map, place, isWatched);
+  const { viewport } = camera;
+
+  const { field } = useMapLayers();
+  const manifest = useMapManifest(showsWeather);
+  const layer = showsWeather ? manifest.data?.layers.find(({ id }) => id === field) : undefined;
+  const playback = usePlayback(field, layer);
+  const timeMs = (playback.shown ?? playback.wanted)?.timeMs ?? playback.nowMs;
+
+  const [tapped, setTapped] = useState<(Spot & { isOpen: boolean }) | null>(null);
+  const spot = tapped?.isOpen ? tapped : null;
+  const tap = ({ lat, lon }: Coordinates, isOnShape: boolean) =>
+    setTapped({
+      at: { lat: roundTo(lat, SPOT_DECIMALS), lon: roundTo(lon, SPOT_DECIMALS) },
+      isOpen: !isOnShape,
+    });
+  const showCallout = useCallback(
+    (callout: ReactNode) => setTapped((last) => last && { ...last, callout, isOpen: true }),
+    [],
+  );
+
+  const [notices, setNotices] = useState<Record<string, string | null>>({});
+  const setNotice = useCallback(
+    (overlay: string, notice: string | null) => setNotices((all) => ({ ...all, [overlay]: notice })),
+    [],
+  );
+  const overlayNotice = Object.values(notices).filter(Boolean).join(' ');
+
+  function panel() {
+    if (!online)
+      return (
+        <MapNotice
+          icon={CloudSlashIcon}
+          message="You’re offline. Weather layers return when you reconnect."
+        />
+      );
+    if (layer && playback.wanted)
+      return <TimelinePanel {...{ playback, layer, place }} frame={playback.wanted} />;
+    if (manifest.errorUpdatedAt > manifest.dataUpdatedAt)
+      return (
+        <MapNotice
+          icon={CloudSlashIcon}
+          message="Weather layers couldn’t be loaded."
+          onRetry={manifest.refetch}
+        />
+      );
+    if (!layer) return isWatched && <MapNotice icon={InfoIcon} message="Loading the weather…" />;
+    return (
+      <MapNotice
+        icon={InfoIcon}
+        message={`${FIELD_LAYERS[field].title} has no recent data. It will appear when some arrives.`}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.screen}>
+      <BaseMap
+        ref={map}
+        interactive
+        initialCamera={camera.home}
+        label={place ? `Weather map around ${place.name}` : 'Weather map'}
+        onViewport={camera.setViewport}
+        onTap={tap}
+      >
+        {viewport && showsWeather && (
+          <>
+            <FieldFrames playback={playback} viewport={viewport} />
+            <Overlays {...{ timeMs, viewport, showCallout }} onNotice={setNotice} />
+          </>
+        )}
+        {viewport && isWatched && <PlaceMarkers {...{ viewport, layer, timeMs }} />}
+        {spot && <SpotMarker at={spot.at} />}
+      </BaseMap>
+
+      <View style={[styles.chrome, insets]}>
+        <View style={styles.key}>
+          <LayerTitle field={field} />
+          {layer && playback.wanted && (!spot || height >= ROOM_FOR_BOTH) && <Legend layer={layer} />}
+        </View>
+        <View style={styles.buttons}>
+          <MapButtons camera={camera} placeName={place?.name} />
+        </View>
+        <View style={styles.panels}>
+          <Credits layer={layer} />
+          {overlayNotice !== '' && !spot && <MapNotice icon={WarningIcon} message={overlayNotice} />}
+          {spot && (
+            <SpotCard
+              key={`${spot.at.lat} ${spot.at.lon}`}
+              {...spot}
+              {...{ layer, timeMs }}
+              onClose={() => setTapped(null)}
+            />
+          )}
+          {panel()}
+        </View>
+      </View>
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  chrome: {
+    position: 'absolute',
+    margin: space.md,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  key: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    alignItems: 'flex-start',
+    gap: space.sm,
+    pointerEvents: 'none',
+  },
+  buttons: { position: 'absolute', top: 0, right: 0, pointerEvents: 'box-none' },
+  panels: { width: '100%', maxWidth: 560, flexShrink: 1, gap: space.sm, pointerEvents: 'box-none' },
+});

@@ -20,11 +20,12 @@ type WithoutSource<Layer> = Layer extends { source: string } ? Omit<Layer, 'sour
 /** A layer of MapLibre's style specification. Its source is the one that it is listed with. */
 export type MapLayer = WithoutSource<LayerSpecification>;
 
-export type Camera = { center: Coordinates; zoom: number } | { bounds: Bounds };
+export type Aim = Pick<MapViewport, 'center' | 'zoom'>;
+export type Camera = Aim | { bounds: Bounds };
 export type ScreenBox = [[left: number, top: number], [right: number, bottom: number]];
 
 export type SourceContent =
-  | { type: 'geojson'; data: GeoJSON | string }
+  | { type: 'geojson'; data: GeoJSON }
   | { type: 'raster'; tiles: string; tileSize: number; maxzoom: number }
   | { type: 'vector'; tiles: string; maxzoom: number };
 
@@ -41,13 +42,11 @@ export interface MarkerProps {
   at: Coordinates;
   anchor?: 'center' | 'bottom';
   onPress?: () => void;
-  /** What a screen reader says. Without it the marker is passed over. */
-  label?: string;
   children: ReactElement;
 }
 
 export interface CanvasHandle {
-  moveTo(camera: Camera, durationMs: number): void;
+  moveTo(aim: Aim, durationMs: number): void;
   featuresIn(box: ScreenBox, layerIds: string[]): Promise<Feature[]>;
 }
 
@@ -59,6 +58,7 @@ export interface CanvasProps {
   interactive: boolean;
   onViewport(viewport: MapViewport): void;
   onTap(at: Coordinates, x: number, y: number): void;
+  onFailure(): void;
   children: ReactNode;
 }
 

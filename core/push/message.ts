@@ -33,6 +33,3 @@ export interface DataMessage {
 export type PushMessage = AlertMessage | LiveActivityMessage | DataMessage;
 
 export const androidChannelId = (severity: Severity): string => `alerts-${severity}`;
-
-/** The forecast, turned to one of the user's places. */
-export const placePath = (placeId?: string): string => (placeId ? `/?place=${placeId}` : '/');

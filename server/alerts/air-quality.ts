@@ -1,7 +1,8 @@
 import { aqiCategory, POLLUTANT_NAMES, type AirQuality } from '@/core/air/aqi';
 import type { ForecastSnapshot } from '@/core/forecast/snapshot';
 import type { Coordinates } from '@/core/geo';
-import { placePath, type AlertMessage } from '@/core/push/message';
+import { placePath } from '@/core/links';
+import type { AlertMessage } from '@/core/push/message';
 import { namePlaces, type RegisteredPlace } from '@/core/push/registration';
 import { floorTo, HOUR_MS, MINUTE_MS } from '@/core/time';
 import type { Forecasts } from '@/server/forecast/forecast';
@@ -45,7 +46,7 @@ function messageOf(
     title: `${isSmoke ? 'Smoke' : 'Air quality'}: ${aqiCategory(index).name}`,
     body: `${namePlaces(places)}: index ${index}, mainly ${POLLUTANT_NAMES[pollutant]}. ${basis}`,
     severity: usEpa >= 5 ? 'severe' : 'moderate',
-    path: placePath(places[0]?.id),
+    path: placePath(places[0]!.id),
   };
 }
 

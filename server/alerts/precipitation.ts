@@ -2,7 +2,8 @@ import { formatTime } from '@/core/format/time';
 import type { Coordinates } from '@/core/geo';
 import { timingSentence } from '@/core/precipitation/sentences';
 import type { PrecipitationTiming } from '@/core/precipitation/timing';
-import { placePath, type AlertMessage } from '@/core/push/message';
+import { placePath } from '@/core/links';
+import type { AlertMessage } from '@/core/push/message';
 import { hasPremium, namePlaces, type RegisteredPlace } from '@/core/push/registration';
 import { floorTo, MINUTE_MS } from '@/core/time';
 import { NOWCAST_UPDATED, type Nowcast } from '@/server/nowcast/nowcast';
@@ -36,7 +37,7 @@ function messageOf(
     title: timingSentence(timing, nowMs),
     body: `${namePlaces(places)}, from ${time(timing.startsAt ?? nowMs)}${until}, by radar.`,
     severity: 'minor',
-    path: placePath(places[0]?.id),
+    path: placePath(places[0]!.id),
   };
 }
 

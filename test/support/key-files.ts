@@ -1,15 +1,15 @@
-import { generateKeyPairSync } from 'node:crypto';
+import { generateKeyPairSync, type KeyPairKeyObjectResult } from 'node:crypto';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-const asPem = {
-  publicKeyEncoding: { type: 'spki', format: 'pem' },
-  privateKeyEncoding: { type: 'pkcs8', format: 'pem' },
-} as const;
+const asPem = ({ publicKey, privateKey }: KeyPairKeyObjectResult) => ({
+  publicKey: String(publicKey.export({ type: 'spki', format: 'pem' })),
+  privateKey: String(privateKey.export({ type: 'pkcs8', format: 'pem' })),
+});
 
-export const newRsaKeys = () => generateKeyPairSync('rsa', { modulusLength: 2048, ...asPem });
-export const newEcKeys = () => generateKeyPairSync('ec', { namedCurve: 'P-256', ...asPem });
+export const newRsaKeys = () => asPem(generateKeyPairSync('rsa', { modulusLength: 2048 }));
+export const newEcKeys = () => asPem(generateKeyPairSync('ec', { namedCurve: 'P-256' }));
 
 /** A temporary folder for keys that a server process reads. */
 export function createKeyFolder() {

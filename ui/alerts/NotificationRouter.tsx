@@ -1,20 +1,9 @@
 import { router, type Href } from 'expo-router';
 import { useEffect } from 'react';
 import { refreshAlerts } from '@/state/alerts';
-import { useApp, type App } from '@/state/app';
-import { selectPlace } from '@/state/places';
+import { useApp } from '@/state/app';
 
-const FORECAST_PATH = /^\/(?:\?place=([\w-]+))?$/;
-const OWN_PATH = /^\/\w/;
-
-function open(app: App, path: string) {
-  const [isForecast, placeId] = FORECAST_PATH.exec(path) ?? [];
-  if (placeId) selectPlace(app, placeId);
-  if (isForecast) {
-    if (router.canDismiss()) router.dismissAll();
-    router.navigate('/');
-  } else if (OWN_PATH.test(path)) router.navigate(path as Href);
-}
+const OWN_PATH = /^\/(\w|$)/;
 
 /** Mounted once beside the navigator, to open what a tapped notification is about. */
 export function NotificationRouter() {
@@ -23,7 +12,7 @@ export function NotificationRouter() {
     () =>
       app.services.push.onReceive(({ path, tapped }) => {
         void refreshAlerts(app);
-        if (tapped) open(app, path);
+        if (tapped && OWN_PATH.test(path)) router.push(path as Href);
       }),
     [app],
   );

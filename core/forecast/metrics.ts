@@ -43,8 +43,11 @@ export const metricIdSchema = z.enum(METRIC_IDS);
 /** Every metric at one time. Null is unknown. */
 export type Readings = Record<MetricId, number | null>;
 
+/** Copying this gives an object its final shape at once, which is several times faster than growing one. */
+const UNKNOWN = Object.fromEntries(METRIC_IDS.map((metric) => [metric, null]));
+
 export function byMetric<T>(valueOf: (metric: MetricId) => T): Record<MetricId, T> {
-  const values = {} as Record<MetricId, T>;
+  const values = { ...UNKNOWN } as Record<MetricId, T>;
   for (const metric of METRIC_IDS) values[metric] = valueOf(metric);
   return values;
 }

@@ -42,7 +42,7 @@ export const MOON_PHASES = [
   'Waning crescent',
 ] as const;
 
-export const skySchema = z.object({
+const sunSchema = z.object({
   dawn: time.nullable(),
   sunrise: time.nullable(),
   solarNoon: time,
@@ -51,6 +51,10 @@ export const skySchema = z.object({
   dusk: time.nullable(),
   /** Set when the sun stays up, or down, all day. */
   polar: z.enum(['day', 'night']).nullable(),
+});
+export type Sun = z.infer<typeof sunSchema>;
+
+const moonSchema = z.object({
   moonrise: time.nullable(),
   moonset: time.nullable(),
   moonPhase: z.enum(MOON_PHASES),
@@ -61,6 +65,9 @@ export const skySchema = z.object({
   /** As seen from the place's hemisphere. */
   moonLitSide: z.enum(['left', 'right']),
 });
+export type Moon = z.infer<typeof moonSchema>;
+
+export const skySchema = sunSchema.extend(moonSchema.shape);
 export type Sky = z.infer<typeof skySchema>;
 
 /** A calendar day at the place. Wind, gusts, UV, AQI and smoke are its highest; visibility its lowest. */

@@ -32,7 +32,12 @@ interface Voter extends Ingredient {
   weights: Float64Array;
 }
 
-type Count = (hour: number, value: number, weight: number) => void;
+/** Weighted values and their weights, added up for each hour of the blend. */
+interface Poll {
+  sums: Float64Array;
+  totals: Float64Array;
+  nowHour: number;
+}
 
 /** A source fades over this many hours towards its end or a gap, so that it leaves no step. */
 const FADE_HOURS = 13;
@@ -51,11 +56,17 @@ function asVoter(ingredient: Ingredient, blend: HourlySeries, point: Coordinates
   return { ...ingredient, weights, shift: indexAt(series, blend.startMs) };
 }
 
-/** Counts each known hour of one source's column, de-biased and weighed. */
-function vote(voter: Voter, metric: Field, column: Float32Array, nowHour: number, count: Count): void {
+/** Adds each known hour of one source's column, de-biased and weighed. */
+function vote(
+  { sums, totals, nowHour }: Poll,
+  voter: Voter,
+  field: Field,
+  column: Float32Array,
+  say = 1,
+): void {
   const { shift, weights } = voter;
-  const factor = voter.source.metricWeights?.[metric] ?? 1;
-  const adjustment = voter.adjustments?.[metric];
+  const factor = say * (voter.source.metricWeights?.[field] ?? 1);
+  const adjustment = voter.adjustments?.[field];
   for (let first = 0, end = 0; first < column.length; first = ++end) {
     while (end < column.length && !Number.isNaN(column[end])) end++;
     const fadesIn = first - shift > nowHour + 1;
@@ -69,54 +80,51 @@ function vote(voter: Voter, metric: Field, column: Float32Array, nowHour: number
         weight *= adjustment.weight[ahead] ?? 1;
         value -= adjustment.bias[ahead] ?? 0;
       }
-      count(hour, value, weight);
+      sums[hour] = (sums[hour] ?? 0) + weight * value;
+      totals[hour] = (totals[hour] ?? 0) + weight;
     }
   }
 }
 
-function blendMean(blend: HourlySeries, voters: Voter[], metric: Field, nowHour: number): void {
-  const sums = new Float64Array(blend.hours);
-  const totals = new Float64Array(blend.hours);
-  const count: Count = (hour, value, weight) => {
-    sums[hour] = (sums[hour] ?? 0) + weight * value;
-    totals[hour] = (totals[hour] ?? 0) + weight;
-  };
-  for (const voter of voters) {
-    const column = voter.series.columns[metric];
-    if (column) vote(voter, metric, column, nowHour, count);
-  }
-
-  // A source with amounts but no chance sways a chance that another gives, and never makes one by itself.
-  for (const voter of metric === 'popPct' ? voters : []) {
-    const estimate = !voter.series.columns.popPct && estimateChance(voter.series);
-    if (!estimate) continue;
-    vote(voter, metric, estimate, nowHour, (hour, value, weight) => {
-      if (totals[hour]) count(hour, value, weight * ESTIMATED_CHANCE_WEIGHT);
-    });
-  }
-
-  const means = columnOf(blend, metric);
-  for (let hour = 0; hour < blend.hours; hour++) means[hour] = (sums[hour] ?? 0) / (totals[hour] ?? 0);
+/** The weighted means, NaN where nobody voted. It leaves the poll empty for the next field. */
+function count({ sums, totals }: Poll): Float32Array {
+  const means = new Float32Array(sums.length);
+  for (let hour = 0; hour < means.length; hour++) means[hour] = (sums[hour] ?? 0) / (totals[hour] ?? 0);
+  sums.fill(0);
+  totals.fill(0);
+  return means;
 }
 
-/** Directions add as vectors, each as long as its wind is strong. */
-function blendDirection(blend: HourlySeries, voters: Voter[], nowHour: number): void {
-  const directions = columnOf(blend, 'windDeg');
-  const east = new Float64Array(blend.hours);
-  const north = new Float64Array(blend.hours);
+function blendField(poll: Poll, voters: Voter[], field: Field): Float32Array {
   for (const voter of voters) {
-    const { windDeg, windKph } = voter.series.columns;
-    if (!windDeg) continue;
-    vote(voter, 'windDeg', windDeg, nowHour, (hour, degrees, weight) => {
-      const length = weight * (windKph?.[hour + voter.shift] || 0.1);
-      east[hour] = (east[hour] ?? 0) + length * Math.sin(toRadians(degrees));
-      north[hour] = (north[hour] ?? 0) + length * Math.cos(toRadians(degrees));
-    });
+    const column = voter.series.columns[field];
+    if (column) vote(poll, voter, field, column);
   }
-  for (let hour = 0; hour < blend.hours; hour++) {
-    if (east[hour] || north[hour])
-      directions[hour] = wrapDegrees(toDegrees(Math.atan2(east[hour] ?? 0, north[hour] ?? 0)));
+  if (field !== 'popPct') return count(poll);
+
+  // A source with amounts but no chance sways a chance that another gives, and never makes one by itself.
+  const given = poll.totals.slice();
+  for (const voter of voters) {
+    const estimate = !voter.series.columns.popPct && estimateChance(voter.series);
+    if (estimate) vote(poll, voter, field, estimate, ESTIMATED_CHANCE_WEIGHT);
   }
+  return count(poll).map((chance, hour) => (given[hour] ? chance : NaN));
+}
+
+/** Directions are blended as vectors, each as long as its wind is strong. */
+function blendDirection(poll: Poll, voters: Voter[]): Float32Array {
+  function component(along: (radians: number) => number): Float32Array {
+    for (const voter of voters) {
+      const { windDeg, windKph } = voter.series.columns;
+      const lengths = windDeg?.map((degrees, hour) => (windKph?.[hour] || 0.1) * along(toRadians(degrees)));
+      if (lengths) vote(poll, voter, 'windDeg', lengths);
+    }
+    return count(poll);
+  }
+  const north = component(Math.cos);
+  return component(Math.sin).map((east, hour) =>
+    wrapDegrees(toDegrees(Math.atan2(east, north[hour] ?? NaN))),
+  );
 }
 
 /** Codes are never averaged: the weightiest one stands, and anything that falls outranks fog. */
@@ -137,12 +145,15 @@ function pickCodes(blend: HourlySeries, voters: Voter[]): void {
 export function blendSeries(ingredients: Ingredient[], point: Coordinates, span: Span, nowMs: number) {
   const issues = ingredients.flatMap(({ series }) => (series.columns.tempC ? series.issuedAt : []));
   const blend = emptySeries(Math.max(...issues), span);
-  const nowHour = indexAt(blend, nowMs);
+  const poll = {
+    sums: new Float64Array(blend.hours),
+    totals: new Float64Array(blend.hours),
+    nowHour: indexAt(blend, nowMs),
+  };
   const voters = ingredients.map((ingredient) => asVoter(ingredient, blend, point, nowMs));
-  for (const metric of [...METRIC_IDS, ...POLLUTANT_FIELDS]) {
-    if (metric === 'windDeg') blendDirection(blend, voters, nowHour);
-    else blendMean(blend, voters, metric, nowHour);
-  }
+  for (const field of [...METRIC_IDS, ...POLLUTANT_FIELDS])
+    blend.columns[field] =
+      field === 'windDeg' ? blendDirection(poll, voters) : blendField(poll, voters, field);
   pickCodes(blend, voters);
   return blend;
 }

@@ -8,11 +8,19 @@ import { skyCode } from './condition';
 import type { Moment } from './moments';
 import { hoursWithin, type HourlySeries, type Span } from './series';
 
-type Summary = (values: number[]) => number;
+type Summary = (values: ArrayLike<number>) => number;
 
-const highest: Summary = (values) => Math.max(...values);
-const lowest: Summary = (values) => Math.min(...values);
-const total: Summary = (values) => values.reduce((sum, value) => sum + value, 0);
+const folding =
+  (step: (result: number, value: number) => number, start: number): Summary =>
+  (values) => {
+    let result = start;
+    for (let index = 0; index < values.length; index++) result = step(result, values[index] ?? NaN);
+    return result;
+  };
+
+const highest = folding(Math.max, -Infinity);
+const lowest = folding(Math.min, Infinity);
+const total = folding((sum, value) => sum + value, 0);
 const mean: Summary = (values) => total(values) / values.length;
 
 /** Hours after midnight by which a day has usually had its low, and at which it is near its high. */
@@ -73,7 +81,7 @@ function dayCode(hours: Moment[], daytime: Moment[]): number | null {
 function spreadAmong(sources: HourlySeries[], metric: MetricId, summary: Summary, span: Span) {
   const figures = sources.flatMap((series) => {
     const column = series.columns[metric];
-    const hours = column ? Array.from(hoursWithin(series, column, span)) : [];
+    const hours = column ? hoursWithin(series, column, span) : [];
     const coversSpan = hours.length > 0 && (hours.length + 1) * HOUR_MS > span.endMs - span.startMs;
     return (coversSpan ? tidy(metric, summary(hours)) : null) ?? [];
   });

@@ -69,12 +69,10 @@ export function makeOutlook(parts: OutlookParts): Outlook {
   if (earlier) keepPast(blend, earlier, nowMs);
 
   const timeZone = earlier?.timeZone ?? timeZoneAt(point);
-  const today = earlier?.days[0];
-  const isSameDay = earlier && today && nowMs >= today.startMs && nowMs < today.endMs;
   return {
     blendedAt: nowMs,
     timeZone,
-    days: isSameDay ? earlier.days : calendarDays(point, timeZone, nowMs, FORECAST_DAYS + 1),
+    days: calendarDays(point, timeZone, nowMs, FORECAST_DAYS + 1),
     answers: ingredients.map(({ answer }) => answer),
     blend,
   };

@@ -61,11 +61,12 @@ export const valueAt = (series: HourlySeries, metric: MetricId, timeMs: number):
     (timeMs % HOUR_MS) / HOUR_MS,
   );
 
+const firstIndexFrom = ({ startMs }: HourlySeries, timeMs: number) =>
+  Math.max(0, Math.ceil((timeMs - startMs) / HOUR_MS));
+
 /** A view of the hours that start within a span. */
-export function hoursWithin(series: HourlySeries, column: Float32Array, { startMs, endMs }: Span) {
-  const edge = (timeMs: number) => Math.max(0, Math.ceil((timeMs - series.startMs) / HOUR_MS));
-  return column.subarray(edge(startMs), edge(endMs));
-}
+export const hoursWithin = (series: HourlySeries, column: Float32Array, { startMs, endMs }: Span) =>
+  column.subarray(firstIndexFrom(series, startMs), firstIndexFrom(series, endMs));
 
 const isUsable = (field: MetricId | 'condCode', value: Maybe): value is number =>
   typeof value === 'number' && (field === 'condCode' || isPlausible(field, value));

@@ -65,6 +65,11 @@ export async function openApp(page, { path = '/', ...install } = {}) {
   return places;
 }
 
+export const title = (page, name) => page.getByRole('heading', { name, exact: true, level: 1 });
+
+/** The active place's conditions header. */
+export const conditions = (page) => page.getByRole('button', { name: /^Now .*Feels like/ });
+
 export const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
 
 /** The system's text size: 2 is 200%. */

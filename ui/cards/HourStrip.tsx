@@ -16,6 +16,7 @@ import { useTheme } from '@/ui/primitives/theme';
 import { Touchable } from '@/ui/primitives/Touchable';
 import type { PlaceWeather } from './definition';
 import { HourCell } from './HourCell';
+import { isWordy } from './Reading';
 
 const NARROWEST_CELL = { plain: 53, wordy: 64 };
 const EDGE = 10;

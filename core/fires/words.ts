@@ -1,7 +1,7 @@
-import { compassWord } from '@/core/format/compass';
 import { formatQuantity } from '@/core/format/quantity';
+import { wrapLongitude } from '@/core/geo';
 import type { Units } from '@/core/units/units';
-import type { FireReach, FireSummary } from './fire';
+import type { FireDetail, FireReach, FireSummary } from './fire';
 
 /** "Seven Cabins Fire". A burn, a complex and a name that already says what it is stay as they are. */
 export const fireTitle = ({ name, kind }: Pick<FireSummary, 'name' | 'kind'>): string =>
@@ -18,10 +18,20 @@ export function describeFire(
   return (size ?? 'Size not reported') + contained;
 }
 
-/** "12 mi northwest" */
-export const describeReach = (
-  { distanceKm, bearingDeg }: Omit<FireReach, 'measuredFrom'>,
-  units: Units,
-): string => `${formatQuantity('distance', distanceKm, units).text} ${compassWord(bearingDeg)}`;
+const LIGHT_WIND_KPH = 5;
+const DOWNWIND_WITHIN_DEG = 45;
+
+/** Whether the wind at a fire blows toward a place: it then comes from the fire's side. Null when unknown. */
+export function windToward({ bearingDeg }: FireReach, wind: FireDetail['wind']) {
+  if (!wind) return null;
+  if (wind.speedKph < LIGHT_WIND_KPH) return 'light';
+  return Math.abs(wrapLongitude(wind.fromDeg - bearingDeg)) <= DOWNWIND_WITHIN_DEG ? 'toward' : 'elsewhere';
+}
+
+/** "Lincoln County, NM". Alaska and Louisiana have no counties. */
+export function describeWhere({ county, state }: FireSummary): string {
+  const hasCounties = state !== 'AK' && state !== 'LA';
+  return [county && hasCounties ? `${county} County` : county, state].filter(Boolean).join(', ');
+}
 
 export const EVACUATION_ADVICE = 'Follow local authorities for evacuation orders.';

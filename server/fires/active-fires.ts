@@ -1,7 +1,8 @@
 import { isLocated, NEARBY_FIRES_KM, type FireReach, type NearbyFire } from '@/core/fires/fire';
+import { isLargeWildfire } from '@/core/fires/notable';
 import type { FireOutlines, FireOverlay } from '@/core/fires/overlay';
 import { reachOf } from '@/core/fires/reach';
-import { kmBetween, type Coordinates } from '@/core/geo';
+import { kmBetween, wrapLongitude, type Coordinates } from '@/core/geo';
 import { clamp, roundTo } from '@/core/numbers';
 import { boundsOf, type Bounds } from '@/core/shapes';
 import { simplifyOutline } from '@/server/sources/outlines';
@@ -18,7 +19,6 @@ export interface ActiveFire extends FireRecord {
 /** About a pixel at zoom 6, after which the map asks for full detail. */
 const OVERVIEW_TOLERANCE_DEG = 0.008;
 const MOST_NEARBY = 8;
-const LARGE_ACRES = 100;
 
 /** Those that have a position, made ready to be measured from. */
 export const prepareFires = (records: FireRecord[]): ActiveFire[] =>
@@ -32,6 +32,12 @@ export const prepareFires = (records: FireRecord[]): ActiveFire[] =>
       reachFrom: reachOf({ ...incident, perimeter }),
     };
   });
+
+/** A cheap floor under the distance to a fire, which spares most places the walk round its perimeter. */
+export function kmToBox(place: Coordinates, [west, south, east, north]: Bounds): number {
+  const lon = west + wrapLongitude(place.lon - west);
+  return kmBetween(place, { lat: clamp(place.lat, south, north), lon: clamp(lon, west, east) });
+}
 
 export const overviewOf = (fires: ActiveFire[]): Omit<FireOverlay, 'checkedAt'> => ({
   fires: fires.map(({ incident: { id, name, kind, acres, lat, lon } }) => ({
@@ -61,14 +67,12 @@ export const perimetersWithin = (fires: ActiveFire[], [west, south, east, north]
  * and those asked for by id however far they are.
  */
 export function firesNear(fires: ActiveFire[], place: Coordinates, alsoIds: string[]): NearbyFire[] {
-  const kmToBox = ([west, south, east, north]: Bounds) =>
-    kmBetween(place, { lat: clamp(place.lat, south, north), lon: clamp(place.lon, west, east) });
   const measured = fires
-    .filter(({ id, bounds }) => alsoIds.includes(id) || kmToBox(bounds) <= NEARBY_FIRES_KM)
+    .filter(({ id, bounds }) => alsoIds.includes(id) || kmToBox(place, bounds) <= NEARBY_FIRES_KM)
     .map((fire) => ({ ...summaryOf(fire), ...fire.reachFrom(place) }))
     .sort((a, b) => a.distanceKm - b.distanceKm);
   const near = measured.filter(({ distanceKm }) => distanceKm <= NEARBY_FIRES_KM);
-  const large = near.filter(({ kind, acres }) => kind !== 'prescribed' && (acres ?? 0) >= LARGE_ACRES);
+  const large = near.filter(isLargeWildfire);
   const chosen = new Set([...near.slice(0, MOST_NEARBY), ...large.slice(0, MOST_NEARBY)]);
   return measured.filter((fire) => chosen.has(fire) || alsoIds.includes(fire.id));
 }

@@ -13,8 +13,8 @@ export const officialFireSources = (fetcher: Fetcher, clock: Clock): FireSources
 const check = <T>(name: string, read: () => Promise<Reading<T>>, timeOf: (record: T) => number) => ({
   name,
   async run() {
-    const { records } = await read();
-    return { records: records.length, issuedAt: Math.max(0, ...records.map(timeOf)) || null };
+    const { records, skipped } = await read();
+    return { records: records.length, skipped, issuedAt: Math.max(0, ...records.map(timeOf)) || null };
   },
 });
 

@@ -7,11 +7,11 @@ export const stormFeedChecks = (fetcher: Fetcher): FeedCheck[] => [
   {
     name: 'NHC storms',
     async run() {
-      const { records } = await createNhcSource(fetcher).read();
+      const { records, skipped } = await createNhcSource(fetcher).read();
       const trackless = records.find(({ summary, outlook }) => !outlook && summary.advisory !== '1');
       if (trackless) throw new Error(`The forecast track of ${trackless.summary.name} could not be read`);
       const times = records.map(({ summary }) => Date.parse(summary.updatedAt));
-      return { records: records.length, issuedAt: Math.max(0, ...times) || null };
+      return { records: records.length, skipped, issuedAt: Math.max(0, ...times) || null };
     },
   },
 ];

@@ -1,9 +1,10 @@
 import type { FireChange } from '@/core/fires/status';
-import { describeFire, describeReach, EVACUATION_ADVICE, fireTitle } from '@/core/fires/words';
+import { describeFire, EVACUATION_ADVICE, fireTitle } from '@/core/fires/words';
 import { formatQuantity } from '@/core/format/quantity';
 import type { RegisteredPlace } from '@/core/push/registration';
+import { describeReach } from '@/core/tracking/words';
 import type { Units } from '@/core/units/units';
-import type { ActiveFire } from '@/server/fires/active-fires';
+import { kmToBox, type ActiveFire } from '@/server/fires/active-fires';
 import { namePlaces, type Hazard } from './hazard';
 
 function wordReach(fire: ActiveFire, place: RegisteredPlace | undefined, units: Units): string {
@@ -37,6 +38,7 @@ export function fireHazard(fire: ActiveFire): Hazard {
     id,
     kind: 'fire',
     kmFrom: (place) => fire.reachFrom(place).distanceKm,
+    isWithin: (km, place) => kmToBox(place, fire.bounds) <= km && fire.reachFrom(place).distanceKm <= km,
     wordCrossing: (places, { units }) => ({
       title: `${title} is near ${namePlaces(places)}`,
       body: wordNearness(fire, places, units),

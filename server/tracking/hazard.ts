@@ -14,6 +14,7 @@ export interface Hazard {
   kind: HazardKind;
   /** To its forecast track, or to its perimeter. */
   kmFrom(place: Coordinates): number;
+  isWithin(km: number, place: Coordinates): boolean;
   /** The places come nearest first. */
   wordCrossing(places: RegisteredPlace[], device: Device): Wording;
   change: {

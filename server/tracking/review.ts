@@ -35,7 +35,7 @@ export const messageAbout = (
 function crossingsOf(device: Device, item: TrackedItem, hazard: Hazard, known: Crossing[], pass: Pass) {
   return device.places.flatMap((place): Crossing | [] => {
     const crossing = known.find(({ placeId }) => placeId === place.id);
-    if (hazard.kmFrom(place) > item.thresholdKm * (crossing ? LEAVING_FACTOR : 1)) return [];
+    if (!hazard.isWithin(item.thresholdKm * (crossing ? LEAVING_FACTOR : 1), place)) return [];
     return crossing ?? { hazardId: item.id, placeId: place.id, ticket: pass.ticket, atMs: pass.nowMs };
   });
 }

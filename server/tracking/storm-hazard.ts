@@ -1,10 +1,8 @@
 import { formatQuantity } from '@/core/format/quantity';
-import { formatHour, formatWeekday } from '@/core/format/time';
-import { localDate } from '@/core/format/zone';
 import type { RegisteredPlace } from '@/core/push/registration';
 import { describeRank, stormTitle, type Rank } from '@/core/storms/strength';
 import { closestApproach } from '@/core/storms/track';
-import { floorTo, HOUR_MS } from '@/core/time';
+import { formatTrackTime } from '@/core/storms/words';
 import type { Device } from '@/server/push/directory';
 import { minutesEastIn, zoneLetters } from '@/server/push/phone-zone';
 import type { StormRecord } from '@/server/storms/tables';
@@ -20,20 +18,15 @@ export function stormHazard({ storm, rank, change }: StormRecord): Hazard {
     const { distanceKm, timeMs } = approachTo(place);
     const distance = `${formatQuantity('distance', distanceKm, units).text} from ${place.name}`;
     if (timeMs <= Date.parse(storm.updatedAt)) return ` Its center is ${distance}.`;
-    const hourMs = floorTo(timeMs + HOUR_MS / 2, HOUR_MS);
-    const zone = minutesEastIn(timeZone, hourMs);
-    const when = [
-      formatWeekday(localDate(hourMs, zone)),
-      formatHour(hourMs, zone, units),
-      zoneLetters(timeZone, hourMs),
-    ];
-    return ` Its center is forecast to pass ${distance} around ${when.join(' ')}.`;
+    const when = formatTrackTime(timeMs, minutesEastIn(timeZone, timeMs), units);
+    return ` Its center is forecast to pass ${distance} around ${when} ${zoneLetters(timeZone, timeMs)}.`;
   }
 
   return {
     id: storm.id,
     kind: 'hurricane',
     kmFrom: (place) => approachTo(place).distanceKm,
+    isWithin: (km, place) => approachTo(place).distanceKm <= km,
     wordCrossing: (places, device) => ({
       title: `${stormTitle(storm)} may pass near ${namePlaces(places)}`,
       body: `${describeRank(storm)}.${wordApproach(places[0], device)} Wind, rain and surge reach far beyond the center.`,

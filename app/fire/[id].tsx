@@ -1,0 +1,1 @@
+export { FireScreen as default } from '@/ui/fires/FireScreen';

@@ -5,7 +5,8 @@ import { wrapLongitude } from '@/core/geo';
 import { floorTo, HOUR_MS, MINUTE_MS } from '@/core/time';
 import { dryCode } from './condition';
 import { momentAt, reconcile, type Correction, type Moment } from './moments';
-import type { HourlySeries } from './series';
+import { changeBetween, type Outlook } from './outlook';
+import { valueAt, type HourlySeries } from './series';
 import type { StationReport } from './source';
 
 /** A model's error in pressure lasts much longer than its error in cloud. */
@@ -26,6 +27,14 @@ const VISIBILITY_CAP_KM = 9.6;
 /** Routine reports come hourly, with special ones between when the weather changes. */
 const REPORTED_WEATHER_STANDS_MS = 70 * MINUTE_MS;
 
+/** A report this far from the forecast comes from a broken sensor. */
+export const GROSS_ERROR = { tempC: 20, dewC: 25, windKph: 90 };
+
+export function isBelievable({ values }: StationReport, blend: HourlySeries, nowMs: number): boolean {
+  const errorC = (values.tempC ?? NaN) - (valueAt(blend, 'tempC', nowMs) ?? NaN);
+  return !(Math.abs(errorC) >= GROSS_ERROR.tempC);
+}
+
 /** What the station measured. Undefined where it tells nothing beyond the model. */
 export function measuredValue(
   { values }: Pick<StationReport, 'values'>,
@@ -41,9 +50,12 @@ export const feelsByFormula = ({ tempC, humidity, windKph }: Readings): number =
   feelsLikeC(tempC ?? NaN, humidity ?? NaN, windKph ?? NaN);
 
 /** Corrections that draw the first hours to a report: the whole way at `trust` 1. */
-export function stationCorrections(blend: HourlySeries, report: StationReport, trust: number, nowMs: number) {
-  // Hours before this one may be missing, or may be left from an earlier blend.
-  const modelled = momentAt(blend, Math.max(report.observedAt, floorTo(nowMs, HOUR_MS) + 1)).values;
+export function stationCorrections(outlook: Outlook, report: StationReport, trust: number, nowMs: number) {
+  // Earlier hours may be left from another blend, so an earlier report is held against this hour, less the warming since.
+  const sinceMs = Math.max(report.observedAt, floorTo(nowMs, HOUR_MS) + 1);
+  const modelled = momentAt(outlook.blend, sinceMs).values;
+  if (modelled.tempC !== null)
+    modelled.tempC -= changeBetween(outlook, 'tempC', report.observedAt, sinceMs) ?? 0;
   const offsets: Partial<Record<MetricId, number>> = {};
   for (const metric of STATION_METRICS) {
     const [measured, expected] = [measuredValue(report, metric, modelled), modelled[metric]];

@@ -68,6 +68,9 @@ export function estimateChance(
 /** How much each falls for a metre of height in the standard atmosphere. */
 const LAPSE_C_PER_M = { tempC: 0.0065, feelsC: 0.0065, dewC: 0.002 };
 
+/** Beyond this climb the model's word on rain or snow no longer holds, and the temperature decides. */
+const KIND_HOLDS_WITHIN_M = 200;
+
 /** A model's series, moved from the height of its own ground to the real one where both are known. */
 export function atHeight(series: HourlySeries, elevationM: number | null): HourlySeries {
   const climbM = (elevationM ?? NaN) - (series.terrainM ?? NaN);
@@ -77,5 +80,9 @@ export function atHeight(series: HourlySeries, elevationM: number | null): Hourl
     const column = columns[metric];
     if (column) columns[metric] = column.map((value) => value - climbM * LAPSE_C_PER_M[metric]);
   }
-  return { ...series, columns, terrainM: elevationM };
+  const moved = { ...series, columns, terrainM: elevationM };
+  if (Math.abs(climbM) <= KIND_HOLDS_WITHIN_M) return moved;
+  delete columns.condCode;
+  delete columns.snowMm;
+  return complete(moved);
 }

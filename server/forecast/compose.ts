@@ -12,8 +12,7 @@ import { followStation, STATION_METRICS, stationCorrections } from './anchor';
 import { summariseDay } from './days';
 import { followRadar } from './follow-radar';
 import { momentAt } from './moments';
-import { FORECAST_DAYS, type Outlook } from './outlook';
-import { hourValue, valueAt } from './series';
+import { changeBetween, FORECAST_DAYS, type Outlook } from './outlook';
 import { forecastSourceUses, sourceUse } from './source-uses';
 import { asColumns, asHour } from './wire';
 
@@ -30,19 +29,10 @@ export interface SnapshotParts {
 
 const TREND_MS = 3 * HOUR_MS;
 
-/** From one source, because the gap between two would pass for a change. */
-function pressureTrendMb({ answers }: Outlook, nowMs: number): number | null {
-  for (const fromMs of [nowMs - TREND_MS, nowMs]) {
-    for (const { series } of answers) {
-      const [from, to] = [
-        valueAt(series, 'pressureMb', fromMs),
-        valueAt(series, 'pressureMb', fromMs + TREND_MS),
-      ];
-      if (from !== null && to !== null && hourValue(series, 'pressureMb', fromMs) !== null)
-        return roundTo(to - from, 1);
-    }
-  }
-  return null;
+function pressureTrendMb(outlook: Outlook, nowMs: number): number | null {
+  const changeFrom = (fromMs: number) => changeBetween(outlook, 'pressureMb', fromMs, fromMs + TREND_MS);
+  const change = changeFrom(nowMs - TREND_MS) ?? changeFrom(nowMs);
+  return change === null ? null : roundTo(change, 1);
 }
 
 function instrumentUses({ observations, air, nextHour, radarCredit }: SnapshotParts): SourceUse[] {
@@ -74,7 +64,7 @@ export function composeSnapshot(parts: SnapshotParts): ForecastSnapshot {
 
   const aqi = airQualityNow(parts.air.readings, blend, nowMs);
   const corrections = [
-    ...(observations ? stationCorrections(blend, observations.report, observations.trust, nowMs) : []),
+    ...(observations ? stationCorrections(outlook, observations.report, observations.trust, nowMs) : []),
     ...airCorrections(aqi, blend, nowMs),
   ];
   const hoursAhead = Math.ceil(((days.at(-1)?.endMs ?? nowMs) - thisHourMs) / HOUR_MS);

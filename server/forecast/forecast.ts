@@ -16,6 +16,7 @@ import { NOWCAST_UPDATED, type Nowcast } from '@/server/nowcast/nowcast';
 import type { Places } from '@/server/places/places';
 import type { Platform } from '@/server/platform/platform';
 import { createScoring } from '@/server/scoring/scoring';
+import { isBelievable } from './anchor';
 import { forecastCell, type Cell } from './cell';
 import { composeSnapshot } from './compose';
 import { modelSources } from './models';
@@ -62,7 +63,7 @@ export async function createForecasts(platform: Platform, needs: Needs): Promise
     sources,
     places: needs.places,
     scoring,
-    onChange: replies.forget,
+    onLateSource: replies.forget,
   });
   for (const topic of [NOWCAST_UPDATED, STATION_REPORTS, AIR_MONITORS, OUTLOOKS_EXPIRED])
     signals.on(topic, replies.forgetAll);
@@ -74,9 +75,14 @@ export async function createForecasts(platform: Platform, needs: Needs): Promise
     return outlook;
   }
 
+  async function observe(cell: Cell, { blend }: Outlook) {
+    const observations = await stations.observationsAt(cell, blend.elevationM);
+    return observations && isBelievable(observations.report, blend, clock.now()) ? observations : null;
+  }
+
   async function compose(point: Cell, outlook: Outlook): Promise<ForecastSnapshot> {
     const [observations, air, nextHour] = await Promise.all([
-      stations.observationsAt(point, outlook.blend.elevationM),
+      observe(point, outlook),
       airNear(point),
       needs.nowcast.nextHourAt(point).catch((err: unknown) => {
         platform.log.error({ err }, 'a forecast went without its minutes');
@@ -119,8 +125,8 @@ export async function createForecasts(platform: Platform, needs: Needs): Promise
   };
   api.get('/v1/history', { schema: history }, async ({ query }) => {
     const cell = forecastCell(query);
-    const { blend } = await outlookOf(cell, 'person');
-    return historyOf(cell, blend, await stations.observationsAt(cell, blend.elevationM), clock.now());
+    const outlook = await outlookOf(cell, 'person');
+    return historyOf(cell, outlook.blend, await observe(cell, outlook), clock.now());
   });
 
   return {

@@ -30,25 +30,34 @@ export const hasForecast = (answers: Answer[], nowMs: number): boolean =>
  * `soon` does not wait for stragglers, and `atLast` does.
  */
 export function gather(
-  { clock, feedHealth }: Pick<Platform, 'clock' | 'feedHealth'>,
-  sources: ForecastSource[],
+  { clock, feedHealth, log }: Platform,
+  everySource: ForecastSource[],
   point: Coordinates,
   earlier: Answer[],
 ): { soon: Promise<Gathered>; atLast: Promise<Gathered> } {
-  const answers = new Map(earlier.map((answer) => [answer.sourceId, answer]));
+  const sources = everySource.filter((source) => source.appliesTo?.(point) ?? true);
+  // A run that is misdated in the future would otherwise shut out every true one.
+  const kept = earlier.filter(({ series }) => series.issuedAt <= clock.now() + HOUR_MS);
+  const answers = new Map(kept.map((answer) => [answer.sourceId, answer]));
   let unanswered = sources.length;
   const soFar = () => ({ answers: [...answers.values()], isWhole: unanswered === 0 });
 
   async function ask(source: ForecastSource) {
     const sourceId = source.credit.id;
-    const series = await feedHealth.watch(sourceId, () => source.forecast(point));
+    const read = () => source.forecast(point);
+    const series = await (source.spendsBudget ? feedHealth.watch(sourceId, read) : read());
     unanswered -= 1;
     if (series && series.issuedAt >= (answers.get(sourceId)?.series.issuedAt ?? -Infinity))
       answers.set(sourceId, { sourceId, fetchedAt: clock.now(), series: complete(series) });
   }
 
-  // A failure is already in the feed's health record.
-  const asks = sources.map((source) => ask(source).catch(() => undefined));
+  const asks = sources.map((source) =>
+    ask(source).catch((err: unknown) => {
+      // An agency's failure is already in its feed's health record.
+      if (!source.spendsBudget)
+        log.error({ err, source: source.credit.id }, 'a stored model could not be read');
+    }),
+  );
   const atLast = Promise.all(asks).then(soFar);
 
   const soon = new Promise<Gathered>((resolve) => {

@@ -67,7 +67,7 @@ export function modelSources(
   // The sources of one blend are asked about the same point object, and share one query.
   const reads = new WeakMap<Coordinates, ReturnType<Grids['seriesAt']>>();
   return MODELS.map((model) => ({
-    credit: credit(`${model}-forecast`, PRODUCTS[model]),
+    credit: credit(model, PRODUCTS[model]),
     spendsBudget: false,
     weight: WEIGHTS[model],
     metricWeights: { popPct: ESTIMATED_CHANCE_WEIGHT },

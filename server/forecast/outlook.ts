@@ -1,4 +1,5 @@
 import { HISTORY_HOURS } from '@/core/forecast/history';
+import type { MetricId } from '@/core/forecast/metrics';
 import type { Coordinates } from '@/core/geo';
 import { DAY_MS, HOUR_MS } from '@/core/time';
 import type { Skill } from '@/server/scoring/skill';
@@ -7,7 +8,7 @@ import { blendSeries } from './blend';
 import { calendarDays, type CalendarDay } from './calendar';
 import { atHeight } from './complete';
 import type { Answer } from './gather';
-import { columnOf, indexAt, seriesBytes, type Field, type HourlySeries } from './series';
+import { columnOf, hourValue, indexAt, seriesBytes, valueAt, type Field, type HourlySeries } from './series';
 import type { ForecastSource } from './source';
 
 export const FORECAST_DAYS = 7;
@@ -26,6 +27,20 @@ export interface Outlook {
 
 export const outlookBytes = ({ answers, blend }: Outlook): number =>
   answers.reduce((sum, { series }) => sum + seriesBytes(series), seriesBytes(blend) + 8000);
+
+/** How much a metric changes between two times. One source says, or the gap between two would pass for a change. */
+export function changeBetween(
+  { answers }: Outlook,
+  metric: MetricId,
+  fromMs: number,
+  toMs: number,
+): number | null {
+  for (const { series } of answers) {
+    const [from, to] = [valueAt(series, metric, fromMs), valueAt(series, metric, toMs)];
+    if (from !== null && to !== null && hourValue(series, metric, fromMs) !== null) return to - from;
+  }
+  return null;
+}
 
 /** Past hours stay as they stood while under way, and an older forecast fills those that sources have dropped. */
 function keepPast(blend: HourlySeries, earlier: Outlook, nowMs: number): void {

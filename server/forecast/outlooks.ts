@@ -29,11 +29,15 @@ interface Needs {
   sources: ForecastSource[];
   places: Pick<Places, 'nearestTown'>;
   scoring: Scoring;
-  onChange(cell: Cell): void;
+  /** Called when a slow source has been blended in, after the answer went out without it. */
+  onLateSource(cell: Cell): void;
 }
 
 /** Each cell's outlook: from this process's memory, else PostgreSQL, else blended anew. */
-export function createOutlooks(platform: Platform, { sources, places, scoring, onChange }: Needs): Outlooks {
+export function createOutlooks(
+  platform: Platform,
+  { sources, places, scoring, onLateSource }: Needs,
+): Outlooks {
   const { clock, signals, log } = platform;
   const store = createOutlookStore(platform.db);
   const memory = new LRUCache<string, KeptOutlook>({
@@ -72,7 +76,7 @@ export function createOutlooks(platform: Platform, { sources, places, scoring, o
       if (begunIn === generation) memory.set(cell.key, stored);
       return stored.outlook;
     }
-    const earlier = stored?.outlook;
+    const earlier = (stored ?? memory.peek(cell.key))?.outlook;
 
     async function blend({ answers, isWhole }: Gathered): Promise<Outlook | null> {
       const nowMs = clock.now();
@@ -83,7 +87,6 @@ export function createOutlooks(platform: Platform, { sources, places, scoring, o
       if (asker === 'person') {
         const kept = { outlook, askAgainAt: nowMs + (isWhole ? FRESH_MS : RETRY_FAILED_AFTER_MS) };
         memory.set(cell.key, kept);
-        onChange(cell);
         saveLater(cell, kept);
       } else if ((memory.peek(cell.key)?.askAgainAt ?? 0) <= nowMs) {
         memory.set(cell.key, { outlook, askAgainAt: 0 });
@@ -95,7 +98,11 @@ export function createOutlooks(platform: Platform, { sources, places, scoring, o
     const first = await soon;
     const outlook = await blend(first);
     atLast
-      .then((last) => (last.answers.every((answer) => first.answers.includes(answer)) ? null : blend(last)))
+      .then(async (last) => {
+        if (last.answers.every((answer) => first.answers.includes(answer))) return;
+        await blend(last);
+        onLateSource(cell);
+      })
       .catch((err: unknown) => log.error({ err }, 'a late source could not be blended'));
     return outlook;
   }

@@ -18,19 +18,22 @@ export function createReplies(
     maxSize: MEMORY_BYTES,
     sizeCalculation: ({ json }) => preparedBytes(json),
   });
-  let underWay = new Map<string, Promise<PreparedJson>>();
+  const underWay = new Map<string, Promise<PreparedJson>>();
   const thisMinute = () => floorTo(clock.now(), MINUTE_MS);
   const keyOf = (cell: Cell, asker: Asker) => (asker === 'person' ? cell.key : `${cell.key} ${asker}`);
 
-  async function prepare(cell: Cell, asker: Asker): Promise<PreparedJson> {
-    const [minuteMs, begunAmong, key] = [thisMinute(), underWay, keyOf(cell, asker)];
-    try {
-      const json = prepareJson(await compose(cell, asker));
-      if (begunAmong === underWay) ready.set(key, { minuteMs, json });
-      return json;
-    } finally {
-      begunAmong.delete(key);
-    }
+  /** What was forgotten while under way still answers its askers, but is not kept. */
+  function prepare(key: string, snapshot: Promise<ForecastSnapshot>): Promise<PreparedJson> {
+    const minuteMs = thisMinute();
+    const prepared: Promise<PreparedJson> = snapshot
+      .then((composed) => {
+        const json = prepareJson(composed);
+        if (underWay.get(key) === prepared) ready.set(key, { minuteMs, json });
+        return json;
+      })
+      .finally(() => underWay.get(key) === prepared && underWay.delete(key));
+    underWay.set(key, prepared);
+    return prepared;
   }
 
   return {
@@ -38,19 +41,19 @@ export function createReplies(
       const key = keyOf(cell, asker);
       const kept = ready.get(key);
       if (kept?.minuteMs === thisMinute()) return kept.json;
-      const json = underWay.get(key) ?? prepare(cell, asker);
-      underWay.set(key, json);
-      return json;
+      return underWay.get(key) ?? prepare(key, compose(cell, asker));
     },
 
     forget(cell: Cell): void {
-      ready.delete(keyOf(cell, 'person'));
-      ready.delete(keyOf(cell, 'background'));
+      for (const key of [keyOf(cell, 'person'), keyOf(cell, 'background')]) {
+        ready.delete(key);
+        underWay.delete(key);
+      }
     },
 
     forgetAll(): void {
       ready.clear();
-      underWay = new Map();
+      underWay.clear();
     },
   };
 }

@@ -13,7 +13,9 @@ export interface ForecastSource {
   weight(point: Coordinates, leadHours: number): number;
   /** Factors for the metrics that it knows better, or worse, than the rest. */
   metricWeights?: Partial<Record<Field, number>>;
-  /** Null where the source does not apply. A failure throws. */
+  /** Whether it is worth asking about a point. Everywhere, unless it says otherwise. */
+  appliesTo?(point: Coordinates): boolean;
+  /** Null where it turns out to have nothing. A failure throws. */
   forecast(point: Coordinates): Promise<HourlySeries | null>;
 }
 

@@ -1,6 +1,7 @@
 import { SCORED_METRICS, type Score, type ScoredMetric } from '@/core/forecast/accuracy';
 import { roundTo } from '@/core/numbers';
 import { DAY_MS } from '@/core/time';
+import { GROSS_ERROR } from '@/server/forecast/anchor';
 
 /** Forecasts are scored apart by how many hours ahead they were made. */
 export const LEAD_BANDS = [
@@ -25,8 +26,6 @@ export type Claimed = Record<string, Partial<Record<ScoredMetric, number>>>;
 
 /** Biases change with the season and with each model upgrade, so old errors count for less. */
 const HALF_LIFE_MS = 7 * DAY_MS;
-/** A miss this large is a broken sensor, not a bad forecast. */
-const GROSS_ERROR = { tempC: 20, dewC: 25, windKph: 90 };
 
 export function faded(tallies: Tally[], ageMs: number): Tally[] {
   const kept = 0.5 ** (Math.max(0, ageMs) / HALF_LIFE_MS);

@@ -142,6 +142,12 @@ describe('a station report', () => {
     expect(largestStep(temperatures(snapshot))).toBeLessThan(1);
   });
 
+  it('does not hold back the warming since it was made', () => {
+    const morning = seriesOf({ tempC: (hour) => Math.min(30, 10 + 2 * hour) }, { from: NOON - HOUR_MS });
+    const observations = observationsOf(reportOf({ tempC: 11 }, { observedAt: NOON - HOUR_MS }));
+    expect(snapshotOf([morning], { observations }).current.tempC).toBe(13);
+  });
+
   it('decides whether it is raining', () => {
     expect(looksLike(anchored({ tempC: 15 }).current)).toBe('overcast');
     expect(looksLike(anchored({ tempC: 15 }, { condCode: CONDITIONS.thunderstorm.code }).current)).toBe(
@@ -217,6 +223,12 @@ describe('a model from our own grids', () => {
     expect(hourly[7].popPct).toBeGreaterThan(75);
     expect(hourly[5].popPct).toBeLessThan(30);
     expect(hourly[0].popPct).toBe(0);
+  });
+
+  it("turns its mountain's snow to rain in the valley", () => {
+    const snowing = threeHourly(() => ({ tempC: -1, precipMm: 3, precipKind: 'snow' }));
+    const { current } = snapshotOf([snowing], { elevationM: 1600 });
+    expect([looksLike(current), current.snowMm]).toEqual(['lightRain', 0]);
   });
 
   it('is moved to the real height only where that is known', () => {

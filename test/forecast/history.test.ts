@@ -35,6 +35,7 @@ describe('the station that anchors a place', () => {
     ['on a mountain', () => ({ elevationM: 2200 })],
     ['two hours old', () => ({ observedAt: hoursAgo(2) })],
     ['dated tomorrow', () => ({ observedAt: hoursAgo(-24) })],
+    ['plainly broken', () => ({ values: { tempC: -40 } })],
     ['without a thermometer', () => ({ values: { windKph: 5 } })],
   ])('is not one that is %s', async (_, details) => {
     await receive(report(details()));

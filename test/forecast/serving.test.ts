@@ -106,6 +106,13 @@ describe('GET /v1/forecast', () => {
     expect([current.tempC, sources.find(({ id }) => id === 'warm').issuedAt]).toEqual([15, toIso(NOON)]);
   });
 
+  it('is not stuck on a run that was misdated in the future', async () => {
+    warm.mockImplementationOnce(forecasting(40, { issuedAt: NOON + 30 * DAY_MS }));
+    await forecast();
+    clock.advance(HOUR_MS);
+    expect((await forecast()).current.tempC).toBe(15);
+  });
+
   it('is a 503, never empty weather, when nothing is known', async () => {
     for (const source of [cool, warm]) source.mockImplementationOnce(refuse);
     expect(await forecast()).toMatchObject({

@@ -1,6 +1,6 @@
 import type { Fetcher } from '@/server/feeds/fetcher';
 import type { ForecastSource } from '@/server/forecast/source';
-import { nwsRequest } from './agency';
+import { mayBeInNwsArea, nwsRequest } from './agency';
 import { readGrid } from './grid';
 import { lookUpPoint } from './points';
 
@@ -12,6 +12,7 @@ export const nwsForecast = (fetcher: Fetcher): ForecastSource => ({
     url: 'https://www.weather.gov/',
   },
   spendsBudget: true,
+  appliesTo: mayBeInNwsArea,
   // Already a blend of many models, checked by the local office's forecasters.
   weight: () => 4,
   async forecast(point) {

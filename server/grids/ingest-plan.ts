@@ -50,10 +50,10 @@ export function nextWork(product: ProductId, runs: RunProgress[], now: number): 
   let reach = now;
   for (const progress of runs) {
     const { offer, run, stored, open, lacksSeries } = progress;
-    if (run.endsAt <= reach) continue;
-    const [validAt] = open;
+    if (run.endsAt <= reach || !offer.times.every((time) => stored.has(time) || open.has(time))) continue;
+    // The last step first: until it is out, the others would be of no use.
+    const [validAt] = open.has(run.endsAt) ? [run.endsAt] : open;
     if (validAt !== undefined) return { kind: 'step', progress, validAt, onMap: false };
-    if (!offer.times.every((time) => stored.has(time))) continue;
     if (lacksSeries) return { kind: 'series', progress };
     reach = run.endsAt;
   }

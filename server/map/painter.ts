@@ -8,7 +8,7 @@ import { createThreadPool } from '@/server/platform/threads';
 import type { MapOutcome, MapTask } from './map-tiles.worker';
 
 /** About a second's work. A map would rather ask again than wait behind a longer queue. */
-const MOST_WAITING = 1000;
+const MOST_WAITING = 600;
 
 export const unknownFrame = () => new Problem(404, 'There is no such frame. Read /v1/map/layers again.');
 

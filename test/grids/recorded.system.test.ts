@@ -3,7 +3,7 @@ import { FIELD_LAYER_IDS } from '@/core/map/layers';
 import { mapManifestSchema } from '@/core/map/manifest';
 import { layerSeriesSchema } from '@/core/map/point-series';
 import { toIso } from '@/core/time';
-import { createSeededDatabase } from '@/test/support/database';
+import { createThrowawayDatabase } from '@/test/support/database';
 import { startFeedMirror } from '@/test/support/feed-mirror';
 import { recordedModels, recordedRadar } from '@/test/support/recorded-grids';
 import { hasRecordings } from '@/test/support/recordings';
@@ -31,7 +31,7 @@ describe.skipIf(!hasRecordings)('the production server on recorded radar and mod
     newestRadar = toIso(radar.timeOf(2));
     const [mirror, database] = await Promise.all([
       startFeedMirror(radar.replay, hrrr, gfs, aqm, gefsAerosols),
-      createSeededDatabase(),
+      createThrowawayDatabase(),
     ]);
     cleanUp.push(mirror.close, database.drop);
     const [worker, ...apis] = await Promise.all(

@@ -5,6 +5,7 @@ import { placePath } from '@/core/links';
 import type { AlertMessage } from '@/core/push/message';
 import { namePlaces, type RegisteredPlace } from '@/core/push/registration';
 import { floorTo, HOUR_MS, MINUTE_MS } from '@/core/time';
+import { AIR_MONITORS } from '@/server/air/monitors';
 import type { Forecasts } from '@/server/forecast/forecast';
 import type { Platform } from '@/server/platform/platform';
 import type { Device } from '@/server/push/directory';
@@ -52,10 +53,11 @@ function messageOf(
 
 /** Notifies as the air crosses into each unhealthy category, once an episode. */
 export function watchAirQuality(
-  { clock, jobs }: Platform,
+  { clock, jobs, signals }: Platform,
   forecasts: Pick<Forecasts, 'fromCaches'>,
   push: Push,
 ): void {
+  signals.on(AIR_MONITORS, () => jobs.wake(AIR_QUALITY_JOB));
   jobs.every(AIR_QUALITY_JOB, 15 * MINUTE_MS, async (stopping) => {
     const now = clock.now();
     const cells = new Map<string, Air | null>();

@@ -85,10 +85,11 @@ export function createApnsSender({ url, bundleId, ca, key, keyId, teamId }: Apns
   }
 
   const send: PushSender['send'] = async ({ token, collapseId, expiresAt, message }) => {
-    const notification = new apn.Notification(envelopeOf(message, bundleId));
+    const notification = Object.assign(new apn.Notification(), envelopeOf(message, bundleId));
     notification.expiry = Math.floor(expiresAt / SECOND_MS);
     notification.collapseId = collapseId;
-    if (!fitsPayload(JSON.stringify(notification.rawPayload))) {
+    // An alert's text has been cut to fit already.
+    if (message.type !== 'alert' && !fitsPayload(JSON.stringify(notification.rawPayload))) {
       return { outcome: 'refused', reason: 'APNs: PayloadTooLarge' };
     }
     let failure = await post(notification, token);

@@ -31,32 +31,34 @@ type Position = Coordinates & { deviceId: string };
 /** Keeps the positions that matter. Neighbours come together. */
 export type PlacesTest = <T extends Coordinates>(positions: T[]) => T[] | Promise<T[]>;
 
-const BATCH = 1000;
+const BATCH = 500;
 const POSITIONS_A_PAGE = 5000;
 const FIRST_ID = '00000000-0000-0000-0000-000000000000';
 const COORDINATE_SLACK = 1e-4;
+const ZONES_BY_PLACE = `(select json_agg(json_build_array(place_id, zones)) from device_places
+  where device_id = id and zones is not null)`;
 
 export const kindBits = (kinds: readonly AlertKind[]): number =>
   kinds.reduce((bits, kind) => bits | (1 << ALERT_KINDS.indexOf(kind)), 0);
 
 export function createDirectory({ $client: pool }: Database): Directory {
-  async function select(clause: string, values: unknown[]): Promise<Device[]> {
-    const { rows } = await pool.query<{
-      id: string;
-      registration: Device;
-      zones: [string, string[]][] | null;
-    }>(
-      `select id, registration,
-         (select json_agg(json_build_array(place_id, zones)) from device_places
-          where device_id = id and zones is not null) as zones
-       from devices where token is not null and ${clause}`,
-      values,
+  async function select(clause: string, values: unknown[], withZones = false): Promise<Device[]> {
+    const { rows } = await pool.query<[id: string, registration: Device, zones: [string, string[]][] | null]>(
+      {
+        text: `select id, registration, ${withZones ? ZONES_BY_PLACE : 'null'} from devices
+             where token is not null and ${clause}`,
+        values,
+        rowMode: 'array',
+      },
     );
-    return rows.map(({ id, registration, zones }) =>
-      Object.assign(registration, { id, zones: zones ? new Map(zones) : undefined }),
-    );
+    return rows.map(([id, device, zones]) => {
+      device.id = id;
+      if (zones) device.zones = new Map(zones);
+      return device;
+    });
   }
-  const devicesById = (ids: string[]) => select('id = any($1::uuid[])', [`{${ids.join()}}`]);
+  const devicesById = (ids: string[], withZones = true) =>
+    select('id = any($1::uuid[])', [`{${ids.join()}}`], withZones);
 
   /** Pages by key: a cursor's snapshot would keep the outbox's sent rows from being cleared. */
   async function* positionsBetween(first: [number, number], last: [number, number], kinds: number) {
@@ -75,10 +77,10 @@ export function createDirectory({ $client: pool }: Database): Directory {
     }
   }
 
-  async function* devicesOf(positions: { deviceId: string }[], seen: Set<string>) {
+  async function* devicesOf(positions: { deviceId: string }[], seen: Set<string>, withZones = false) {
     const ids = positions.map(({ deviceId }) => deviceId).filter((id) => !seen.has(id) && seen.add(id));
     for (let from = 0; from < ids.length; from += BATCH)
-      yield await devicesById(ids.slice(from, from + BATCH));
+      yield await devicesById(ids.slice(from, from + BATCH), withZones);
   }
 
   return {
@@ -101,7 +103,7 @@ export function createDirectory({ $client: pool }: Database): Directory {
           'select device_id as "deviceId" from device_places where zones && $1',
           [zones],
         );
-        yield* devicesOf(rows, seen);
+        yield* devicesOf(rows, seen, true);
       }
       for (const { band, west, east } of stripsOf(areas.flatMap((area) => area.boxes))) {
         for await (const page of positionsBetween([band, west], [band, east], 0)) {

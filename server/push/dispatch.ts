@@ -1,4 +1,3 @@
-import { hash } from 'node:crypto';
 import { MINUTE_MS, SECOND_MS } from '@/core/time';
 import { describeError } from '@/server/platform/log';
 import type { Platform } from '@/server/platform/platform';
@@ -29,13 +28,12 @@ export function createDispatch(platform: Platform, senders: PushSenders, reviews
   const metrics = createPushMetrics(platform);
 
   async function send(row: Claimed): Promise<Result> {
-    const { key, rank, placeIds, expiresAt, message } = row;
+    const { collapseId, expiresAt, message } = row;
     const sender = row.platform && senders[row.platform];
     const token = tokenOf(row);
     if (expiresAt <= clock.now()) return { outcome: 'expired' };
     if (!token) return { outcome: 'refused', reason: 'The device has gone' };
     if (!sender) return { outcome: 'retry', reason: 'Push is off', notBeforeMs: LONGEST_RETRY_MS };
-    const collapseId = hash('sha1', `${key} ${rank} ${placeIds}`, 'base64url');
     try {
       return await sender.send({ token, collapseId, expiresAt, message });
     } catch (error) {

@@ -18,7 +18,8 @@ export interface Outgoing {
   raisedAt?: number;
 }
 
-export interface Claimed extends Required<Outgoing> {
+export interface Claimed extends Required<Omit<Outgoing, 'key' | 'rank' | 'placeIds'>> {
+  collapseId: string;
   precedence: number;
   id: string;
   attempts: number;
@@ -40,16 +41,23 @@ export async function enqueue(
 ): Promise<void> {
   if (outgoing.length === 0) return;
   // The message travels as a string, since PostgreSQL will not unpack JSON that holds a NUL.
-  const rows = outgoing.map((entry) => ({
-    ...entry,
-    precedence: precedenceOf(entry.message),
-    message: JSON.stringify(entry.message),
-  }));
+  const rows = outgoing.map(
+    ({ deviceId, key, placeIds = '', rank = 0, message, raisedAt = nowMs, expiresAt }) => ({
+      deviceId,
+      key,
+      placeIds,
+      rank,
+      raisedAt,
+      expiresAt,
+      precedence: precedenceOf(message),
+      message: JSON.stringify(message),
+    }),
+  );
   const now = toIso(nowMs);
   await db.execute(sql`
     insert into push_outbox (precedence, device_id, key, place_ids, rank, message, raised_at, expires_at, due_at)
-    select precedence, "deviceId", key, coalesce("placeIds", ''), coalesce(rank, 0), message::json,
-      coalesce(to_timestamp("raisedAt" / 1000), ${now}), to_timestamp("expiresAt" / 1000), ${now}
+    select precedence, "deviceId", key, "placeIds", rank, message::json,
+      to_timestamp("raisedAt" / 1000), to_timestamp("expiresAt" / 1000), ${now}
     from json_to_recordset(${JSON.stringify(rows)}) as given(precedence smallint, "deviceId" uuid, key text,
       "placeIds" text, rank int, message text, "raisedAt" float8, "expiresAt" float8)`);
 }
@@ -62,7 +70,8 @@ export async function claim(db: Database, nowMs: number, most: number): Promise<
        where ctid = any(array(
          select ctid from push_outbox where due_at <= $1 order by precedence, id limit $3 for update skip locked))
        returning *)
-     select precedence, leased.id, device_id as "deviceId", key, place_ids as "placeIds", rank, message, attempts,
+     select precedence, leased.id, device_id as "deviceId", message, attempts,
+       md5(concat_ws(' ', key, rank, place_ids)) as "collapseId",
        date_part('epoch', raised_at) * 1000 as "raisedAt", date_part('epoch', expires_at) * 1000 as "expiresAt",
        platform, token
      from leased left join lateral (select platform, token from devices where id = device_id limit 1) device on true

@@ -5,7 +5,7 @@ import { SNOW_RATIO } from './complete';
 import { conditionCode, dryCode, wetCode } from './condition';
 import type { Moment } from './moments';
 
-type KnownMinute = Omit<Minute, 'intensityMmHr'> & { timeMs: number; mmHr: number };
+type KnownMinute = Pick<Minute, 'chancePct' | 'kind'> & { timeMs: number; mmHr: number };
 
 /** This many wet minutes make an hour's glyph wet. */
 const WET_MINUTES = 10;
@@ -42,10 +42,10 @@ function followInHour(hour: Moment, minutes: KnownMinute[], nowMs: number): void
 /** Makes "now" and the first hours agree with the radar's minutes. Modelled minutes change nothing. */
 export function followRadar(now: Moment, hours: Moment[], { minutely, minutelyBasis }: NextHour): void {
   if (minutelyBasis.source !== 'radar') return;
-  const minutes = minutely.flatMap(({ intensityMmHr, ...minute }) => {
-    const timeMs = Date.parse(minute.time);
-    const isUsable = intensityMmHr !== null && timeMs + MINUTE_MS > now.timeMs;
-    return isUsable ? { ...minute, timeMs, mmHr: intensityMmHr } : [];
+  const minutes = minutely.flatMap(({ time, intensityMmHr: mmHr, chancePct, kind }) => {
+    const timeMs = Date.parse(time);
+    const isUsable = mmHr !== null && timeMs + MINUTE_MS > now.timeMs;
+    return isUsable ? { timeMs, mmHr, chancePct, kind } : [];
   });
   for (const hour of hours.slice(0, 2)) followInHour(hour, minutes, now.timeMs);
 

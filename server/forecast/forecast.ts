@@ -102,12 +102,13 @@ export async function createForecasts(platform: Platform, needs: Needs): Promise
     querystring: forecastQuery,
     response: { 200: snapshotSchema },
   };
-  api.get('/v1/forecast', { schema: forecast, compress: false }, async ({ query }, reply) =>
-    sendPrepared(
-      reply,
-      await replies.of(forecastCell(query), query.background === 'true' ? 'background' : 'person'),
-    ),
-  );
+  // Not async: a cached answer is sent without a promise, which would cost a good part of such a request.
+  api.get('/v1/forecast', { schema: forecast, compress: false }, ({ query }, reply) => {
+    const json = replies.of(forecastCell(query), query.background === 'true' ? 'background' : 'person');
+    if (json instanceof Promise)
+      return json.then(async (prepared) => void (await sendPrepared(reply, prepared)));
+    sendPrepared(reply, json);
+  });
 
   const alone = {
     summary: "Each source's own forecast, hour by hour",

@@ -20,6 +20,23 @@ export function createOutlookStore(db: Database) {
     .from(outlooks)
     .where(eq(outlooks.cell, sql.placeholder('cell')))
     .prepare('find_outlook');
+  const save = db
+    .insert(outlooks)
+    .values({
+      cell: sql.placeholder('cell'),
+      body: sql.placeholder('body'),
+      blendedAt: sql.placeholder('blendedAt'),
+      askAgainAt: sql.placeholder('askAgainAt'),
+    })
+    .onConflictDoUpdate({
+      target: outlooks.cell,
+      set: {
+        body: sql`excluded.body`,
+        blendedAt: sql`excluded.blended_at`,
+        askAgainAt: sql`excluded.ask_again_at`,
+      },
+    })
+    .prepare('save_outlook');
 
   return {
     async read(cell: string): Promise<KeptOutlook | undefined> {
@@ -28,13 +45,7 @@ export function createOutlookStore(db: Database) {
     },
 
     async write(cell: string, { outlook, askAgainAt }: KeptOutlook): Promise<void> {
-      await db
-        .insert(outlooks)
-        .values({ cell, body: serialize(outlook), blendedAt: outlook.blendedAt, askAgainAt })
-        .onConflictDoUpdate({
-          target: outlooks.cell,
-          set: { body: sql`excluded.body`, blendedAt: outlook.blendedAt, askAgainAt },
-        });
+      await save.execute({ cell, body: serialize(outlook), blendedAt: outlook.blendedAt, askAgainAt });
     },
 
     async expireAll(): Promise<void> {

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 import { MINUTE_MS } from '@/core/time';
 import type { Places } from '@/server/places/places';
@@ -63,7 +64,8 @@ export function createOutlooks(
   }
 
   function saveLater(cell: Cell, kept: KeptOutlook) {
-    const saved = Promise.all([store.write(cell.key, kept), scoring.note(cell, kept.outlook)])
+    const saved = nextTurn()
+      .then(() => Promise.all([store.write(cell.key, kept), scoring.note(cell, kept.outlook)]))
       .catch((err: unknown) => log.warn({ err }, 'a forecast could not be saved'))
       .finally(() => saving.delete(saved));
     saving.add(saved);

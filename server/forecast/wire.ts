@@ -1,6 +1,6 @@
 import { byMetric, tidy } from '@/core/forecast/metrics';
 import type { Hour, HourColumns } from '@/core/forecast/snapshot';
-import { isSunUp } from '@/core/forecast/sun-and-moon';
+import { isSunUp } from '@/core/forecast/sun';
 import type { Coordinates } from '@/core/geo';
 import { toIso } from '@/core/time';
 import type { Moment } from './moments';

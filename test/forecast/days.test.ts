@@ -1,7 +1,10 @@
+import fc from 'fast-check';
+import { getMoonTimes } from 'suncalc';
 import { describe, expect, it } from 'vitest';
 import { isOutdated, newerSnapshot } from '@/core/forecast/freshness';
+import { moonOn } from '@/core/forecast/moon';
 import { firstDisagreement } from '@/core/forecast/spread';
-import { isSunUp } from '@/core/forecast/sun-and-moon';
+import { isSunUp } from '@/core/forecast/sun';
 import { hoursOfDay, weatherAt } from '@/core/forecast/timeline';
 import { localTime } from '@/core/format/zone';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, toIso } from '@/core/time';
@@ -125,6 +128,27 @@ describe('sun and moon', () => {
       true,
       false,
     ]);
+  });
+
+  it("rise and set within a minute of SunCalc's own search", () => {
+    const place = fc.record({
+      lat: fc.integer({ min: -55, max: 55 }),
+      lon: fc.integer({ min: -180, max: 180 }),
+    });
+    fc.assert(
+      fc.property(place, fc.integer({ min: 0, max: 700 }), (point, day) => {
+        const startMs = Date.parse('2026-01-01T00:00Z') + day * DAY_MS;
+        const { moonrise, moonset } = moonOn(point, startMs, startMs + DAY_MS);
+        const { rise, set } = getMoonTimes(new Date(startMs + DAY_MS / 2), point.lat, point.lon, 0);
+        for (const [ours, theirs] of [
+          [moonrise, rise],
+          [moonset, set],
+        ]) {
+          if (theirs) expect(Math.abs(Date.parse(ours) - theirs.getTime())).toBeLessThan(MINUTE_MS);
+          else expect(ours).toBeNull();
+        }
+      }),
+    );
   });
 
   it('light a first quarter from opposite sides in the two hemispheres', () => {

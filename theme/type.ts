@@ -29,4 +29,7 @@ export const typeStyles = {
   label: { size: 13, lineHeight: 17, weight: 'bold', letterSpacing: 1, maxScale: 1.7 },
 } as const satisfies Record<string, TypeStyle>;
 
+/** Buttons and badges stop growing here, to leave the screen to the content. */
+export const CONTROL_MAX_SCALE = 1.55;
+
 export type TextVariant = keyof typeof typeStyles;

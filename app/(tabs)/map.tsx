@@ -1,1 +1,1 @@
-export { MapScreen as default } from '@/ui/map/MapScreen';
+export { MapTab as default } from '@/ui/chrome/MapTab';

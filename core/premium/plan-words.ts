@@ -53,7 +53,12 @@ export function describePlan(
       name: 'Free plan',
       status: day ? `Premium ended on ${day}.` : 'Add next-hour rain, every map layer and more.',
     };
-  if (tier === 'lifetime') return { name: 'Lifetime', status: 'Yours to keep. Nothing renews.' };
+  if (tier === 'lifetime') {
+    const renewal = willRenew
+      ? 'A subscription still renews: cancel it so that you do not pay twice.'
+      : 'Nothing renews.';
+    return { name: 'Lifetime', status: `Yours to keep. ${renewal}` };
+  }
 
   const name = tier === 'trial' ? 'Free trial' : 'Subscribed';
   if (!expiresAt) return { name, status: 'Every feature is unlocked.' };

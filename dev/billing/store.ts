@@ -35,7 +35,8 @@ function afterBuying(account: Account, id: ProductId, nowMs: number): Account {
 
 function entitlementOf({ ownsLifetime, subscription }: Account, nowMs: number): Entitlement {
   const lastVerified = toIso(nowMs);
-  if (ownsLifetime) return { tier: 'lifetime', expiresAt: null, willRenew: false, lastVerified };
+  if (ownsLifetime)
+    return { tier: 'lifetime', expiresAt: null, willRenew: subscription.willRenew, lastVerified };
   return { ...subscription, tier: isPremium(subscription, nowMs) ? subscription.tier : 'free', lastVerified };
 }
 

@@ -4,21 +4,27 @@ import { openSettings, openURL } from 'expo-linking';
 import { getCalendars, getLocales } from 'expo-localization';
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { AppState, Platform } from 'react-native';
-import type { System } from './system';
+import type { Region, System } from './system';
+
+function readRegion(): Region {
+  const [locale] = getLocales();
+  const [calendar] = getCalendars();
+  return {
+    regionCode: locale.regionCode,
+    temperatureUnit: locale.temperatureUnit,
+    uses24HourClock: calendar.uses24hourClock,
+    timeZone: calendar.timeZone ?? 'UTC',
+  };
+}
+
+// Screens ask at every draw, and reading it is slow. It is changed outside the app.
+let region: Region | undefined;
+AppState.addEventListener('change', () => (region = undefined));
 
 export const deviceSystem: System = {
   platform: Platform.select({ ios: 'ios', android: 'android', default: 'web' } as const),
   appVersion: Constants.expoConfig?.version ?? null,
-  region() {
-    const [locale] = getLocales();
-    const [calendar] = getCalendars();
-    return {
-      regionCode: locale.regionCode,
-      temperatureUnit: locale.temperatureUnit,
-      uses24HourClock: calendar.uses24hourClock,
-      timeZone: calendar.timeZone ?? 'UTC',
-    };
-  },
+  region: () => (region ??= readRegion()),
   newId: () => randomUUID(),
   openUrl: async (url) => void (await openURL(url)),
   openSettings: Platform.OS === 'web' ? null : openSettings,

@@ -98,6 +98,7 @@ describe('the words', () => {
     [plan('trial', 7, true), 'Free trial', 'Trial ends on Jul 8, 2026, then your subscription starts.'],
     [plan('subscriber', 30, true), 'Subscribed', 'Renews on Jul 31, 2026.'],
     [plan('subscriber', 30, false), 'Subscribed', 'Ends on Jul 31, 2026.'],
+    [{ ...LIFETIME, willRenew: true }, 'Lifetime', expect.stringContaining('cancel it')],
     [plan('subscriber', -1, false), 'Free plan', 'Premium ended on Jun 30, 2026.'],
   ])('say what happens to a plan next: %#', (entitlement, name, status) => {
     expect(describePlan(entitlement, NOW, 'America/Denver')).toEqual({ name, status });

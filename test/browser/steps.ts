@@ -1,11 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import AxeBuilder from '@axe-core/playwright';
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+import type { Locality, Place } from '@/core/places/place';
 import { RECEIPT_KEY } from '@/dev/billing/protocol';
 import { SAMPLE_DATA_SET } from '@/dev/data-set';
 import { storagePrefix } from '@/state/storage';
 
-const town = (name, region, country, lat, lon, timeZone) => ({ name, region, country, lat, lon, timeZone });
+const town = (
+  name: string,
+  region: string,
+  country: string,
+  lat: number,
+  lon: number,
+  timeZone: string,
+): Locality => ({ name, region, country, lat, lon, timeZone });
 
 export const DENVER = town('Denver', 'Colorado', 'United States', 39.7392, -104.9847, 'America/Denver');
 export const NEW_YORK = town('New York', 'New York', 'United States', 40.7143, -74.006, 'America/New_York');
@@ -20,20 +28,26 @@ export const SEATTLE = town(
 );
 export const OSLO = town('Oslo', 'Oslo', 'Norway', 59.9127, 10.7461, 'Europe/Oslo');
 
-export const storageKey = (key, dataSet = SAMPLE_DATA_SET) => storagePrefix(dataSet) + key;
+export const storageKey = (key: string, dataSet = SAMPLE_DATA_SET) => storagePrefix(dataSet) + key;
 
-/** The browser storage of an install that is past onboarding. `stored` adds other stores, by their key. */
+export interface Install {
+  places?: Partial<Place>[];
+  premium?: boolean;
+  /** Other stores, by their key. */
+  stored?: Record<string, unknown>;
+  dataSet?: string;
+}
+
+/** The browser storage of an install that is past onboarding. */
 export function installedStorage({
   places = [DENVER],
   premium = false,
   stored = {},
   dataSet = SAMPLE_DATA_SET,
-}) {
+}: Install) {
   const now = new Date().toISOString();
   const saved = places.map((place, order) => ({
     id: randomUUID(),
-    region: null,
-    country: null,
     isCurrentLocation: false,
     createdAt: now,
     order,
@@ -46,7 +60,7 @@ export function installedStorage({
     ...(premium && { premium: { entitlement } }),
     ...stored,
   };
-  const entries = Object.entries(states).map(([key, state]) => [
+  const entries = Object.entries(states).map(([key, state]): [string, string] => [
     storageKey(key, dataSet),
     JSON.stringify({ version: 1, state }),
   ]);
@@ -55,7 +69,7 @@ export function installedStorage({
 }
 
 /** Opens an install that is past onboarding, and gives its places with their ids. A reload keeps changes. */
-export async function openApp(page, { path = '/', ...install } = {}) {
+export async function openApp(page: Page, { path = '/', ...install }: Install & { path?: string } = {}) {
   const { entries, places } = installedStorage(install);
   await page.addInitScript((pairs) => {
     if (!location.protocol.startsWith('http') || localStorage.length > 0) return;
@@ -65,19 +79,19 @@ export async function openApp(page, { path = '/', ...install } = {}) {
   return places;
 }
 
-export const title = (page, name) => page.getByRole('heading', { name, exact: true, level: 1 });
+export const title = (page: Page, name: string) => page.getByRole('heading', { name, exact: true, level: 1 });
 
 /** The active place's conditions header. */
-export const conditions = (page) => page.getByRole('button', { name: /^Now .*Feels like/ });
+export const conditions = (page: Page) => page.getByRole('button', { name: /^Now .*Feels like/ });
 
-export const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
+export const openTab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true }).click();
 
 /** The system's text size: 2 is 200%. */
-export const setTextScale = (page, scale) =>
+export const setTextScale = (page: Page, scale: number) =>
   page.addStyleTag({ content: `html { font-size: ${scale * 100}% }` });
 
 /** Leaves the app and comes back to it. */
-export async function returnToApp(page) {
+export async function returnToApp(page: Page) {
   for (const state of ['hidden', 'visible'])
     await page.evaluate((value) => {
       Object.defineProperty(document, 'visibilityState', { value, configurable: true });
@@ -86,7 +100,7 @@ export async function returnToApp(page) {
 }
 
 /** Fails if axe finds anything serious or critical on the screen. */
-export async function expectAccessible(page) {
+export async function expectAccessible(page: Page) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })

@@ -10,6 +10,7 @@ import { useAppearance } from '@/state/settings';
 import { palettes, type Scheme } from '@/theme/palette';
 import { NotificationRouter } from '@/ui/alerts/NotificationRouter';
 import { ThemeProvider } from '@/ui/primitives/theme';
+import { preloadAfterLaunch } from './preload';
 import { Toasts } from './Toasts';
 import { UnsavedNotice } from './UnsavedNotice';
 
@@ -30,6 +31,7 @@ function useScheme(): Scheme {
 export function AppFrame() {
   const { queries } = useApp();
   const scheme = useScheme();
+  useEffect(() => preloadAfterLaunch(), []);
   return (
     <QueryClientProvider client={queries}>
       <ThemeProvider scheme={scheme}>

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { CloudSunIcon } from 'phosphor-react-native/src/icons/CloudSun';
 import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
@@ -25,9 +26,9 @@ const PADDING = 5;
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { palette } = useTheme();
   const isWide = useIsWide();
-  const berth = isWide
-    ? [styles.side, { left: insets.left + TAB_BAR.margin }]
-    : [styles.bottom, { bottom: Math.max(insets.bottom, TAB_BAR.margin) }];
+  const activeRoute = state.routes[state.index]?.name;
+  const bottom = Math.max(insets.bottom, TAB_BAR.margin);
+  const berth = isWide ? [styles.side, { left: insets.left + TAB_BAR.margin }] : [styles.bottom, { bottom }];
 
   function open(route: string, selected: boolean) {
     const target = state.routes.find(({ name }) => name === route)?.key;
@@ -39,9 +40,16 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
   return (
     <View style={[styles.berth, berth]}>
+      {!isWide && activeRoute !== 'map' && (
+        <LinearGradient
+          colors={[`${palette.page}00`, palette.page]}
+          locations={[0, 0.6]}
+          style={[styles.fade, { bottom: -bottom }]}
+        />
+      )}
       <Glass role="tablist" style={isWide ? styles.column : styles.row}>
         {TABS.map(({ route, label, Shape }) => {
-          const selected = state.routes[state.index]?.name === route;
+          const selected = route === activeRoute;
           const tone = selected ? 'accent' : 'body';
           return (
             <Touchable
@@ -71,6 +79,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 const styles = StyleSheet.create({
   berth: { position: 'absolute', pointerEvents: 'box-none' },
   bottom: { left: GUTTER, right: GUTTER, alignItems: 'center' },
+  // A page fades out as it passes behind the capsule.
+  fade: { position: 'absolute', top: 0, left: -GUTTER, right: -GUTTER, pointerEvents: 'none' },
   side: { top: 0, bottom: 0, justifyContent: 'center' },
   row: { flexDirection: 'row', width: '100%', maxWidth: 420, height: TAB_BAR.height, padding: PADDING },
   column: { width: TAB_BAR.sideWidth, padding: PADDING },

@@ -1,10 +1,11 @@
 import { createAnimations } from '@tamagui/animations-reanimated';
 import { createTamagui, TamaguiProvider } from '@tamagui/core';
 import { toast, Toast, type ToastItemRenderProps } from '@tamagui/toast';
+import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { SECOND_MS } from '@/core/time';
-import { GUTTER, MOTION_MS, space } from '@/theme/metrics';
+import { GUTTER, MOTION_MS, space, TOUCH_TARGET } from '@/theme/metrics';
 import { Button } from '@/ui/primitives/Button';
 import { TAB_BAR } from '@/ui/primitives/layout';
 import { Text } from '@/ui/primitives/Text';
@@ -12,7 +13,13 @@ import { useTheme } from '@/ui/primitives/theme';
 import { waitingToasts, type ToastRequest } from '@/ui/primitives/toast';
 
 const SHOWN_MS = { plain: 5 * SECOND_MS, withAction: 9 * SECOND_MS };
-const OFFSET = { bottom: TAB_BAR.height + 2 * TAB_BAR.margin, left: 0, right: 0 };
+/** Clear of the tab bar and a screen's footer below, and of the map's buttons above. */
+const OFFSET = {
+  top: TOUCH_TARGET + space.xl,
+  bottom: TAB_BAR.height + 2 * TAB_BAR.margin,
+  left: 0,
+  right: 0,
+};
 
 const config = createTamagui({
   animations: createAnimations({ quick: { type: 'timing', duration: MOTION_MS } }),
@@ -59,13 +66,15 @@ function ToastCard({ toast: shown, index, handleClose }: ToastItemRenderProps) {
 
 export function ToastHost() {
   const { scheme } = useTheme();
+  // The map's timeline stands where a toast usually does.
+  const position = usePathname() === '/map' ? 'top-center' : 'bottom-center';
   useEffect(() => {
     raise(waitingToasts.getState());
     return waitingToasts.subscribe(raise);
   }, []);
   return (
     <TamaguiProvider config={config} defaultTheme={scheme}>
-      <Toast position="bottom-center" visibleToasts={3}>
+      <Toast position={position} visibleToasts={3}>
         <Toast.Viewport portalToRoot={false} offset={OFFSET} role="region" label="Messages">
           <Toast.List renderItem={(item) => <ToastCard {...item} />} />
         </Toast.Viewport>

@@ -1,21 +1,15 @@
-import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import { SECOND_MS } from '@/core/time';
-import { useDelayed } from '@/ui/primitives/delayed';
+import { deferCode } from '@/ui/primitives/Deferred';
 import { waitingToasts } from '@/ui/primitives/toast';
 
-const PRELOAD_AFTER_MS = 3 * SECOND_MS;
+export const toastCode = deferCode(() => import('./ToastHost'));
 
-/** Keeps the toast library out of the launch. As a query, a load that fails offline is tried again later. */
 export function Toasts() {
-  const isWanted = useStore(waitingToasts, (waiting) => waiting.length > 0);
-  const isLaunchOver = useDelayed(true, PRELOAD_AFTER_MS, false);
-  const { data: loaded } = useQuery({
-    queryKey: ['toast-host'],
-    queryFn: () => import('./ToastHost'),
-    enabled: isWanted || isLaunchOver,
-    staleTime: Infinity,
-    structuralSharing: false,
-  });
-  return loaded ? <loaded.ToastHost /> : null;
+  const waiting = useStore(waitingToasts);
+  const { module } = useStore(toastCode.state);
+  useEffect(() => {
+    if (waiting.length > 0) toastCode.load();
+  }, [waiting]);
+  return module && <module.ToastHost />;
 }

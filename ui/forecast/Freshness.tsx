@@ -17,6 +17,8 @@ import { Button } from '@/ui/primitives/Button';
 import { Badge } from '@/ui/primitives/Notice';
 import { Text } from '@/ui/primitives/Text';
 
+const NAMED_SOURCES = 2;
+
 interface FreshnessProps {
   snapshot: ForecastSnapshot;
   isOffline: boolean;
@@ -54,7 +56,9 @@ interface PageFooterProps extends FreshnessProps {
 
 export function PageFooter({ place, snapshot, isOffline, refreshing, onRefresh }: PageFooterProps) {
   const outdated = isOutdated(snapshot, useNow());
-  const sources = [...new Set(snapshot.sources.map(({ name }) => name))];
+  const names = [...new Set(snapshot.sources.map(({ name }) => name))];
+  const unnamed = names.length - NAMED_SOURCES;
+  const sources = unnamed > 1 ? [...names.slice(0, NAMED_SOURCES), `${unnamed} more sources`] : names;
   return (
     <View style={styles.footer}>
       {!isOffline && !outdated && <UpdatedAt snapshot={snapshot} />}

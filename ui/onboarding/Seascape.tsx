@@ -1,4 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { CONDITIONS } from '@/core/forecast/conditions';
@@ -9,8 +10,8 @@ import { WeatherGlyph } from '@/ui/glyphs/WeatherGlyph';
 import { useTheme } from '@/ui/primitives/theme';
 
 const SKIES = {
-  fair: { above: 'fair', horizon: 'sunny', main: CONDITIONS.mostlyClear },
-  stormy: { above: 'night', horizon: 'wet', main: CONDITIONS.thunderstorm },
+  fair: { above: 'fair', horizon: 'sunny', condition: CONDITIONS.mostlyClear },
+  stormy: { above: 'night', horizon: 'wet', condition: CONDITIONS.thunderstorm },
 } as const;
 
 const SWELLS = [
@@ -22,20 +23,23 @@ const SWELLS = [
 /** A petrel over the sea. It takes whatever height the words leave. */
 export function Seascape({ sky }: { sky: keyof typeof SKIES }) {
   const { palette, scheme } = useTheme();
-  const { above, horizon, main } = SKIES[sky];
+  const [side, setSide] = useState(0);
+  const { above, horizon, condition } = SKIES[sky];
   return (
-    <LinearGradient
+    <View
       aria-hidden
-      colors={[skyWashes[scheme][above], skyWashes[scheme][horizon]]}
       style={styles.scene}
+      onLayout={({ nativeEvent: { layout } }) => setSide(Math.min(layout.width, layout.height * 1.2))}
     >
-      <View style={styles.sky}>
-        <View style={styles.bird}>
-          <Bird size={150} />
-        </View>
-        <View style={styles.weather}>
-          <WeatherGlyph condCode={main.code} isDay={scheme === 'light'} size={104} />
-        </View>
+      <LinearGradient
+        colors={[skyWashes[scheme][above], skyWashes[scheme][horizon]]}
+        style={StyleSheet.absoluteFill}
+      />
+      <View style={styles.weather}>
+        <WeatherGlyph condCode={condition.code} isDay={scheme === 'light'} size={side * 0.38} />
+      </View>
+      <View style={styles.bird}>
+        <Bird size={side * 0.5} />
       </View>
       <Svg width="100%" height="28%" viewBox="0 0 400 100" preserveAspectRatio="none" style={styles.sea}>
         {SWELLS.map(({ path, opacity }) => (
@@ -47,14 +51,13 @@ export function Seascape({ sky }: { sky: keyof typeof SKIES }) {
           />
         ))}
       </Svg>
-    </LinearGradient>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scene: { flexGrow: 1, minHeight: 170, borderRadius: radius.card, overflow: 'hidden' },
-  sky: { position: 'absolute', top: 0, right: 0, bottom: '20%', left: 0 },
-  bird: { position: 'absolute', left: '13%', bottom: '2%' },
-  weather: { position: 'absolute', right: '10%', top: '13%' },
+  scene: { flexGrow: 1, minHeight: 130, borderRadius: radius.card, overflow: 'hidden' },
+  bird: { position: 'absolute', left: '12%', bottom: '24%' },
+  weather: { position: 'absolute', right: '8%', top: '7%' },
   sea: { position: 'absolute', bottom: -1 },
 });

@@ -12,7 +12,8 @@ import { usePlanWords } from './plan-words';
 export function OwnedPlan() {
   const { billing } = useApp().services;
   const { name, status } = usePlanWords();
-  const canManage = useEntitlement().tier !== 'lifetime' && billing.storeName !== null;
+  const { tier, willRenew } = useEntitlement();
+  const canManage = (tier !== 'lifetime' || willRenew) && billing.storeName !== null;
   return (
     <Card style={styles.card}>
       <Mark size={64} />

@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { radius, space } from '@/theme/metrics';
 import type { ColorName } from '@/theme/palette';
+import { CONTROL_MAX_SCALE } from '@/theme/type';
 import { Icon, type IconShape } from './Icon';
 import { Text } from './Text';
 import { useTheme } from './theme';
@@ -64,7 +65,14 @@ export function Button({
       {kind === 'primary' && <AccentFill />}
       {busy && <ActivityIndicator aria-hidden color={palette[ink]} />}
       {icon && !busy && <Icon icon={icon} size={18} tone={ink} weight="bold" />}
-      <Text variant={small ? 'small' : 'body'} weight="bold" tone={ink} align="center" style={styles.label}>
+      <Text
+        variant={small ? 'small' : 'body'}
+        weight="bold"
+        tone={ink}
+        maxScale={CONTROL_MAX_SCALE}
+        align="center"
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

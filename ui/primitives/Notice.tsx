@@ -3,6 +3,7 @@ import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '@/theme/metrics';
+import { CONTROL_MAX_SCALE } from '@/theme/type';
 import { Icon, type IconShape } from './Icon';
 import { Text } from './Text';
 import { useTheme } from './theme';
@@ -55,7 +56,13 @@ export function Badge({ label, tone = 'neutral', icon }: Toned & { label: string
   return (
     <View style={[styles.badge, { backgroundColor: useTheme().palette[fill] }]}>
       {icon && <Icon icon={icon} size={13} tone={ink} weight="bold" />}
-      <Text variant="caption" weight="semibold" tone={ink} style={styles.badgeLabel}>
+      <Text
+        variant="caption"
+        weight="semibold"
+        tone={ink}
+        maxScale={CONTROL_MAX_SCALE}
+        style={styles.badgeLabel}
+      >
         {label}
       </Text>
     </View>

@@ -14,6 +14,7 @@ import { haptics } from '@/ui/primitives/haptics';
 import { Notice } from '@/ui/primitives/Notice';
 import { Screen } from '@/ui/primitives/Screen';
 import { TextField } from '@/ui/primitives/TextField';
+import { useTheme } from '@/ui/primitives/theme';
 import { HazardsToTrack } from '@/ui/tracking/SearchGroups';
 import { openPlace } from './open-place';
 import { PlaceEditor } from './PlaceEditor';
@@ -22,6 +23,7 @@ import { SearchResults } from './SearchResults';
 
 export function SearchScreen() {
   const app = useApp();
+  const { isLargeText } = useTheme();
   const saved = usePlaces().filter((place) => !place.isCurrentLocation);
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const [text, setText] = useState('');
@@ -75,7 +77,7 @@ export function SearchScreen() {
           <TextField
             hideLabel
             label="Search for a place, hurricane or fire"
-            placeholder="Place, ZIP code, storm or fire"
+            placeholder={isLargeText ? 'Find a place' : 'Place, ZIP code, storm or fire'}
             icon={MagnifyingGlassIcon}
             value={text}
             onChangeText={type}

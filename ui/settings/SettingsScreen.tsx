@@ -14,12 +14,14 @@ import { usePlanWords } from '@/ui/premium/plan-words';
 import { openPaywall } from '@/ui/primitives/Lock';
 import { Row, RowGroup } from '@/ui/primitives/Row';
 import { Screen } from '@/ui/primitives/Screen';
+import { useTheme } from '@/ui/primitives/theme';
 import { RulesSettingsRow } from '@/ui/rules/RulesSettingsRow';
 import { WidgetSettingsRows } from '@/ui/widgets/WidgetSettingsRows';
 import { APPEARANCE_NAMES } from './AppearanceScreen';
 
 export function SettingsScreen() {
   const { appVersion } = useApp().services.system;
+  const { isLargeText } = useTheme();
   const plan = usePlanWords();
   const units = summarizeUnits(useUnits());
   const appearance = APPEARANCE_NAMES[useAppearance()];
@@ -28,7 +30,7 @@ export function SettingsScreen() {
     <Screen title="Settings">
       <RowGroup>
         <Row
-          leading={<Mark size={48} />}
+          leading={!isLargeText && <Mark size={48} />}
           title="Premium"
           value={plan.name}
           detail={plan.status}

@@ -72,9 +72,10 @@ export function noteSeen(app: App, hazard: Hazard): void {
   changeTracked(app, hazard.id, standingOf(hazard));
 }
 
-/** For one that the server no longer remembers. */
+/** For one that the server no longer remembers. If the phone does not either, its place in the list is freed. */
 export const noteGone = (app: App, id: string): void =>
-  trackingStore(app).setState(({ lastSeen }) => ({
+  trackingStore(app).setState(({ items, lastSeen }) => ({
+    items: items.filter((item) => item.id !== id || lastSeen.some((hazard) => hazard.id === id)),
     lastSeen: lastSeen.map((hazard) => (hazard.id === id ? { ...hazard, active: false } : hazard)),
   }));
 

@@ -29,13 +29,15 @@ export function smokeSentence(outlook: Outlook, smoke: SmokeOutlook | null): str
   return `Smoke ${start} ${end}, ${peak}.`;
 }
 
-/** For a compact card. */
-export function smokeNote(outlook: Outlook, smoke: SmokeOutlook | null): string {
+export function smokeHeadline(smoke: SmokeOutlook | null): string {
   if (!smoke) return 'Smoke unknown';
-  if (!smoke.spell) return 'Little or no smoke';
-  const { arrivesMs } = smoke.spell;
-  return arrivesMs === null ? 'Smoke likely now' : `Smoke from ${sayWhen(outlook, arrivesMs)}`;
+  if (!smoke.spell) return 'Little smoke';
+  return smoke.spell.arrivesMs === null ? 'Smoky now' : 'Smoke on the way';
 }
+
+/** For a compact card. */
+export const smokeNote = (outlook: Outlook, smoke: SmokeOutlook | null): string =>
+  smoke?.spell?.arrivesMs ? `Smoke from ${sayWhen(outlook, smoke.spell.arrivesMs)}` : smokeHeadline(smoke);
 
 export function sightingSentence(
   { nowMs, timeZone, units }: Outlook,

@@ -19,6 +19,8 @@ export type ObservedSmoke = z.infer<typeof observedSmokeSchema>;
 
 /** From here up, smoke alone takes the air out of the EPA's "Good". */
 const NOTICEABLE_UG_M3 = 10;
+/** Smoke depends on what the fires do next, which no model knows for longer. */
+const HOURS_AHEAD = 48;
 /** A shorter gap is a lull. */
 const CLEAR_HOURS = 3;
 
@@ -35,7 +37,9 @@ export function smokeOutlook(
   nowMs: number,
 ): SmokeOutlook | null {
   const hours: SmokeOutlook['hours'] = [];
-  for (const { timeMs, smokeUgM3 } of forecast.filter((hour) => hour.timeMs + HOUR_MS > nowMs)) {
+  for (const { timeMs, smokeUgM3 } of forecast
+    .filter((hour) => hour.timeMs + HOUR_MS > nowMs)
+    .slice(0, HOURS_AHEAD)) {
     if (smokeUgM3 === null) break;
     hours.push({ timeMs, ugM3: smokeUgM3 });
   }

@@ -5,7 +5,7 @@ import { reachOf } from '@/core/fires/reach';
 import { describeWhere, windToward } from '@/core/fires/words';
 import { compassWord } from '@/core/format/compass';
 import { DASH, formatQuantity } from '@/core/format/quantity';
-import { formatMoment } from '@/core/format/time';
+import { formatAge, formatMoment } from '@/core/format/time';
 import type { Coordinates } from '@/core/geo';
 import { describeReach } from '@/core/tracking/words';
 import { useUnits } from '@/state/layout';
@@ -96,8 +96,14 @@ export function GrowthCard({ fire: { growth, name } }: { fire: FireDetail }) {
 
 export function ReportCard({ fire }: { fire: FireDetail }) {
   const [units, nowMs, zone] = [useUnits(), useNow(), useHomeZone()];
-  const moment = (time: string | null | undefined) =>
-    time ? formatMoment(Date.parse(time), nowMs, zone, units) : DASH;
+  const dated = (label: string, time?: string | null) =>
+    time
+      ? {
+          label,
+          value: formatMoment(Date.parse(time), nowMs, zone, units),
+          note: formatAge(Date.parse(time), nowMs),
+        }
+      : { label, value: DASH };
   const { wind } = fire;
   return (
     <Card>
@@ -105,7 +111,7 @@ export function ReportCard({ fire }: { fire: FireDetail }) {
       <Facts
         facts={[
           { label: 'Location', value: describeWhere(fire) || DASH },
-          { label: 'Discovered', value: moment(fire.discoveredAt) },
+          dated('Discovered', fire.discoveredAt),
           { label: 'Cause', value: fire.cause ?? DASH },
           { label: 'Personnel', value: formatQuantity('index', fire.personnel, units) },
           {
@@ -115,8 +121,8 @@ export function ReportCard({ fire }: { fire: FireDetail }) {
               ? `${formatQuantity('wind', wind.speedKph, units).text} from the ${compassWord(wind.fromDeg)}`
               : DASH,
           },
-          { label: 'Perimeter mapped', value: moment(fire.perimeter?.mappedAt) },
-          { label: 'Last update', value: moment(fire.updatedAt) },
+          dated('Perimeter mapped', fire.perimeter?.mappedAt),
+          dated('Last update', fire.updatedAt),
         ]}
       />
     </Card>

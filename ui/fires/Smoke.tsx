@@ -1,10 +1,10 @@
 import type { Outlook } from '@/core/cards/outlook';
 import { smokeOutlook, type SmokeSighting } from '@/core/fires/smoke';
-import { sightingSentence, smokeSentence } from '@/core/fires/smoke-words';
+import { sightingSentence, smokeHeadline, smokeSentence } from '@/core/fires/smoke-words';
 import { hoursOf } from '@/core/forecast/timeline';
 import { SCALES } from '@/core/scales/scales';
 import { HOUR_MS } from '@/core/time';
-import { Sentence } from '@/ui/cards/Summary';
+import { Summary } from '@/ui/cards/Summary';
 import { TimeChart } from '@/ui/charts/TimeChart';
 import { Text } from '@/ui/primitives/Text';
 
@@ -26,7 +26,7 @@ export function Smoke({ outlook, overhead, full }: SmokeProps) {
   const points = smoke?.hours.map(({ timeMs, ugM3 }) => ({ timeMs, value: ugM3 })) ?? [];
   return (
     <>
-      <Sentence>{smokeSentence(outlook, smoke)}</Sentence>
+      <Summary value={smokeHeadline(smoke)} sentence={smokeSentence(outlook, smoke)} />
       {smoke && (full || smoke.spell) && (
         <TimeChart
           label="Forecast smoke near the ground"

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatQuantity } from '@/core/format/quantity';
 import { COASTAL_WARNING_KINDS, COASTAL_WARNING_NAMES, type Storm } from '@/core/storms/storm';
 import { useUnits } from '@/state/layout';
+import { usePlaces } from '@/state/places';
 import { coastalWarningColors } from '@/theme/hazards';
 import { radius, space } from '@/theme/metrics';
 import { MiniMap } from '@/ui/map/MiniMap';
@@ -38,6 +39,7 @@ function WarningKeys({ warnings }: Pick<Storm, 'warnings'>) {
 /** A storm's track and cone, with what the cone does and does not mean. */
 export function StormMap({ storm, height }: { storm: Storm; height: number }) {
   const units = useUnits();
+  const places = usePlaces();
   const storms = useMemo(() => [storm], [storm]);
   const { active, cone, advisory, forecastAdvisory, windRadiusKm } = storm;
   const notes = [
@@ -50,7 +52,7 @@ export function StormMap({ storm, height }: { storm: Storm; height: number }) {
   ];
   return (
     <>
-      <MiniMap bounds={stormBounds(storms)} height={height} label={`Map of ${storm.name}’s track`}>
+      <MiniMap bounds={stormBounds(storm, places)} height={height} label={`Map of ${storm.name}’s track`}>
         <StormShapes storms={storms} />
         <PlacePins />
       </MiniMap>

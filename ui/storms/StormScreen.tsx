@@ -8,6 +8,7 @@ import { describeCourse, nearnessOf } from '@/core/storms/nearness';
 import type { Storm, StormDetail } from '@/core/storms/storm';
 import { describeRank, stormTitle } from '@/core/storms/strength';
 import { describeMovement, shortRank } from '@/core/storms/words';
+import { HOUR_MS } from '@/core/time';
 import { useUnits } from '@/state/layout';
 import { useNow } from '@/state/now';
 import { usePlaces } from '@/state/places';
@@ -24,6 +25,9 @@ import { useHomeZone } from '@/ui/tracking/zone';
 import { StormMap } from './StormMap';
 import { StormDisc } from './StormRow';
 import { StrengthChart } from './StrengthChart';
+
+/** Advisories come at least every six hours. */
+const ADVISORY_OVERDUE_MS = 7 * HOUR_MS;
 
 const degrees = (value: number, [positive, negative]: string) =>
   `${Math.abs(value).toFixed(1)}°${value < 0 ? negative : positive}`;
@@ -87,12 +91,16 @@ function Advisory({ storm }: { storm: Storm }) {
 
 export function StormScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
+  const nowMs = useNow();
   return (
     <HazardScreen<StormDetail> id={id} noun="Storm" query={useStorm(id)} titleOf={stormTitle}>
       {(storm) => (
         <>
           {!storm.active && (
             <Notice tone="neutral" message="Advisories for this storm have ended. This was its last state." />
+          )}
+          {storm.active && nowMs - Date.parse(storm.updatedAt) > ADVISORY_OVERDUE_MS && (
+            <Notice tone="warning" message="A newer advisory is overdue, so this may be outdated." />
           )}
           <Columns
             first={

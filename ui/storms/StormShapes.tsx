@@ -45,7 +45,11 @@ const dots = (name: string, size: number, colors: MapColors): MapLayer => ({
 
 const layersIn = (colors: MapColors) => ({
   lines: [
-    { ...part('cone'), type: 'fill', paint: { 'fill-color': colors.ink, 'fill-opacity': 0.14 } },
+    {
+      ...part('cone'),
+      type: 'fill',
+      paint: { 'fill-color': colors.ink, 'fill-opacity': 0.14, 'fill-antialias': false },
+    },
     line('cone-edge', { 'line-color': colors.ink, 'line-width': 1, 'line-opacity': 0.7 }),
     line('warning', { 'line-color': ['get', 'color'], 'line-width': 5 }),
     line('past', { 'line-color': colors.ink, 'line-width': 1.5, 'line-opacity': 0.7 }),
@@ -54,7 +58,7 @@ const layersIn = (colors: MapColors) => ({
   marks: [
     dots('past-point', 2.5, colors),
     dots('forecast-point', 5, colors),
-    nameLayer('storm-times', colors, { size: 11, offset: 0.9 }),
+    { ...nameLayer('storm-times', colors, { size: 11, offset: 1 }), minzoom: 2.2 },
   ],
 });
 

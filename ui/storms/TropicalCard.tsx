@@ -1,4 +1,5 @@
 import { HurricaneIcon } from 'phosphor-react-native/src/icons/Hurricane';
+import { compassWord } from '@/core/format/compass';
 import { DASH, formatQuantity } from '@/core/format/quantity';
 import { describeApproach, describeCourse, stormsFrom, type Nearness } from '@/core/storms/nearness';
 import { COVERED_OCEANS, shortRank, uncoveredWaters } from '@/core/storms/words';
@@ -38,8 +39,8 @@ function Compact({ place, outlook: { timeZone, units }, nearest }: PlaceWeather 
   return (
     <Tile
       value={formatQuantity('distance', nearest.distanceKm, units)}
-      caption={`${nearest.storm.name}, ${shortRank(nearest.storm).toLowerCase()}`}
-      note={describeCourse(nearest, timeZone, units)}
+      caption={nearest.storm.name}
+      note={`${shortRank(nearest.storm)}. ${describeCourse(nearest, timeZone, units)}.`}
     />
   );
 }
@@ -59,15 +60,18 @@ function Body({ place, outlook, level }: CardProps) {
           return <Summary value="No active storms" sentence={`Petrel follows ${COVERED_OCEANS}.`} />;
         return (
           <>
+            <Summary
+              value={formatQuantity('distance', nearest.distanceKm, outlook.units)}
+              caption={`${nearest.storm.name}, to the ${compassWord(nearest.bearingDeg)}`}
+              sentence={`${describeApproach(nearest, outlook.timeZone, outlook.units)}.`}
+            />
             {waters && <Sentence>{gapSentence(waters)}</Sentence>}
             {level === 'expanded' && nearest.storm.forecastTrack.length > 0 && (
-              <>
-                <Sentence>{`${nearest.storm.name}’s forecast strength and category`}</Sentence>
-                <StrengthChart storm={nearest.storm} />
-              </>
+              <StrengthChart storm={nearest.storm} />
             )}
             <CardRows>
-              {shown.map((nearness) => (
+              <StormRow storm={nearest.storm} />
+              {shown.slice(1).map((nearness) => (
                 <NearnessRow key={nearness.storm.id} nearness={nearness} outlook={outlook} />
               ))}
             </CardRows>
@@ -112,7 +116,7 @@ function Detail({ place, outlook }: PlaceWeather) {
 export const tropicalCard: CardDefinition = {
   title: 'Tropical',
   icon: HurricaneIcon,
-  heights: { compact: 150, standard: 160, expanded: 390 },
+  heights: { compact: 150, standard: 200, expanded: 390 },
   Body,
   detail: { View: Detail },
 };

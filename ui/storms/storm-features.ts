@@ -1,12 +1,15 @@
 import type { Feature } from 'geojson';
+import { kmBetween, type Coordinates } from '@/core/geo';
 import { boundsOf, type Bounds, type LonLat } from '@/core/shapes';
 import { COASTAL_WARNING_KINDS, type Storm, type TrackPoint } from '@/core/storms/storm';
 import { trackAhead } from '@/core/storms/track';
+import { DAY_MS } from '@/core/time';
 import { cutAtDateLine, unwrapPath } from '@/core/tracking/date-line';
 import { coastalWarningColors, stormColors } from '@/theme/hazards';
 import { feature, pointFeature, toLonLat } from '@/ui/tracking/features';
 
-const LEAST_VIEW_DEG = 4;
+const LEAST_VIEW_DEG = 3;
+const NEIGHBOUR_KM = 2000;
 
 /** A cone's edge, less the seam where it was cut at the date line. */
 function withoutSeam(ring: LonLat[]): LonLat[][] {
@@ -26,6 +29,13 @@ export function stormFeatures(storm: Storm, sayTime: (timeMs: number) => string)
   const dot = (part: string, point: TrackPoint, more = {}) =>
     pointFeature(point, { id, part, color: stormColors(point).fill, ...more });
 
+  /** One point a day has its time beside it, but none so early that the storm's own mark would hide it. */
+  function labelOf({ time }: TrackPoint) {
+    const [timeMs, endMs] = [Date.parse(time), Date.parse(forecastTrack.at(-1)?.time ?? time)];
+    const isLabelled = (endMs - timeMs) % DAY_MS === 0 && timeMs - Date.parse(storm.updatedAt) >= DAY_MS;
+    return isLabelled ? { name: sayTime(timeMs) } : {};
+  }
+
   const past = [
     lines('past', cutAtDateLine([...pastTrack, storm].map(toLonLat))),
     ...pastTrack.map((point) => dot('past-point', point)),
@@ -43,17 +53,21 @@ export function stormFeatures(storm: Storm, sayTime: (timeMs: number) => string)
       .reverse()
       .map(({ kind, coast }) => lines('warning', coast, coastalWarningColors[kind])),
     lines('forecast', cutAtDateLine(trackAhead(storm).map(toLonLat))),
-    ...forecastTrack.map((point) => dot('forecast-point', point, { name: sayTime(Date.parse(point.time)) })),
+    ...forecastTrack.map((point) => dot('forecast-point', point, labelOf(point))),
   ];
 }
 
-/** Around the storms and their cones. Across the date line it runs past ±180. */
-export function stormBounds(storms: Storm[]): Bounds {
-  const positions = storms.flatMap(({ lon, lat, forecastTrack, cone }): LonLat[] => [
+/** Around a storm, its cone and the nearest place. Across the date line it runs past ±180. */
+export function stormBounds(storm: Storm, places: Coordinates[]): Bounds {
+  const { lon, lat, forecastTrack, cone } = storm;
+  const neighbours = places
+    .filter((place) => kmBetween(place, storm) <= NEIGHBOUR_KM)
+    .sort((a, b) => kmBetween(a, storm) - kmBetween(b, storm));
+  const positions: LonLat[] = [
     [lon - LEAST_VIEW_DEG, lat - LEAST_VIEW_DEG],
     [lon + LEAST_VIEW_DEG, lat + LEAST_VIEW_DEG],
-    ...forecastTrack.map(toLonLat),
+    ...[...forecastTrack, ...neighbours.slice(0, 1)].map(toLonLat),
     ...(cone?.coordinates.flat(2) ?? []),
-  ]);
-  return boundsOf(unwrapPath(positions, 0));
+  ];
+  return boundsOf(unwrapPath(positions, lon));
 }

@@ -1,5 +1,6 @@
 import { formatTime } from '@/core/format/time';
-import { waterAt } from '@/core/tides/curve';
+import { lerp } from '@/core/numbers';
+import { waterAt, type TidePoint } from '@/core/tides/curve';
 import { nightsIn, spanOf, turnsWithin } from '@/core/tides/days';
 import type { TideDay } from '@/core/tides/prediction';
 import { turnName } from '@/core/tides/words';
@@ -17,6 +18,12 @@ interface TideChartProps {
   cursor?: boolean;
   /** One of a week's charts: on the week's scale, and with its times written below it instead. */
   inWeek?: boolean;
+}
+
+/** A height that leaves the lowest tide's label room beneath it. */
+function roomUnder(turns: TidePoint[]): number[] {
+  const heights = turns.map(({ heightM }) => heightM);
+  return heights.length < 2 ? [] : [lerp(Math.min(...heights), Math.max(...heights), -0.22)];
 }
 
 /** A day's curve on the station's clock, over its night and daylight. */
@@ -42,7 +49,7 @@ export function TideChart({ tides, day, inWeek, cursor = true, ...chart }: TideC
       timeZone={station.timeZone}
       nowMs={useNow()}
       nights={nightsIn(days)}
-      axisIncludes={inWeek ? heights.map(({ value }) => value) : undefined}
+      axisIncludes={inWeek ? heights.map(({ value }) => value) : roomUnder(turns)}
       series={[
         {
           name: curveEstimated ? 'Estimated height' : 'Height',

@@ -1,5 +1,3 @@
-import { ArrowDownIcon } from 'phosphor-react-native/src/icons/ArrowDown';
-import { ArrowUpIcon } from 'phosphor-react-native/src/icons/ArrowUp';
 import { formatQuantity } from '@/core/format/quantity';
 import { formatTime } from '@/core/format/time';
 import { turnsAfter, waterAt } from '@/core/tides/curve';
@@ -10,15 +8,16 @@ import { useNow } from '@/state/now';
 import type { Tides } from '@/state/tides';
 import { Summary, Tile } from '@/ui/cards/Summary';
 import { Table } from '@/ui/detail/Table';
-import { Icon } from '@/ui/primitives/Icon';
+import { TideSpark } from './TideSpark';
 
 /** The water now, and what it does next. */
 export function WaterNow({
   tides: { points, station, curveEstimated },
-  compact,
+  compactWidth,
 }: {
   tides: Tides;
-  compact?: boolean;
+  /** Makes it a compact card's tile of this width. */
+  compactWidth?: number;
 }) {
   const units = useUnits();
   const nowMs = useNow();
@@ -32,7 +31,12 @@ export function WaterNow({
       ? (water.rising ? 'Rising' : 'Falling') + (curveEstimated ? ', estimated' : '')
       : undefined,
   };
-  if (compact) return <Tile {...figure} note={next} />;
+  if (compactWidth)
+    return (
+      <Tile {...figure} note={next}>
+        <TideSpark points={points} width={compactWidth} />
+      </Tile>
+    );
   return (
     <Summary
       {...figure}
@@ -49,14 +53,7 @@ export function TodayTable({ tides: { points, station, today } }: { tides: Tides
     return {
       key: String(turn.timeMs),
       title: turnName(turn),
-      picture: (
-        <Icon
-          icon={turn.type === 'H' ? ArrowUpIcon : ArrowDownIcon}
-          size={15}
-          weight="bold"
-          tone={turn.type === 'H' ? 'rainText' : 'muted'}
-        />
-      ),
+      picture: null,
       cells: [time, height.text],
       spoken: `${turnName(turn)} tide, ${time}, ${height.spoken}`,
     };

@@ -40,7 +40,7 @@ function DayCard({ tides, day }: { tides: Tides; day: TideDay }) {
           </View>
         </View>
       </View>
-      <TideChart inWeek tides={tides} day={day} height={104} label={`Tide height, ${name}`} />
+      <TideChart inWeek tides={tides} day={day} height={136} label={`Tide height, ${name}`} />
       <View style={styles.turns}>
         {turnsWithin(points, spanOf(day)).map((turn) => {
           const time = formatTime(turn.timeMs, station.timeZone, units);

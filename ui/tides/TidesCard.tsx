@@ -11,7 +11,7 @@ import { openTides } from './links';
 import { TideChart } from './TideChart';
 import { TodayTable, WaterNow } from './TideToday';
 
-function Body({ place, outlook: { units }, level }: CardProps) {
+function Body({ place, outlook: { units }, level, width }: CardProps) {
   const state = useTides(place);
   if (state.status === 'loading') return <Skeleton height={level === 'compact' ? 72 : 120} />;
   if (state.status !== 'ready') {
@@ -20,7 +20,7 @@ function Body({ place, outlook: { units }, level }: CardProps) {
   }
 
   const { tides } = state;
-  if (level === 'compact') return <WaterNow compact tides={tides} />;
+  if (level === 'compact') return <WaterNow compactWidth={width} tides={tides} />;
   const isExpanded = level === 'expanded';
   const distance = formatQuantity('distance', kmBetween(place, tides.station), units).text;
   return (
@@ -30,7 +30,7 @@ function Body({ place, outlook: { units }, level }: CardProps) {
         tides={tides}
         day={tides.today}
         label="Today’s tide height"
-        height={isExpanded ? 180 : 136}
+        height={isExpanded ? 190 : 150}
         cursor={isExpanded}
       />
       <Text variant="caption">

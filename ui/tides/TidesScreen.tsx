@@ -5,7 +5,6 @@ import { useState } from 'react';
 import { formatQuantity } from '@/core/format/quantity';
 import { kmBetween } from '@/core/geo';
 import type { Place } from '@/core/places/place';
-import { datumName } from '@/core/tides/prediction';
 import { noStationSentence } from '@/core/tides/words';
 import { useUnits } from '@/state/layout';
 import { useCanUse } from '@/state/premium';
@@ -21,17 +20,13 @@ import { EmptyState, ErrorState, LoadingState } from '@/ui/primitives/States';
 import { Text } from '@/ui/primitives/Text';
 import { openStations, useLinkedPlace } from './links';
 import { TideChart } from './TideChart';
+import { TideNotes } from './TideNotes';
 import { TodayTable, WaterNow } from './TideToday';
 import { TideWeek } from './TideWeek';
 
 function Predictions({ tides }: { tides: Tides }) {
   const [range, setRange] = useState<'today' | 'week'>('today');
   const hasWeek = useCanUse('tide-week');
-  const notes = [
-    `Heights are above ${datumName(tides.datum)}, and times are the station’s own.`,
-    tides.curveEstimated && 'Only highs and lows are predicted here; the curve between them is estimated.',
-    'Wind and storms change the real level. Not for navigation.',
-  ];
   return (
     <>
       <PillSwitcher<typeof range>
@@ -59,12 +54,7 @@ function Predictions({ tides }: { tides: Tides }) {
           <Lock feature="tide-week" />
         </Card>
       )}
-      <Text variant="caption" align="center">
-        {notes.filter(Boolean).join(' ')}
-      </Text>
-      <Text variant="caption" align="center">
-        {tides.credit}
-      </Text>
+      <TideNotes table={tides} />
     </>
   );
 }

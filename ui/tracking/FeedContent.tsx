@@ -11,7 +11,7 @@ import { useFeedWarning, type FeedQuery } from './feed-status';
 interface FeedContentProps<Data> {
   /** Such as "Fire reports". */
   subject: string;
-  query: FeedQuery<Data> & { refetch(): unknown };
+  query: FeedQuery<Data>;
   compact?: boolean;
   children(data: NonNullable<Data>): ReactNode;
 }

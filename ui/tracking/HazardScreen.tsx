@@ -1,4 +1,3 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { BinocularsIcon } from 'phosphor-react-native/src/icons/Binoculars';
 import type { ReactNode } from 'react';
@@ -11,13 +10,14 @@ import { Button } from '@/ui/primitives/Button';
 import { Screen } from '@/ui/primitives/Screen';
 import { EmptyState, ErrorState, LoadingState } from '@/ui/primitives/States';
 import { Text } from '@/ui/primitives/Text';
+import type { FeedQuery } from './feed-status';
 import { FeedContent } from './FeedContent';
 import { TrackControls } from './TrackControls';
 
 interface HazardScreenProps<Detail> {
   id: string;
   noun: 'Storm' | 'Fire';
-  query: UseQueryResult<Detail>;
+  query: FeedQuery<Detail> & { error: unknown };
   titleOf(detail: Detail): string;
   children(detail: Detail): ReactNode;
 }
@@ -68,7 +68,7 @@ export function HazardScreen<Detail extends Hazard & { checkedAt: string; credit
       {!isUnknown && query.isError && (
         <ErrorState title={`This ${thing} couldn’t be loaded`} onRetry={query.refetch} />
       )}
-      {query.isPending && <LoadingState label={`Loading the ${thing}`} />}
+      {!query.isError && <LoadingState label={`Loading the ${thing}`} />}
     </Screen>
   );
 }

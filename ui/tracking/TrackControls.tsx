@@ -89,7 +89,7 @@ export function TrackControls({ hazard }: { hazard: Hazard }) {
       <RowGroup>
         <ToggleRow
           title="Track"
-          detail="Keep it at hand in Search"
+          detail="List it in Search and set its alerts"
           icon={CrosshairIcon}
           value={Boolean(item)}
           onChange={toggle}

@@ -7,9 +7,10 @@ import type { OverlayProps } from '@/ui/map/overlay';
 /** Longer than the slowest feed takes between two readings. */
 const OVERDUE_AFTER_MS = 30 * MINUTE_MS;
 
-export interface FeedQuery<Data = object> {
+export interface FeedQuery<Data = unknown> {
   data: (Data & { checkedAt: string }) | undefined;
   isError: boolean;
+  refetch(): unknown;
 }
 
 /** What to say when a feed is missing or behind, so that an outage never looks calm. Null while all is well. */

@@ -36,10 +36,12 @@ export function formatQuantity(
   };
 }
 
-function writeNumber(value: number, { decimals, wholeFrom = Infinity, showsTrace }: DisplayUnit): string {
+function writeNumber(
+  value: number,
+  { decimals, wholeFrom = Infinity, showsTrace, ungrouped }: DisplayUnit,
+): string {
   const rounded = roundTo(value, decimals);
   if (showsTrace && rounded === 0) return value > 0 ? `<${(10 ** -decimals).toFixed(decimals)}` : '0';
   const digits = Math.abs(rounded) >= wholeFrom ? roundTo(value).toFixed(0) : rounded.toFixed(decimals);
-  // Four digits stay ungrouped, as a pressure of 1015 mb is always written.
-  return Math.abs(rounded) < 10_000 ? digits : digits.replace(/\B(?=(\d{3})+(?!\d))/g, ',');
+  return ungrouped ? digits : digits.replace(/\B(?=(\d{3})+(?!\d))/g, ',');
 }

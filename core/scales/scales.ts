@@ -36,10 +36,12 @@ export const SCALES = {
     [48, '#8C2160'],
   ]),
   rain: falling([
-    [0.1, '#8FD3F096', 'Light'],
-    [0.8, '#45B1E2DC'],
+    [0.1, '#6CC4EB8C', 'Light'],
+    [0.8, '#38A8DDDC'],
     [2.5, '#1C7FC4F5', 'Moderate'],
-    [5, '#2657B0'],
+    [5, '#2B6FD6'],
+    // Blue would pass through grey on its way to yellow, so here the scale steps.
+    [7.55, '#3D5FE0'],
     [7.6, '#F2CE3E', 'Heavy'],
     [16, '#F08C2B'],
     [30, '#DB3B36', 'Intense'],
@@ -72,8 +74,8 @@ export const SCALES = {
   ]),
   /** The US EPA's own colours. */
   aqi: categories([
-    epaStop(0, '#00E400'),
-    epaStop(1, '#FFFF00'),
+    epaStop(0, '#00E40059'),
+    epaStop(1, '#FFFF00A6'),
     epaStop(2, '#FF7E00'),
     epaStop(3, '#FF0000'),
     epaStop(4, '#8F3F97'),

@@ -15,6 +15,8 @@ export interface DisplayUnit {
   wholeFrom?: number;
   /** A positive amount too small to show reads "<0.01", never "0". */
   showsTrace?: boolean;
+  /** Written without a thousands separator, as 1015 mb is. */
+  ungrouped?: boolean;
 }
 
 /** In `spoken`, "(s)" marks the plural's ending. */
@@ -45,7 +47,7 @@ const WIND = {
   kn: unit('kn', 'knot(s)', { factor: 1 / 1.852 }),
 };
 const PRESSURE = {
-  mb: unit('mb', 'millibar(s)'),
+  mb: unit('mb', 'millibar(s)', { ungrouped: true }),
   inHg: unit('inHg', 'inch(es) of mercury', { factor: 0.02953, decimals: 2 }),
 };
 const DISTANCE = {
@@ -77,7 +79,7 @@ const AREA = {
   mi: unit('acres', 'acre(s)', { showsTrace: true }),
 };
 const PERCENT = unit('%', 'percent', { suffix: '%' });
-const ANGLE = unit('°', 'degree(s)', { suffix: '°' });
+const ANGLE = unit('degrees', 'degree(s)', { suffix: '°' });
 const INDEX = unit('', '');
 const CONCENTRATION = unit('µg/m³', 'microgram(s) per cubic meter');
 

@@ -24,10 +24,8 @@ function useDrawnDepth(fullDepth: number): number {
   const [depth, setDepth] = useState(Math.max(0, useWindowDimensions().height - ABOVE_CARDS));
   useEffect(() => {
     if (depth === Infinity) return;
-    const next = depth + DRAWN_AT_A_TIME;
-    const frame = requestAnimationFrame(() =>
-      startTransition(() => setDepth(next < fullDepth ? next : Infinity)),
-    );
+    const next = depth < fullDepth ? depth + DRAWN_AT_A_TIME : Infinity;
+    const frame = requestAnimationFrame(() => startTransition(() => setDepth(next)));
     return () => cancelAnimationFrame(frame);
   }, [depth, fullDepth]);
   return depth;
@@ -57,7 +55,7 @@ export function CardGrid({ cards, width, watched, ...weather }: CardGridProps) {
             <Animated.View
               key={card.type}
               ref={card.type === watched?.type ? watched.ref : undefined}
-              layout={toNewPlace}
+              layout={drawnDepth === Infinity ? toNewPlace : undefined}
               style={paired ? styles.half : styles.whole}
             >
               {top <= drawnDepth ? (

@@ -4,7 +4,7 @@ import type { TopicId } from '@/core/cards/topics';
 import type { CardOptions, DetailLevel } from '@/core/layout/layout';
 import type { Place } from '@/core/places/place';
 import type { PremiumFeature } from '@/core/premium/features';
-import type { DetailRange } from '@/ui/detail/links';
+import type { DetailRange } from '@/ui/detail/ranges';
 import type { IconShape } from '@/ui/primitives/Icon';
 
 export interface PlaceWeather {

@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clamp } from '@/core/numbers';
 import { useUnits } from '@/state/layout';
 import { CursorMark } from './CursorMark';
-import { barMs, pointsWithin, type LaidOutChart } from './geometry';
+import { pointsWithin, type LaidOutChart } from './geometry';
 import { readChart } from './reading';
 
 const STEPS: Record<string, number> = { increment: 1, decrement: -1, ArrowRight: 1, ArrowLeft: -1 };
@@ -21,10 +21,10 @@ export function Cursor({ chart, geometry, label }: LaidOutChart & { label: strin
 
   const { stops, restingIndex, gesture } = useMemo(() => {
     const [main] = chart.series;
-    const toMiddleMs = barMs(main) / 2;
+
     const stops = pointsWithin(chart, main).map(({ timeMs }) => ({
       timeMs,
-      x: geometry.x(timeMs + toMiddleMs),
+      x: geometry.x(timeMs + geometry.toMiddleMs),
     }));
     function nearest(x: number) {
       const distances = stops.map((stop) => Math.abs(stop.x - x));

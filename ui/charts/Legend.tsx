@@ -33,7 +33,9 @@ function Swatch({ chart, series }: { chart: Chart; series: ChartSeries }) {
   );
   if (series.shape === 'bars') return <Rect x={3} width={8} height={10} rx={2} fill={color} />;
   const stroke =
-    series.shape === 'dashed' ? { strokeWidth: 1.5, strokeDasharray: '3 4' } : { strokeWidth: 3 };
+    series.shape === 'dashed'
+      ? { strokeWidth: 1.5, strokeDasharray: '3 4' }
+      : { strokeWidth: series.shape === 'wash' ? 1.25 : 3 };
   return <Line x1={2} x2={12} y1={5} y2={5} stroke={color} strokeLinecap="round" {...stroke} />;
 }
 

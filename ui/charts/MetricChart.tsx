@@ -9,7 +9,7 @@ import {
   spanOfDay,
   type TimelineHour,
 } from '@/core/cards/timeline';
-import type { MetricId } from '@/core/forecast/metrics';
+import { METRICS, type MetricId } from '@/core/forecast/metrics';
 import { hoursOf } from '@/core/forecast/timeline';
 
 import { DAY_MS } from '@/core/time';
@@ -31,7 +31,7 @@ function toSeries(hours: TimelineHour[], metric: MetricId, leads: boolean, palet
       value: hour[metric],
       ...(metric === 'precipMm' && hour.snowMm ? { color: palette.snow, colorMeans: 'Falling as snow' } : {}),
     })),
-    shape: !leads ? 'dashed' : bars ? 'bars' : 'area',
+    shape: leads ? (bars ? 'bars' : 'area') : metric === 'popPct' ? 'wash' : 'dashed',
     color: (leads && scale) || palette[PLAIN_COLORS[metric] ?? 'muted'],
   };
 }
@@ -82,11 +82,11 @@ export function MetricChart({
   ...rest
 }: MetricChartProps) {
   const { palette } = useTheme();
-  const { label, axisIncludes, axisSpan } = METRIC_DISPLAY[lead];
+  const { axisIncludes, axisSpan } = METRIC_DISPLAY[lead];
   const startsEarlier = span.fromMs < spanAround(outlook.nowMs, 0, 0).fromMs;
   return (
     <TimeChart
-      label={`${label} chart`}
+      label={`${METRICS[lead].name} chart`}
       series={[
         toSeries(hours, lead, true, palette),
         ...others.map((other) => toSeries(hours, other, false, palette)),

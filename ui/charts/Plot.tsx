@@ -43,11 +43,14 @@ function Mark({ chart, geometry: { size, plot, x, y }, mark }: LaidOutChart & { 
 /** The still part of a chart, which the cursor never redraws. */
 export function Plot({ chart, geometry }: LaidOutChart) {
   const { palette } = useTheme();
-  const { size, plot, x, y } = geometry;
+  const { size, plot, x, y, toMiddleMs } = geometry;
   const { fromMs, toMs, nowMs } = chart;
   const isShown = ({ timeMs }: { timeMs: number }) => timeMs >= fromMs && timeMs <= toMs;
+  const backToFront = [...chart.series].sort(
+    (one, other) => Number(other.shape === 'wash') - Number(one.shape === 'wash'),
+  );
   const bandPath = area<SpreadPoint>()
-    .x(({ timeMs }) => x(timeMs))
+    .x(({ timeMs }) => x(timeMs + toMiddleMs))
     .y0(({ low }) => y(low))
     .y1(({ high }) => y(high))
     .curve(curveMonotoneX)(chart.band?.filter(isShown) ?? []);
@@ -56,7 +59,7 @@ export function Plot({ chart, geometry }: LaidOutChart) {
     <Svg width={size.width} height={size.height}>
       <Backdrop chart={chart} geometry={geometry} />
       {bandPath && <Path testID="chart-spread" d={bandPath} fill={palette.outline} opacity={BAND_OPACITY} />}
-      {chart.series.map((series) => (
+      {backToFront.map((series) => (
         <SeriesShape key={series.name} chart={chart} geometry={geometry} series={series} />
       ))}
       {chart.highlights?.map((span, index) => (
@@ -77,7 +80,7 @@ export function Plot({ chart, geometry }: LaidOutChart) {
             width={x(nowMs) - plot.left + 2}
             height={plot.bottom + 3}
             fill={palette.card}
-            opacity={0.42}
+            opacity={nowMs - fromMs > toMs - nowMs ? 0.2 : 0.42}
           />
           <Line x1={x(nowMs)} x2={x(nowMs)} y1={plot.top} y2={plot.bottom} stroke={palette.outline} />
           <Circle cx={x(nowMs)} cy={plot.top} r={2.5} fill={palette.outline} />

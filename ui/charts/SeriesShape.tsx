@@ -41,17 +41,16 @@ function Bars({ chart, geometry: { x, yOf, plot }, series }: ShapeProps) {
     });
 }
 
-function Curve({ chart, geometry: { x, yOf, plot, axis }, series }: ShapeProps) {
+function Curve({ chart, geometry: { x, yOf, plot, axis, toMiddleMs }, series }: ShapeProps) {
   const id = useId();
   const y = yOf(series);
-  // Over bars, a line passes through their middles.
-  const shiftMs = barMs(chart.series[0]) / 2;
-  const points = pointsWithin(chart, series).filter(({ timeMs }) => timeMs + shiftMs <= chart.toMs);
-  const pointX = ({ timeMs }: TimedValue) => x(timeMs + shiftMs);
+
+  const points = pointsWithin(chart, series).filter(({ timeMs }) => timeMs + toMiddleMs <= chart.toMs);
+  const pointX = ({ timeMs }: TimedValue) => x(timeMs + toMiddleMs);
   const pointY = ({ value }: TimedValue) => y(value ?? NaN);
   const [low, high] = hasOwnAxis(series, chart) ? [0, 100] : [axis.low, axis.high];
   const paint = typeof series.color === 'string' ? series.color : `url(#${id})`;
-  const isDashed = series.shape === 'dashed';
+  const [isDashed, isWash] = [series.shape === 'dashed', series.shape === 'wash'];
 
   const gradient = (gradientId: string, opacityAt: (offset: number) => number) => (
     <LinearGradient
@@ -80,17 +79,19 @@ function Curve({ chart, geometry: { x, yOf, plot, axis }, series }: ShapeProps) 
         {series.shape === 'area' &&
           gradient(`${id}fill`, (offset) => lerp(0.03, chart.band?.length ? 0.2 : 0.42, offset))}
       </Defs>
-      {series.shape === 'area' && (
+      {(series.shape === 'area' || isWash) && (
         <Path
           d={area(pointX, plot.bottom, pointY).defined(isKnown).curve(curveMonotoneX)(points) ?? ''}
-          fill={`url(#${id}fill)`}
+          fill={isWash ? paint : `url(#${id}fill)`}
+          fillOpacity={isWash ? 0.1 : 1}
         />
       )}
       <Path
         d={line(pointX, pointY).defined(isKnown).curve(curveMonotoneX)(points) ?? ''}
         fill="none"
         stroke={paint}
-        strokeWidth={isDashed ? 1.5 : 2.75}
+        strokeWidth={isDashed || isWash ? 1.5 : 2.75}
+        strokeOpacity={isWash ? 0.55 : 1}
         strokeDasharray={isDashed ? '3 4' : undefined}
         strokeLinecap="round"
         strokeLinejoin="round"

@@ -14,8 +14,8 @@ export interface ChartSeries {
   quantity: Quantity;
   /** In base units and in order of time. A null breaks the line. */
   points: ChartPoint[];
-  /** A bar covers the time from its point to the next. */
-  shape: 'line' | 'area' | 'dashed' | 'bars';
+  /** A bar covers the time from its point to the next. A wash lies faintly behind the rest. */
+  shape: 'line' | 'area' | 'dashed' | 'wash' | 'bars';
   color: string | ColorScale;
 }
 

@@ -71,7 +71,8 @@ export function layOutChart(chart: Chart, units: Units, { width, height, fontSiz
     axis: { low, high, levels, hasPercentAxis },
     times: timeTicks(chart, chart.timeZone, units, (right - left) / (fontSize * 4.2)),
     x: (timeMs: number) => lerp(left, right, clamp((timeMs - fromMs) / (toMs - fromMs), 0, 1)),
-    timeAt: (x: number) => lerp(fromMs, toMs, (x - left) / (right - left)),
+    /** Over bars, lines and the cursor pass through their middles. */
+    toMiddleMs: barMs(chart.series[0]) / 2,
     y,
     percentY,
     yOf: (series: ChartSeries) => (hasOwnAxis(series, chart) ? percentY : y),

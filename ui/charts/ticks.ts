@@ -60,7 +60,8 @@ export function timeTicks(
   const midnightMs = midnightBefore(fromMs, zone);
   for (let timeMs = midnightMs; timeMs <= toMs; timeMs += Math.min(stepMinutes * MINUTE_MS, HOUR_MS)) {
     const { date, hour, minute } = localTime(timeMs, zone);
-    if (byDay && hour === 0) {
+    // Where the clocks change at midnight, a day can start at one o'clock.
+    if (byDay && date !== localDate(timeMs - HOUR_MS, zone)) {
       ticks.push({
         timeMs,
         labelMs: timeMs + DAY_MS / 2,

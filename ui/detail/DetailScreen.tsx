@@ -7,8 +7,9 @@ import { CARDS } from '@/ui/cards/registry';
 import { NotFoundScreen } from '@/ui/chrome/NotFoundScreen';
 import { Card } from '@/ui/primitives/Card';
 import { Lock } from '@/ui/primitives/Lock';
+import { RANGES } from './ranges';
 import { TopicPills } from './TopicPills';
-import { RANGES, TopicView } from './TopicView';
+import { TopicView } from './TopicView';
 import { WeatherScreen } from './WeatherScreen';
 
 function CardsOwnDetail({ card: { title, premium, detail } }: { card: CardDefinition }) {

@@ -1,7 +1,8 @@
 import { useRef } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { GUTTER } from '@/theme/metrics';
-import { Pill, type PillOption } from '@/ui/primitives/PillSwitcher';
+import { useIsWide } from '@/ui/primitives/layout';
+import { Pill, PillSwitcher, type PillOption } from '@/ui/primitives/PillSwitcher';
 import { useTheme } from '@/ui/primitives/theme';
 
 /** How far from the edge the chosen pill may start: in view even on a small phone. */
@@ -14,15 +15,13 @@ interface PillStripProps<Value> {
   onChange(value: Value): void;
 }
 
-/** Pills that run from edge to edge, and open with the chosen one in view. */
-export function PillStrip<Value extends string>({
-  label,
-  options,
-  value: chosen,
-  onChange,
-}: PillStripProps<Value>) {
+/** Pills that run from edge to edge, and open with the chosen one in view. A wide screen shows them all. */
+export function PillStrip<Value extends string>(props: PillStripProps<Value>) {
+  const { label, options, value: chosen, onChange } = props;
   const { isLargeText } = useTheme();
   const scroller = useRef<ScrollView>(null);
+  if (useIsWide()) return <PillSwitcher {...props} />;
+
   const reveal = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
     scroller.current?.scrollTo({
       x: Math.max(0, layout.x - (isLargeText ? GUTTER : LEAD_IN)),

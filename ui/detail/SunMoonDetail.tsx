@@ -9,6 +9,7 @@ import { SunToday } from '@/ui/cards/SunToday';
 import { Card, CardLabel } from '@/ui/primitives/Card';
 import { Notice } from '@/ui/primitives/Notice';
 import { Text } from '@/ui/primitives/Text';
+import { SkyHeightChart } from './SkyHeightChart';
 import { Table, type TableRow } from './Table';
 
 type Columns = Record<string, (day: Day) => string>;
@@ -57,6 +58,10 @@ export function SunMoonDetail({ outlook }: PlaceWeather) {
       <Card>
         <SunToday outlook={outlook} day={today} />
         <Facts facts={sunFacts(outlook, today)} />
+      </Card>
+      <Card>
+        <CardLabel title="Height in the sky" />
+        <SkyHeightChart outlook={outlook} />
       </Card>
       {week('The sun this week', sunColumns)}
       <Card>

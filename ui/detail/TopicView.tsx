@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { pastSentence } from '@/core/cards/certainty';
-import { hoursOfSource, hoursWithin, pastHours, spanAround, spanOfWeek } from '@/core/cards/timeline';
+import { hoursOfSource, hoursWithin, pastHours } from '@/core/cards/timeline';
 import { TOPICS, type TopicId } from '@/core/cards/topics';
-import { HISTORY_HOURS } from '@/core/forecast/history';
 import { hoursFrom } from '@/core/forecast/timeline';
 import { useHistory, useSourceSeries } from '@/state/forecast-extras';
 import type { PlaceWeather } from '@/ui/cards/definition';
@@ -12,25 +11,18 @@ import { Summary } from '@/ui/cards/Summary';
 import { Button } from '@/ui/primitives/Button';
 import { Card, CardLabel, Divider } from '@/ui/primitives/Card';
 import { Notice } from '@/ui/primitives/Notice';
-import { PillSwitcher, type PillOption } from '@/ui/primitives/PillSwitcher';
+import { PillSwitcher } from '@/ui/primitives/PillSwitcher';
 import { Text } from '@/ui/primitives/Text';
 import { RuleFromDetail } from '@/ui/rules/RuleFromDetail';
-import { openDay, openSources, type DetailRange } from './links';
+import { openDay, openSources } from './links';
 import { PillStrip } from './PillStrip';
+import { RANGES, spanOfRange, type DetailRange } from './ranges';
 import { SourceList } from './SourceList';
 import { DayTable, HourTable } from './tables';
 import { TopicChart } from './TopicChart';
 import { Columns } from './WeatherScreen';
 
-export const RANGES: PillOption<DetailRange>[] = [
-  { value: 'past', label: 'Past 48 h' },
-  { value: 'day', label: '24 hours' },
-  { value: 'week', label: '7 days' },
-];
-
 const BLEND = { value: 'blend', label: 'Petrel’s blend' };
-/** A little of the other side of now, so that a chart shows where the line comes from or goes. */
-const CONTEXT_HOURS = 3;
 
 interface TopicViewProps extends PlaceWeather {
   id: TopicId;
@@ -64,11 +56,7 @@ export function TopicView({ id, range, onRangeChange, ...weather }: TopicViewPro
   const past = pastHours(snapshot, history.data, nowMs);
   const blended = hoursFrom(snapshot, nowMs, Infinity);
   const ahead = source && sourceSeries ? hoursOfSource(blended, sourceSeries, source.id) : blended;
-  const span = {
-    past: spanAround(nowMs, HISTORY_HOURS, 2 * CONTEXT_HOURS),
-    day: spanAround(nowMs, CONTEXT_HOURS, 24),
-    week: spanOfWeek(outlook.daily, nowMs),
-  }[range];
+  const span = spanOfRange(range, outlook);
   const tabled = isPast ? past.filter((hour) => hour[lead] !== null).reverse() : hoursWithin(ahead, span);
 
   const overview = (

@@ -2,8 +2,7 @@ import { router } from 'expo-router';
 import type { TopicId } from '@/core/cards/topics';
 import type { CardType } from '@/core/layout/layout';
 import type { Place } from '@/core/places/place';
-
-export type DetailRange = 'past' | 'day' | 'week';
+import type { DetailRange } from './ranges';
 
 /** A topic's charts, or the view that a card brings. */
 export const openDetail = (place: Place, subject: TopicId | CardType, range: DetailRange = 'day'): void =>

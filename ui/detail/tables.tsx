@@ -38,7 +38,7 @@ export function HourTable({ outlook, hours, ...table }: TableOf & { hours: Timel
     return {
       key: hour.time,
       title: formatHour(hour.timeMs, timeZone, units),
-      note: bases.size > 1 ? 'Partly modelled' : [...bases][0],
+      note: bases.has('Modelled') ? (bases.size > 1 ? 'Partly modelled' : 'Modelled') : undefined,
       section: date === dateBefore ? undefined : formatDay(date, today, 'long'),
       picture: <WeatherGlyph condCode={hour.condCode} isDay={hour.isDay} size={24} />,
       cells: metrics.map((metric) =>

@@ -1,4 +1,5 @@
 import { ArrowUUpLeftIcon } from 'phosphor-react-native/src/icons/ArrowUUpLeft';
+import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
@@ -9,12 +10,14 @@ import { defaultLayout, saveLayout, TrialUnits } from '@/state/layout';
 import { useActivePlace } from '@/state/places';
 import { GUTTER, space } from '@/theme/metrics';
 import { CARDS } from '@/ui/cards/registry';
-import { PillStrip } from '@/ui/detail/PillStrip';
+
 import { Button, IconButton } from '@/ui/primitives/Button';
 import { CardLabel } from '@/ui/primitives/Card';
 import { useIsWide } from '@/ui/primitives/layout';
+import { PillSwitcher } from '@/ui/primitives/PillSwitcher';
 import { ReorderList } from '@/ui/primitives/ReorderList';
 import { goBack, Screen } from '@/ui/primitives/Screen';
+import { useTheme } from '@/ui/primitives/theme';
 import { CardRow } from './CardRow';
 import { useDraft } from './draft';
 import { LeaveGuard } from './LeaveGuard';
@@ -30,6 +33,7 @@ const SMALL_PREVIEW = { shareOfHeight: 0.27, zoom: 0.68 };
 export function EditorScreen() {
   const app = useApp();
   const place = useActivePlace();
+  const { isLargeText } = useTheme();
   const isWide = useIsWide();
   const { height } = useWindowDimensions();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
@@ -57,7 +61,11 @@ export function EditorScreen() {
   const actions = (
     <View style={styles.actions}>
       <IconButton label="Undo" icon={ArrowUUpLeftIcon} disabled={!canUndo} onPress={undo} />
-      <Button small label="Save" onPress={save} />
+      {isLargeText ? (
+        <IconButton label="Save" icon={CheckIcon} kind="primary" onPress={save} />
+      ) : (
+        <Button small label="Save" onPress={save} />
+      )}
     </View>
   );
 
@@ -82,7 +90,8 @@ export function EditorScreen() {
           >
             <View style={styles.section}>
               <CardLabel title="Start from" />
-              <PillStrip
+              <PillSwitcher
+                layout="fill"
                 label="Preset"
                 options={PRESET_OPTIONS}
                 value={presetName}

@@ -51,7 +51,9 @@ function airQualitySentence(outlook: Outlook): string {
   const worst = highest(outlook.hourly.slice(1), 'aqi');
   const advice = AIR_ADVICE[category.usEpa];
   if (!worst || aqiCategory(worst.value).usEpa <= category.usEpa) return advice;
-  return `${advice} Turning ${aqiCategory(worst.value).name.toLowerCase()} by ${sayHour(outlook, worst.timeMs)}.`;
+  const { name, low } = aqiCategory(worst.value);
+  const turn = outlook.hourly.slice(1).find(({ aqi }) => aqi !== null && aqi >= low) ?? worst;
+  return `${advice} Turning ${name.toLowerCase()} by ${sayHour(outlook, turn.timeMs)}.`;
 }
 
 export const airQuality: Topic = {

@@ -8,7 +8,7 @@ const CLOUDY_FROM_PCT = 63;
 function cloudSentence(outlook: Outlook): string {
   const now = outlook.current?.cloud;
   const hours = whileKnown(outlook.hourly, 'cloud');
-  if (now == null || hours.length === 0) return 'No cloud forecast for the coming hours.';
+  if (now == null || hours.length === 0) return 'No cloud data for the coming hours.';
   const firstHour = (matches: (cloud: number) => boolean) =>
     matches(now) ? undefined : hours.slice(1).find(({ cloud }) => cloud !== null && matches(cloud));
 

@@ -18,7 +18,7 @@ export function expectedFall({ hourly }: Outlook) {
 function precipitationSentence(outlook: Outlook): string {
   const { hours, waterMm, snowMm } = expectedFall(outlook);
   const heaviest = highest(hours, snowMm ? 'snowMm' : 'precipMm');
-  if (!heaviest) return 'No precipitation forecast for the coming hours.';
+  if (!heaviest) return 'No precipitation data for the coming hours.';
   const when = sayAround(outlook, heaviest.timeMs);
   if (snowMm) return `${sayValue(outlook, 'precipMm', waterMm)} of water in all. Heaviest snow ${when}.`;
   if (waterMm) return `Heaviest ${when}.`;

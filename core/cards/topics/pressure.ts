@@ -24,7 +24,7 @@ function pressureSentence(outlook: Outlook): string {
   const [furthest] = [lowest(outlook.hourly, 'pressureMb'), highest(outlook.hourly, 'pressureMb')]
     .flatMap((point) => point ?? [])
     .sort((one, other) => Math.abs(other.value - pressureMb) - Math.abs(one.value - pressureMb));
-  if (!furthest) return 'No pressure forecast for the coming hours.';
+  if (!furthest) return 'No pressure data for the coming hours.';
   if (Math.abs(furthest.value - pressureMb) < QUICK_MB) return 'Little change in the coming hours.';
   const target = sayValue(outlook, 'pressureMb', furthest.value);
   return `${furthest.value > pressureMb ? 'Up' : 'Down'} to ${target} by ${sayHour(outlook, furthest.timeMs)}.`;

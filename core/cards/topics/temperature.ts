@@ -9,7 +9,7 @@ const NOTICEABLE_C = 1.5;
 
 export function temperatureSentence(outlook: Outlook): string {
   const [high, low] = [highest(outlook.hourly, 'tempC'), lowest(outlook.hourly, 'tempC')];
-  if (!high || !low) return 'No temperature forecast for the coming hours.';
+  if (!high || !low) return 'No temperature data for the coming hours.';
   const say = (value: number) => sayValue(outlook, 'tempC', value);
   if (high.value - low.value < NOTICEABLE_C) return `Steady near ${say(high.value)}.`;
 

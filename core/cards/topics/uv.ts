@@ -32,7 +32,7 @@ export function uvDay({ snapshot, current, daily, nowMs }: Outlook) {
 function uvSentence(outlook: Outlook): string {
   const { day, hours = [], protection } = uvDay(outlook) ?? {};
   const ahead = hours.filter(({ timeMs }) => timeMs + HOUR_MS > outlook.nowMs);
-  if (!day || !highest(ahead, 'uv')) return 'No UV forecast for this place.';
+  if (!day || !highest(ahead, 'uv')) return 'No UV data for this place.';
   const isToday = day.date === outlook.today;
   if (!protection || protection.toMs <= outlook.nowMs) {
     if (ahead.some(({ isDay, uv }) => isDay && uv === null)) return 'The UV forecast is incomplete.';

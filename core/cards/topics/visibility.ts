@@ -8,7 +8,7 @@ function visibilitySentence(outlook: Outlook): string {
   const now = outlook.current?.visKm;
   const hours = whileKnown(outlook.hourly, 'visKm');
   const worst = lowest(hours.slice(1), 'visKm');
-  if (now == null || !worst) return 'No visibility forecast for the coming hours.';
+  if (now == null || !worst) return 'No visibility data for the coming hours.';
   if (worst.value < GOOD_VISIBILITY_KM && (now >= GOOD_VISIBILITY_KM || worst.value < now / 2)) {
     return `Down to ${sayValue(outlook, 'visKm', worst.value)} ${sayAround(outlook, worst.timeMs)}.`;
   }

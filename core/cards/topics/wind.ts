@@ -12,7 +12,7 @@ function windSentence(outlook: Outlook): string {
   if (gust && gust.value >= Math.max(NOTABLE_GUST_KPH, wind?.value ?? 0)) {
     return `Gusts to ${sayValue(outlook, 'gustKph', gust.value)} ${sayAround(outlook, gust.timeMs)}.`;
   }
-  if (!wind) return 'No wind forecast for the coming hours.';
+  if (!wind) return 'No wind data for the coming hours.';
   return `Up to ${sayValue(outlook, 'windKph', wind.value)} ${sayAround(outlook, wind.timeMs)}.`;
 }
 

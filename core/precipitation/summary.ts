@@ -52,6 +52,18 @@ export function wettestOfEach(groupSize: number, minutes: Minute[]) {
   });
 }
 
+function peakWords(kind: PrecipitationKind, peakMmHr: number): string {
+  const strength = labelAt(SCALES[kind], peakMmHr);
+  return strength === labelAt(SCALES[kind], WET_MM_HR) ? strength : `${strength} at its peak`;
+}
+
+/** The follow-up, for where only a few words fit. */
+export function shortNote({ outlook, kind, peakMmHr, toTheMinute }: PrecipitationTiming): string {
+  if (outlook === 'unknown') return 'No recent data';
+  if (!toTheMinute) return 'A model’s estimate';
+  return kind && peakMmHr !== null ? peakWords(kind, peakMmHr) : 'By radar';
+}
+
 const NEAR_MISS_PCT = 15;
 
 /** The line under the timing sentence: how hard, and what happens after. */
@@ -79,10 +91,10 @@ export function followUp({ timing, minutes, basis, nowMs }: HourAhead, zone: Zon
   }
 
   const around = (instantMs: number) => `around ${formatTime(instantMs, zone, units)}`;
-  const strength = labelAt(SCALES[kind], peakMmHr);
-  const peak = strength === labelAt(SCALES[kind], WET_MM_HR) ? strength : `${strength} at its peak`;
+  const peak = peakWords(kind, peakMmHr);
   if (stopsAt !== null) return `${peak}, ending ${around(stopsAt)}.`;
-  return `${peak}, ${easesAt === null ? 'with no end in sight yet' : `easing ${around(easesAt)}`}. ${limit}`.trim();
+  if (easesAt !== null) return `${peak}, easing ${around(easesAt)}. ${limit}`.trim();
+  return limit ? `${peak}. ${limit}` : `${peak}, with no end in sight yet.`;
 }
 
 export function sourceLine({ basis: { source, issuedAt }, nowMs }: HourAhead): string | null {

@@ -1,4 +1,6 @@
 import { MINUTE_MS } from '@/core/time';
+import { UNKNOWN_LEVEL } from '@/server/grids/levels';
+import type { RadarFrame } from './kernels/field';
 import { LEG_MINUTES } from './kernels/trail';
 
 const MOST_FRAMES = 4;
@@ -28,3 +30,11 @@ export function pickHistory<Frame extends { validAt: number }>(frames: Frame[]):
   }
   return history.length > 1 ? history : null;
 }
+
+/** A stuck feed sends one picture under new times, which would look like rain standing still. */
+export const withoutRepeats = (history: RadarFrame[]): RadarFrame[] =>
+  history.filter(({ levels }, index) => {
+    const earlier = history[index + 1];
+    if (!earlier || Buffer.compare(levels, earlier.levels) !== 0) return true;
+    return levels.every((level) => level === 0 || level === UNKNOWN_LEVEL);
+  });

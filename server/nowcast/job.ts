@@ -11,7 +11,7 @@ import { createThreadPool } from '@/server/platform/threads';
 import { FUTURE_LEADS_MIN, pickHistory } from './history';
 import { modelShareAt } from './kernels/handover';
 import type { InputFrame, NowcastResult, NowcastTask } from './nowcast.worker';
-import { hasHappened, isFresh } from './run';
+import { hasHappened } from './run';
 import type { RunStore } from './store';
 
 export const NOWCAST_JOB = 'nowcast';
@@ -29,6 +29,8 @@ export function scheduleNowcast(platform: Platform, grids: Grids, store: RunStor
     idleTimeout: SECOND_MS,
   });
   platform.onStop(() => thread.destroy());
+
+  const fruitlessInputs: Partial<Record<RadarRegion, string>> = {};
 
   const read = async (frame: Frame): Promise<InputFrame> => ({
     validAt: frame.validAt,
@@ -49,11 +51,12 @@ export function scheduleNowcast(platform: Platform, grids: Grids, store: RunStor
     const [newest] = history;
     const model = modelFramesAfter(newest, catalog);
     const inputs = [...history, ...model.values()].map(({ id }) => id).join();
-    if (inputs === storedInputs || (storedInputs && !isFresh(newest.validAt, clock.now()))) return;
+    if (inputs === storedInputs || inputs === fruitlessInputs[region]) return;
 
     const task: NowcastTask = { radar: await Promise.all(history.map(read)), model: new Map() };
     for (const [leadMin, frame] of model) task.model.set(leadMin, await read(frame));
     const result = await thread.run(task, { signal: stopping });
+    if (!result) return void (fruitlessInputs[region] = inputs);
     await grids.publish(
       { product: `nowcast-${region}`, runAt: newest.validAt, edition: newest.edition },
       result.frames,

@@ -4,7 +4,7 @@ import type { Pack } from '@/server/grids/pack';
 import { packFrame, type PackedFrame } from '@/server/grids/packed-frame';
 import { unpackPlane } from '@/server/grids/plane';
 import { highestCode } from '@/server/grids/pyramid';
-import { FUTURE_LEADS_MIN } from './history';
+import { FUTURE_LEADS_MIN, withoutRepeats } from './history';
 import { buildField } from './kernels/field';
 import { fadeIntoModel, modelShareAt } from './kernels/handover';
 import { enlarge, mapKinds, type KindReport } from './kernels/kinds';
@@ -41,10 +41,12 @@ const MODEL_TILE = 4;
 const unpack = (pack: Pack, geometry: GridGeometry): Levels =>
   rasterOf({ ...geometry, stride: 1 }, unpackPlane(pack, geometry));
 
-export default function runNowcast({ radar, model }: NowcastTask): NowcastResult {
+/** Null when the newest frame only repeats an earlier one. */
+export default function runNowcast({ radar, model }: NowcastTask): NowcastResult | null {
   const { validAt: observedAt, geometry } = radar[0]!;
-  const open = ({ validAt, rates }: InputFrame) => ({ validAt, levels: unpackPlane(rates, geometry) });
-  const field = buildField(radar.map(open), geometry, kmPerCellOf(geometry));
+  const history = withoutRepeats(radar.map(({ validAt, rates }) => ({ validAt, levels: unpackPlane(rates, geometry) })));
+  if (history[0]?.validAt !== observedAt) return null;
+  const field = buildField(history, geometry, kmPerCellOf(geometry));
   const { levels: seen, tiles } = field.stages[0]!;
 
   const sightings = [radar.find(({ kinds }) => kinds), ...new Set(model.values())];

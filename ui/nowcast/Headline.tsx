@@ -11,10 +11,14 @@ export interface HourProps {
   outlook: Outlook;
 }
 
+/** The timing sentence, which never breaks between the count and its unit. */
+export const headlineOf = ({ timing, nowMs }: HourAhead): string =>
+  timingSentence(timing, nowMs).replace(/ min$/, '\u00A0min');
+
 export function Headline({ hour, outlook: { timeZone, units } }: HourProps) {
   return (
     <View accessible style={styles.headline}>
-      <Text variant="value">{timingSentence(hour.timing, hour.nowMs)}</Text>
+      <Text variant="value">{headlineOf(hour)}</Text>
       <Sentence>{followUp(hour, timeZone, units)}</Sentence>
     </View>
   );

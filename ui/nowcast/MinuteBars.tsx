@@ -11,6 +11,7 @@ import { useTheme } from '@/ui/primitives/theme';
 
 /** A model cannot tell one minute from the next, so its bars do not pretend to. */
 const MODEL_BAR_MINUTES = 15;
+const NARROWEST_SLOT = 2.8;
 const DRY_STUB = 3;
 const UNKNOWN_WORDS = 'Unknown';
 
@@ -27,10 +28,11 @@ export function MinuteBars({ hour: { minutes, timing }, width, height, labels }:
   const { palette } = useTheme();
   const fontSize = useChartFontSize();
   const left = labels === 'bands' ? textWidth('Moderate', fontSize) + 4 : 0;
-  const slot = (width - left) / MINUTES_AHEAD;
+  const slot = Math.max(1, width - left) / MINUTES_AHEAD;
   const x = (minute: number) => left + minute * slot;
-  const gap = timing.toTheMinute ? slot * 0.28 : 3;
-  const bars = wettestOfEach(timing.toTheMinute ? 1 : MODEL_BAR_MINUTES, minutes);
+  const barMinutes = timing.toTheMinute ? Math.ceil(NARROWEST_SLOT / slot) : MODEL_BAR_MINUTES;
+  const gap = Math.min(3, slot * barMinutes * 0.26);
+  const bars = wettestOfEach(barMinutes, minutes);
   const unknownFrom = Math.max(
     0,
     ...bars.filter(({ minute }) => minute.intensityMmHr !== null).map(({ to }) => to),
@@ -47,7 +49,7 @@ export function MinuteBars({ hour: { minutes, timing }, width, height, labels }:
             const top = height - (band + 1) * bandHeight + 0.5;
             return (
               <G key={word}>
-                <Line x2={width} y1={top} y2={top} stroke={palette.hairline} strokeDasharray="2 4" />
+                <Line x2={width} y1={top} y2={top} stroke={palette.hairline} />
                 <ChartText y={top + bandHeight / 2 + fontSize / 3} textAnchor="start">
                   {word}
                 </ChartText>

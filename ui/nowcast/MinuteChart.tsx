@@ -25,7 +25,7 @@ export function MinuteChart({ hour: { minutes, timing, nowMs }, outlook }: HourP
       axisIncludes={AXIS_MM_HR}
       series={[
         {
-          name: KIND_NAMES[kind],
+          name: kind === 'rain' ? KIND_NAMES.rain : `${KIND_NAMES[kind]} as water`,
           quantity: 'rainRate',
           shape: 'bars',
           color: SCALES[kind],

@@ -1,7 +1,6 @@
 import { DASH, formatQuantity } from '@/core/format/quantity';
 import { formatTime } from '@/core/format/time';
 import type { Minute } from '@/core/precipitation/minutes';
-import { wettestOfEach } from '@/core/precipitation/summary';
 import { labelAt } from '@/core/scales/scale';
 import { SCALES } from '@/core/scales/scales';
 import { spokenList } from '@/ui/cards/spoken';
@@ -16,8 +15,8 @@ function wordFor({ intensityMmHr, kind }: Minute): string | null {
 }
 
 export function MinuteTable({ hour, outlook: { timeZone, units } }: HourProps) {
-  const rows = wettestOfEach(ROW_MINUTES, hour.minutes).map(({ from, minute }) => {
-    const title = from === 0 ? 'Now' : formatTime(Date.parse(hour.minutes[from]!.time), timeZone, units);
+  const rows = hour.minutes.filter((_, index) => index % ROW_MINUTES === 0).map((minute, row) => {
+    const title = row === 0 ? 'Now' : formatTime(Date.parse(minute.time), timeZone, units);
     const word = wordFor(minute);
     const rate = formatQuantity('rainRate', minute.intensityMmHr, units);
     const chance = formatQuantity('percent', minute.chancePct, units);
@@ -32,7 +31,7 @@ export function MinuteTable({ hour, outlook: { timeZone, units } }: HourProps) {
   return (
     <Table
       label="Precipitation every five minutes"
-      columns={['Strength', 'Peak rate', 'Chance']}
+      columns={['Strength', 'Rate', 'Chance']}
       rows={rows}
     />
   );

@@ -1,10 +1,11 @@
 import { TimerIcon } from 'phosphor-react-native/src/icons/Timer';
 import { StyleSheet, View } from 'react-native';
-import { timingSentence } from '@/core/precipitation/sentences';
+import { shortNote } from '@/core/precipitation/summary';
 import { useNextHour } from '@/state/minutes';
 import { space } from '@/theme/metrics';
 import type { CardDefinition, CardProps } from '@/ui/cards/definition';
 import { Text } from '@/ui/primitives/Text';
+import { headlineOf } from './Headline';
 import { HourOverview } from './HourOverview';
 import { MinuteBars } from './MinuteBars';
 import { NextHourDetail } from './NextHourDetail';
@@ -15,14 +16,16 @@ function Body({ place, outlook, level, width }: CardProps) {
     return <HourOverview hour={hour} outlook={outlook} width={width} inFull={level === 'expanded'} />;
   return (
     <View style={styles.tile}>
-      <Text variant="heading">{timingSentence(hour.timing, hour.nowMs)}</Text>
-      {hour.timing.outlook !== 'unknown' && <MinuteBars hour={hour} width={width} height={44} />}
+      <Text variant="heading">{headlineOf(hour)}</Text>
+      {hour.timing.outlook !== 'unknown' && <MinuteBars hour={hour} width={width} height={hour.timing.kind ? 52 : 20} />}
+      <Text variant="caption">{shortNote(hour.timing)}</Text>
     </View>
   );
 }
 
 export const nextHourCard: CardDefinition = {
   title: 'Next hour',
+  shortTitle: '60 min',
   premium: 'next-hour',
   icon: TimerIcon,
   heights: { compact: 170, standard: 220, expanded: 560 },
@@ -31,5 +34,5 @@ export const nextHourCard: CardDefinition = {
 };
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, justifyContent: 'space-between', gap: space.sm, marginTop: -space.xs },
+  tile: { gap: space.sm, marginTop: -space.xs },
 });

@@ -48,7 +48,7 @@ export function NextHourDetail({ place, outlook }: PlaceWeather) {
           kind="secondary"
           icon={MapTrifoldIcon}
           label="See it on the map"
-          onPress={() => router.dismissTo('/map')}
+          onPress={() => router.dismissTo({ pathname: '/map', params: { layer: 'precipitation' } })}
         />
       </Card>
     </>

@@ -6,12 +6,19 @@ import { forEachSpan, type Box } from './tiles';
 // Blurring flattens downpours and smears drizzle. Rescaling keeps the blurred pattern, but gives it back
 // the area that the radar saw above each rate. It does so region by region, so that far storms play no part.
 
-/** For each region, the radar cells in each bin. */
+/** For each region, the radar cells at each level, and then the length of the echoes' outline. */
 export interface Census {
   regions: Shape;
   counts: Float32Array[];
 }
 
+/** Extra area for rain: a share of its own, but no more than a rim of so many radar cells. */
+export interface Widening {
+  share: number;
+  mostCells: number;
+}
+
+const OUTLINE = UNKNOWN_LEVEL + 1;
 const BINS_PER_ROOT = 64;
 const BIN_COUNT = 768;
 
@@ -39,12 +46,15 @@ function withNeighbours({ columns, rows }: Shape, counts: Float32Array[]): Float
 export function countLevels(radar: Levels, boxes: Box[], regionStride: number): Census {
   const { columns, values } = radar;
   const regions = reshaped(radar, regionStride);
-  const counts = blankCounts(regions, UNKNOWN_LEVEL + 1);
+  const counts = blankCounts(regions, OUTLINE + 1);
   const shift = Math.log2(regionStride);
   forEachSpan(radar, boxes, (row, from, to) => {
     const firstRegion = (row >> shift) * regions.columns;
-    for (let column = from; column < to; column++) {
-      counts[firstRegion + (column >> shift)]![values[row * columns + column]!]!++;
+    for (let column = from, at = row * columns + from; column < to; column++, at++) {
+      if (values[at] === 0 || values[at] === UNKNOWN_LEVEL) continue;
+      const region = counts[firstRegion + (column >> shift)]!;
+      region[values[at]!]!++;
+      if (values[at - 1] === 0 || values[at + 1] === 0 || values[at - columns] === 0 || values[at + columns] === 0) region[OUTLINE]!++;
     }
   });
   return { regions, counts: withNeighbours(regions, counts) };
@@ -65,7 +75,9 @@ function countRoots(roots: Surface, seen: Levels, boxes: Box[], regions: Shape):
 }
 
 /** For each bin of roots, the level of the same rank. The lowest bin stays dry. */
-function matchRanks(rootCounts: Float32Array, levelCounts: Float32Array, widening: number): Uint8Array {
+function matchRanks(rootCounts: Float32Array, levelCounts: Float32Array, { share, mostCells }: Widening): Uint8Array {
+  const echoArea = levelCounts.subarray(0, OUTLINE).reduce((sum, count) => sum + count, 1);
+  const widening = 1 + Math.min(share, (mostCells * levelCounts[OUTLINE]!) / echoArea);
   const levelOfBin = new Uint8Array(BIN_COUNT);
   let level = UNKNOWN_LEVEL;
   let areaFromLevel = 0;
@@ -85,7 +97,7 @@ export function rescale(
   seen: Levels,
   boxes: Box[],
   census: Census,
-  widening: number,
+  widening: Widening,
 ): Levels {
   const { columns, stride, values } = roots;
   const { regions } = census;

@@ -36,6 +36,11 @@ export function surveyTiles(levels: Levels, tileStride: number): Tiles {
       tiles.values[tile]! |= flags;
     }
   }
+  // Tiles that overhang the grid hold some of the unknown beyond it.
+  tiles.values.forEach((_, tile) => {
+    const [right, bottom] = [(tile % tiles.columns) + 1, Math.floor(tile / tiles.columns) + 1];
+    if (right * side > columns || bottom * side > rows) tiles.values[tile]! |= HAS_UNKNOWN;
+  });
   return tiles;
 }
 

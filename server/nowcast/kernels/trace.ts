@@ -52,7 +52,8 @@ export function createTracer(field: RainField, firstLeadMin: number) {
       const trail = new Trail(field.motion, x, y);
       return leadsMin.map((leadMin, minute) => {
         const doubtKm = DOUBT_NOW_KM + TUNING.doubtKmPerMin * leadMin;
-        return wetShareAround(moments[minute]!, trail.followTo(leadMin), doubtKm / field.kmPerCell);
+        const wetShare = wetShareAround(moments[minute]!, trail.followTo(leadMin), doubtKm / field.kmPerCell);
+        return TUNING.surestChance * wetShare ** TUNING.chancePower;
       });
     },
 

@@ -15,6 +15,11 @@ export const TUNING = {
   groundBlurKm: 25,
   /** How much more area rain is given after an hour, as a miss costs more than a near thing. */
   wideningPerHour: 0.16,
+  /** But the rim that this adds is at most this many times the blur, so that a solid band does not come early. */
+  widestRim: 0.5,
   /** How fast doubt about where the rain will be grows. It sets the chance. */
   doubtKmPerMin: 0.25,
+  /** Together these turn the wet share of the possible origins into how often it then rained. */
+  chancePower: 1.4,
+  surestChance: 0.96,
 };

@@ -44,7 +44,9 @@ const unpack = (pack: Pack, geometry: GridGeometry): Levels =>
 /** Null when the newest frame only repeats an earlier one. */
 export default function runNowcast({ radar, model }: NowcastTask): NowcastResult | null {
   const { validAt: observedAt, geometry } = radar[0]!;
-  const history = withoutRepeats(radar.map(({ validAt, rates }) => ({ validAt, levels: unpackPlane(rates, geometry) })));
+  const history = withoutRepeats(
+    radar.map(({ validAt, rates }) => ({ validAt, levels: unpackPlane(rates, geometry) })),
+  );
   if (history[0]?.validAt !== observedAt) return null;
   const field = buildField(history, geometry, kmPerCellOf(geometry));
   const { levels: seen, tiles } = field.stages[0]!;

@@ -36,7 +36,7 @@ export function radarHour(run: HeldRun, point: Coordinates, firstMinuteMs: numbe
   const position = cellCentre(run, point);
   const tracer = tracerFrom(run, firstMinuteMs);
   const rates = tracer.ratesAt(position);
-  if (rates[0] === null) return null;
+  if (rates[0] === null || !isCovered(run, position)) return null;
   const chances = tracer.chancesAt(position);
   const kind = kindAt(run, position);
   return {

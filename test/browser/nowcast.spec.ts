@@ -4,7 +4,9 @@ import { expect, test } from './fixtures';
 import { expectAccessible, openApp, OSLO } from './steps';
 
 const card = (page) => page.getByTestId('card-nextHour');
-const atLevel = (detail) => ({ layout: { units: METRIC_UNITS, cards: [{ type: 'nextHour', visible: true, detail }] } });
+const atLevel = (detail) => ({
+  layout: { units: METRIC_UNITS, cards: [{ type: 'nextHour', visible: true, detail }] },
+});
 
 test('a free user finds the Next hour card locked, with no minutes shown', async ({ page }) => {
   await openApp(page);
@@ -12,13 +14,18 @@ test('a free user finds the Next hour card locked, with no minutes shown', async
   await expect(card(page).getByTestId(/-bar$/)).toHaveCount(0);
 });
 
-test('beyond radar, the Next hour card says that it rests on a model and draws quarter hours', async ({ page }) => {
+test('beyond radar, the Next hour card says that it rests on a model and draws quarter hours', async ({
+  page,
+}) => {
   await openApp(page, { premium: true, places: [OSLO] });
   await expect(card(page)).toContainText('There’s no radar here, so this is a model’s estimate');
   await expect(card(page).getByTestId(/-bar$/)).toHaveCount(4);
 });
 
-test('the Next hour card counts down with no network, and admits when its minutes have run out', async ({ page, control }) => {
+test('the Next hour card counts down with no network, and admits when its minutes have run out', async ({
+  page,
+  control,
+}) => {
   await page.clock.install();
   await control('nowcast/rain');
   await openApp(page, { premium: true });
@@ -35,7 +42,10 @@ test('the Next hour card counts down with no network, and admits when its minute
   await expect(card(page)).toContainText('Next hour unknown');
 });
 
-test('the compact Next hour card learns of a new shower within five minutes, untouched', async ({ page, control }) => {
+test('the compact Next hour card learns of a new shower within five minutes, untouched', async ({
+  page,
+  control,
+}) => {
   await page.clock.install();
   await control('nowcast/rain', { lastsMin: 0 });
   await openApp(page, { premium: true, stored: atLevel('compact') });
@@ -46,7 +56,10 @@ test('the compact Next hour card learns of a new shower within five minutes, unt
   await expect(card(page)).toContainText('Snow starts in');
 });
 
-test('the Next hour detail gives figures, a cursor and its limits, and leads to the map', async ({ page, control }) => {
+test('the Next hour detail gives figures, a cursor and its limits, and leads to the map', async ({
+  page,
+  control,
+}) => {
   await control('nowcast/rain', { startsInMin: 1 });
   await openApp(page, { premium: true, stored: atLevel('expanded') });
   await expect(card(page).getByRole('img', { name: /^Moving from the west, 38/ })).toBeVisible();

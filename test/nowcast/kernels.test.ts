@@ -14,16 +14,34 @@ import { radarHour } from '@/server/nowcast/radar-hour';
 import { createScan } from '@/server/nowcast/scan';
 import type { HeldRun } from '@/server/nowcast/store';
 import { after, NOW } from './hours';
-import { BAND, DRY, frameOf, gridAroundHome, HOME, MODEL_GRID, moving, nowcastOf, placeAt, SCATTERED, shower, together, type Weather } from './weather';
+import {
+  BAND,
+  DRY,
+  frameOf,
+  gridAroundHome,
+  HOME,
+  MODEL_GRID,
+  moving,
+  nowcastOf,
+  placeAt,
+  SCATTERED,
+  shower,
+  together,
+  type Weather,
+} from './weather';
 
 const minutesAt = (run: HeldRun, place = HOME) => radarHour(run, place, NOW)!.minutely;
-const ratesAt = (run: HeldRun, place = HOME) => minutesAt(run, place).map(({ intensityMmHr }) => intensityMmHr);
-const startsInMin = (run: HeldRun, nowMs = NOW) => (precipitationTiming(radarHour(run, HOME, nowMs)!, nowMs).startsAt! - nowMs) / MINUTE_MS;
+const ratesAt = (run: HeldRun, place = HOME) =>
+  minutesAt(run, place).map(({ intensityMmHr }) => intensityMmHr);
+const startsInMin = (run: HeldRun, nowMs = NOW) =>
+  (precipitationTiming(radarHour(run, HOME, nowMs)!, nowMs).startsAt! - nowMs) / MINUTE_MS;
 const modelOf = (rates: Weather, kinds?: Weather) => {
   const frame = frameOf(MODEL_GRID, 0, rates, kinds);
   return new Map(FUTURE_LEADS_MIN.map((leadMin) => [leadMin, frame]));
 };
-const anyPlace = fc.tuple(fc.integer({ min: -140, max: 140 }), fc.integer({ min: -140, max: 140 })).map((km) => placeAt(...km));
+const anyPlace = fc
+  .tuple(fc.integer({ min: -140, max: 140 }), fc.integer({ min: -140, max: 140 }))
+  .map((km) => placeAt(...km));
 
 function readMap({ planes, geometry }: PackedFrame, variable: 'precipMmHr' | 'precipKind' = 'precipMmHr') {
   const levels = unpackPlane(planes[variable]!, geometry);
@@ -63,7 +81,9 @@ describe('the minutes at a place', () => {
   });
 
   it('catch a small, fast shower that passes between two map frames', async () => {
-    const { run, frames } = await nowcastOf(moving(together(shower(-20, 0, 3), shower(-25, 30, 14), shower(-10, -34, 12)), 80));
+    const { run, frames } = await nowcastOf(
+      moving(together(shower(-20, 0, 3), shower(-25, 30, 14), shower(-10, -34, 12)), 80),
+    );
     const wet = ratesAt(run).flatMap((rate, minute) => (rate ? minute : []));
     expect(wet).toContain(15);
     expect(wet.filter((minute) => minute <= 10 || minute >= 20)).toEqual([]);
@@ -72,7 +92,8 @@ describe('the minutes at a place', () => {
 
   it('grow less sure of an edge the later it comes', async () => {
     const { run } = await nowcastOf(moving(shower(-45, 0, 35), 60));
-    const unsureMinutes = (place: Coordinates) => minutesAt(run, place).filter(({ chancePct }) => chancePct! > 10 && chancePct! < 70).length;
+    const unsureMinutes = (place: Coordinates) =>
+      minutesAt(run, place).filter(({ chancePct }) => chancePct! > 10 && chancePct! < 70).length;
     expect(unsureMinutes(placeAt(28, 0))).toBeGreaterThan(2 * unsureMinutes(HOME));
     expect(minutesAt(run)[0].chancePct).toBe(0);
     expect(minutesAt(run)[30].chancePct).toBeGreaterThan(90);
@@ -98,7 +119,10 @@ describe('the minutes at a place', () => {
 
 describe('growth and decay', () => {
   it('part two showers that look alike now', async () => {
-    const changing = (north: number, trend: number): Weather => (x, y, minutes) => shower(-20, north, 20, 6 + trend * minutes)(x, y, minutes);
+    const changing =
+      (north: number, trend: number): Weather =>
+      (x, y, minutes) =>
+        shower(-20, north, 20, 6 + trend * minutes)(x, y, minutes);
     const { run } = await nowcastOf(moving(together(changing(50, 0.2), changing(-50, -0.3)), 40));
     expect(ratesAt(run, placeAt(0, 50))[30]).toBeGreaterThan(1.5 * ratesAt(run, placeAt(0, -50))[30]!);
   });
@@ -112,7 +136,10 @@ describe('growth and decay', () => {
     const geometry = gridAroundHome(1024, 4);
     const local = moving(shower(-830, 800, 30), 40);
     const far = moving((x, y, minutes) => (x > 300 && y < -300 ? 10 * SCATTERED(x, y, minutes) : 0), -50, 30);
-    const [alone, both] = [await nowcastOf(local, { geometry }), await nowcastOf(together(local, far), { geometry })];
+    const [alone, both] = [
+      await nowcastOf(local, { geometry }),
+      await nowcastOf(together(local, far), { geometry }),
+    ];
     const place = placeAt(-790, 800);
     expect(Math.max(...(ratesAt(alone.run, place) as number[]))).toBeGreaterThan(2);
     expect(minutesAt(both.run, place)).toEqual(minutesAt(alone.run, place));
@@ -147,8 +174,10 @@ describe('future radar', () => {
 });
 
 describe('the kind', () => {
-  const snowWhere = (rates: Weather, isCold: (north: number) => boolean): Weather => (x, y, minutes) =>
-    rates(x, y, minutes) > 0 && isCold(y) ? KIND_CODES.snow : KIND_CODES.rain;
+  const snowWhere =
+    (rates: Weather, isCold: (north: number) => boolean): Weather =>
+    (x, y, minutes) =>
+      rates(x, y, minutes) > 0 && isCold(y) ? KIND_CODES.snow : KIND_CODES.rain;
 
   it('reaches dry ground ahead of the snow, on the map too', async () => {
     const { run, frames } = await nowcastOf(BAND, { kinds: snowWhere(BAND, (north) => north > -30) });
@@ -159,7 +188,12 @@ describe('the kind', () => {
 
   it('comes from the model when the radar’s own is missing', async () => {
     const flurry = shower(40, 40, 20);
-    const { run } = await nowcastOf(BAND, { model: modelOf(flurry, snowWhere(flurry, () => true)) });
+    const { run } = await nowcastOf(BAND, {
+      model: modelOf(
+        flurry,
+        snowWhere(flurry, () => true),
+      ),
+    });
     expect(minutesAt(run)[40].kind).toBe('snow');
   });
 });
@@ -175,7 +209,9 @@ describe('a scan of many places', () => {
       fc.property(anyPlace, (place) => {
         const hour = radarHour(run, place, nowMs);
         outlooks.add(scan.timingAt(place).outlook);
-        expect(scan.timingAt(place)).toMatchObject(hour ? precipitationTiming(hour, nowMs) : { outlook: 'unknown' });
+        expect(scan.timingAt(place)).toMatchObject(
+          hour ? precipitationTiming(hour, nowMs) : { outlook: 'unknown' },
+        );
       }),
       { numRuns: 1500 },
     );

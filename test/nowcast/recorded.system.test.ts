@@ -17,13 +17,18 @@ const NEWEST_MINUTE = 12;
 const LAST_MINUTE = 70;
 
 /** Every fifth of a degree around the Great Lakes. */
-const PLACES = Array.from({ length: 30 * 40 }, (_, index) => ({ lat: 42.005 + Math.floor(index / 40) / 5, lon: -88.005 + (index % 40) / 5 }));
+const PLACES = Array.from({ length: 30 * 40 }, (_, index) => ({
+  lat: 42.005 + Math.floor(index / 40) / 5,
+  lon: -88.005 + (index % 40) / 5,
+}));
 
 /** For each place, the first recorded minute from the newest on at which it is wet. */
 function observedStarts(): (number | undefined)[] {
   const starts: (number | undefined)[] = [];
   for (let minute = NEWEST_MINUTE; minute <= LAST_MINUTE; minute += 2) {
-    const stamp = toIso(minute * MINUTE_MS).slice(11, 19).replaceAll(':', '');
+    const stamp = toIso(minute * MINUTE_MS)
+      .slice(11, 19)
+      .replaceAll(':', '');
     const rate = readRecording(`mrms/PrecipRate_00.00_20190610-${stamp}.grib2`);
     const { geometry, planes } = decodeNoaaStep({ format: 'radar', messages: { rate } });
     const { cellAt } = createLocator(geometry);
@@ -43,16 +48,24 @@ describe.skipIf(!hasRecordings)('the production server on the recorded radar run
   const radar = recordedRadar({ newestMinute: NEWEST_MINUTE, clock: { now: () => startedAt } });
   let address: string;
 
-  const get = async (path: string, { lat, lon }: Coordinates) => (await fetch(`${address}${path}?lat=${lat}&lon=${lon}`)).json();
+  const get = async (path: string, { lat, lon }: Coordinates) =>
+    (await fetch(`${address}${path}?lat=${lat}&lon=${lon}`)).json();
   const hourAt = async (place: Coordinates) => nextHourSchema.parse(await get('/v1/minutes', place));
 
   beforeAll(async () => {
     const [mirror, database] = await Promise.all([startFeedMirror(radar.replay), createSeededDatabase()]);
     cleanUp.push(mirror.close, database.drop);
-    const server = await startServerProcess('production', { DATABASE_URL: database.url, FEED_MIRROR: mirror.url, RATE_LIMIT_PER_MINUTE: '100000' });
+    const server = await startServerProcess('production', {
+      DATABASE_URL: database.url,
+      FEED_MIRROR: mirror.url,
+      RATE_LIMIT_PER_MINUTE: '100000',
+    });
     cleanUp.unshift(server.stop);
     address = server.address;
-    await vi.waitFor(async () => expect((await hourAt(PLACES[0])).minutelyBasis.source).toBe('radar'), { timeout: 110_000, interval: 500 });
+    await vi.waitFor(async () => expect((await hourAt(PLACES[0])).minutelyBasis.source).toBe('radar'), {
+      timeout: 110_000,
+      interval: 500,
+    });
   });
 
   afterAll(async () => {
@@ -67,7 +80,9 @@ describe.skipIf(!hasRecordings)('the production server on the recorded radar run
     const errorsMin = observedStarts()
       .flatMap((minute, index) => {
         const startedAt = radar.timeOf(minute!);
-        return startedAt > nowMs + 5 * MINUTE_MS ? Math.abs((told[index] ?? Infinity) - startedAt) / MINUTE_MS : [];
+        return startedAt > nowMs + 5 * MINUTE_MS
+          ? Math.abs((told[index] ?? Infinity) - startedAt) / MINUTE_MS
+          : [];
       })
       .sort((a, b) => a - b);
     console.log(errorsMin.length, errorsMin.join(' '));
@@ -85,6 +100,7 @@ describe.skipIf(!hasRecordings)('the production server on the recorded radar run
     });
     expect(readings.at(-1)!.time).toBe(toIso(radar.timeOf(NEWEST_MINUTE + 120)));
     expect(pairs.filter(({ onMap }) => onMap > 0).length).toBeGreaterThanOrEqual(4);
-    for (const { onMap, inMinutes } of pairs) expect(Math.abs(onMap - inMinutes)).toBeLessThan(0.1 + 0.1 * inMinutes);
+    for (const { onMap, inMinutes } of pairs)
+      expect(Math.abs(onMap - inMinutes)).toBeLessThan(0.1 + 0.1 * inMinutes);
   });
 });

@@ -52,10 +52,18 @@ describe('the nowcast on the grid store', () => {
   let zeroMs = NOW;
   const at = (minutes: number) => zeroMs + minutes * MINUTE_MS;
 
-  const source = (product: ProductId, geometry: GridGeometry, runs: () => number[][], weather: Weather): GridSource => ({
+  const source = (
+    product: ProductId,
+    geometry: GridGeometry,
+    runs: () => number[][],
+    weather: Weather,
+  ): GridSource => ({
     product,
     listRuns: async () => runs().map((minutes) => ({ runAt: at(minutes[0]), times: minutes.map(at) })),
-    fetchStep: async (_run, validAt) => ({ geometry, fields: { precipMmHr: paint(geometry, weather, (validAt - zeroMs) / MINUTE_MS) } }),
+    fetchStep: async (_run, validAt) => ({
+      geometry,
+      fields: { precipMmHr: paint(geometry, weather, (validAt - zeroMs) / MINUTE_MS) },
+    }),
   });
 
   async function deliver(...minutes: number[]) {
@@ -66,14 +74,28 @@ describe('the nowcast on the grid store', () => {
 
   async function ask({ lat, lon }: Coordinates = HOME, { api } = platform) {
     const hour = nextHourSchema.parse((await api.inject(`/v1/minutes?lat=${lat}&lon=${lon}`)).json());
-    return { ...hour.minutelyBasis, first: hour.minutely[0], sentence: timingSentence(precipitationTiming(hour, clock.now()), clock.now()) };
+    return {
+      ...hour.minutelyBasis,
+      first: hour.minutely[0],
+      sentence: timingSentence(precipitationTiming(hour, clock.now()), clock.now()),
+    };
   }
 
   beforeAll(async () => {
     platform = await createTestPlatform({ clock });
     const sources = [
-      source('radar-conus', RADAR_GRID, () => [...radar.keys()].sort((a, b) => b - a).map((minute) => [minute]), (x, y, minute) => BAND(x, y, radar.get(minute)!)),
-      source('hrrr', MODEL_GRID, () => [[-60, 0, 60, 120, 180]], (x, _, minute) => (x > 200 && minute > 0 ? 3 : 0)),
+      source(
+        'radar-conus',
+        RADAR_GRID,
+        () => [...radar.keys()].sort((a, b) => b - a).map((minute) => [minute]),
+        (x, y, minute) => BAND(x, y, radar.get(minute)!),
+      ),
+      source(
+        'hrrr',
+        MODEL_GRID,
+        () => [[-60, 0, 60, 120, 180]],
+        (x, _, minute) => (x > 200 && minute > 0 ? 3 : 0),
+      ),
     ];
     grids = await createGrids(platform, { sources: [{ name: 'test', everyMs: DAY_MS, sources }] });
     nowcast = await createNowcast(platform, { grids, source: radarMinutes });
@@ -90,7 +112,11 @@ describe('the nowcast on the grid store', () => {
   });
 
   it('knows nothing before any data has come', async () => {
-    expect(await ask()).toMatchObject({ source: 'none', first: { intensityMmHr: null }, sentence: 'Next hour unknown' });
+    expect(await ask()).toMatchObject({
+      source: 'none',
+      first: { intensityMmHr: null },
+      sentence: 'Next hour unknown',
+    });
   });
 
   it('lets radar outvote a dry model, on the map as in the minutes', async () => {
@@ -101,23 +127,37 @@ describe('the nowcast on the grid store', () => {
       first: { time: toIso(at(0)) },
       sentence: expect.stringMatching(/^Rain starts in (1[7-9]|2[0-3]) min$/),
     });
-    const reply = await platform.api.inject(`/v1/map/layers/precipitation/point?lat=${HOME.lat}&lon=${HOME.lon}`);
+    const reply = await platform.api.inject(
+      `/v1/map/layers/precipitation/point?lat=${HOME.lat}&lon=${HOME.lon}`,
+    );
     const { readings } = layerSeriesSchema.parse(reply.json());
     const between = (from: number, to: number) =>
-      new Set(readings.filter(({ time }) => time >= toIso(at(from)) && time <= toIso(at(to))).map(({ value }) => value! >= 0.1));
+      new Set(
+        readings
+          .filter(({ time }) => time >= toIso(at(from)) && time <= toIso(at(to)))
+          .map(({ value }) => value! >= 0.1),
+      );
     expect([between(-10, 15), between(25, 70)]).toEqual([new Set([false]), new Set([true])]);
   });
 
   it('uses the model beyond radar, and says so', async () => {
     await deliver(-14, -4);
-    expect(await ask(BEYOND_RADAR)).toMatchObject({ source: 'model', radarGap: 'uncovered', sentence: 'Rain possible within the hour' });
+    expect(await ask(BEYOND_RADAR)).toMatchObject({
+      source: 'model',
+      radarGap: 'uncovered',
+      sentence: 'Rain possible within the hour',
+    });
     expect((await nowcast.scan()).timingAt(BEYOND_RADAR).outlook).toBe('unknown');
   });
 
   it('uses the model once radar is stale, until it returns', async () => {
     await deliver(-24, -14);
     clock.set(at(2));
-    expect(await ask()).toMatchObject({ source: 'model', radarGap: 'stale', sentence: 'Probably dry for the next hour' });
+    expect(await ask()).toMatchObject({
+      source: 'model',
+      radarGap: 'stale',
+      sentence: 'Probably dry for the next hour',
+    });
     expect((await nowcast.scan()).timingAt(HOME).outlook).toBe('unknown');
     await deliver(0);
     expect((await nowcast.scan()).timingAt(HOME).outlook).toBe('starts');

@@ -8,10 +8,13 @@ import { METRIC_UNITS } from '@/core/units/units';
 import { after, hourOf, NOW, runsOf } from './hours';
 
 const sentenceOf = (hour: NextHour, nowMs = NOW) => timingSentence(precipitationTiming(hour, nowMs), nowMs);
-const followUpOf = (hour: NextHour, nowMs = NOW) => followUp(hourAhead(hour, nowMs), 'UTC', { ...METRIC_UNITS, clock: '24h' });
+const followUpOf = (hour: NextHour, nowMs = NOW) =>
+  followUp(hourAhead(hour, nowMs), 'UTC', { ...METRIC_UNITS, clock: '24h' });
 
 const anyRates = fc
-  .array(fc.tuple(fc.integer({ min: 1, max: 14 }), fc.constantFrom(0, 0, 0.09, 0.1, 0.8, 3, 20)), { maxLength: 12 })
+  .array(fc.tuple(fc.integer({ min: 1, max: 14 }), fc.constantFrom(0, 0, 0.09, 0.1, 0.8, 3, 20)), {
+    maxLength: 12,
+  })
   .map((runs) => runsOf(...runs, [60, 0]).slice(0, 60));
 
 describe('the timing sentence', () => {
@@ -51,7 +54,12 @@ describe('the timing sentence', () => {
 
   it('gives the instant to surfaces that count down by themselves', () => {
     const timing = precipitationTiming(hourOf(runsOf([12, 0], [8, 6], [10, 1])), NOW);
-    expect(timing).toMatchObject({ startsAt: after(12), easesAt: after(20), stopsAt: after(30), peakMmHr: 6 });
+    expect(timing).toMatchObject({
+      startsAt: after(12),
+      easesAt: after(20),
+      stopsAt: after(30),
+      peakMmHr: 6,
+    });
     expect(timingPhrase(timing, NOW)).toEqual({ words: 'Rain starts in', countdownTo: after(12) });
   });
 
@@ -97,7 +105,10 @@ describe('the line under it', () => {
     ['Light, with no end in sight yet.', hourOf(runsOf([60, 1]))],
     ['Radar shows nothing heading this way.', hourOf([])],
     ['Radar can’t see past 40 min from now.', hourOf(runsOf([40, 0], [20, null]))],
-    ['Radar is delayed, so this is a model’s estimate, not timed to the minute.', hourOf([], 'rain', { source: 'model', radarGap: 'stale' })],
+    [
+      'Radar is delayed, so this is a model’s estimate, not timed to the minute.',
+      hourOf([], 'rain', { source: 'model', radarGap: 'stale' }),
+    ],
     ['Neither radar nor a model has data for here just now.', unknownNextHour(NOW)],
   ])('reads "%s"', (line, hour) => {
     expect(followUpOf(hour)).toBe(line);

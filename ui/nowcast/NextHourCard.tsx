@@ -17,7 +17,9 @@ function Body({ place, outlook, level, width }: CardProps) {
   return (
     <View style={styles.tile}>
       <Text variant="heading">{headlineOf(hour)}</Text>
-      {hour.timing.outlook !== 'unknown' && <MinuteBars hour={hour} width={width} height={hour.timing.kind ? 52 : 20} />}
+      {hour.timing.outlook !== 'unknown' && (
+        <MinuteBars hour={hour} width={width} height={hour.timing.kind ? 52 : 20} />
+      )}
       <Text variant="caption">{shortNote(hour.timing)}</Text>
     </View>
   );

@@ -54,7 +54,13 @@ export function countLevels(radar: Levels, boxes: Box[], regionStride: number): 
       if (values[at] === 0 || values[at] === UNKNOWN_LEVEL) continue;
       const region = counts[firstRegion + (column >> shift)]!;
       region[values[at]!]!++;
-      if (values[at - 1] === 0 || values[at + 1] === 0 || values[at - columns] === 0 || values[at + columns] === 0) region[OUTLINE]!++;
+      if (
+        values[at - 1] === 0 ||
+        values[at + 1] === 0 ||
+        values[at - columns] === 0 ||
+        values[at + columns] === 0
+      )
+        region[OUTLINE]!++;
     }
   });
   return { regions, counts: withNeighbours(regions, counts) };
@@ -75,7 +81,11 @@ function countRoots(roots: Surface, seen: Levels, boxes: Box[], regions: Shape):
 }
 
 /** For each bin of roots, the level of the same rank. The lowest bin stays dry. */
-function matchRanks(rootCounts: Float32Array, levelCounts: Float32Array, { share, mostCells }: Widening): Uint8Array {
+function matchRanks(
+  rootCounts: Float32Array,
+  levelCounts: Float32Array,
+  { share, mostCells }: Widening,
+): Uint8Array {
   const echoArea = levelCounts.subarray(0, OUTLINE).reduce((sum, count) => sum + count, 1);
   const widening = 1 + Math.min(share, (mostCells * levelCounts[OUTLINE]!) / echoArea);
   const levelOfBin = new Uint8Array(BIN_COUNT);

@@ -40,7 +40,9 @@ export function evolve(scene: Scene, motion: Motion): Stage[] {
     const roots = soften(seen, sigma, boxes);
     addTo(roots, growth[index]!, 1, boxes);
     const levels = rescale(roots, seen, boxes, census, {
- share: TUNING.wideningPerHour * Math.sqrt(leadMin / 60), mostCells: TUNING.widestRim * sigma });
+      share: TUNING.wideningPerHour * Math.sqrt(leadMin / 60),
+      mostCells: TUNING.widestRim * sigma,
+    });
     return { leadMin, levels, tiles: surveyTiles(levels, tiles.stride) };
   });
   return [{ leadMin: 0, levels: levelsAt(1), tiles }, ...later];

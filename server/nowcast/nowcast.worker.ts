@@ -8,7 +8,7 @@ import { FUTURE_LEADS_MIN, withoutRepeats } from './history';
 import { buildField } from './kernels/field';
 import { fadeIntoModel, modelShareAt } from './kernels/handover';
 import { enlarge, mapKinds, type KindReport } from './kernels/kinds';
-import { meshOver, type Mesh } from './kernels/mesh';
+import { flatMesh, moveMesh, type Mesh } from './kernels/mesh';
 import { pyramidOf, rasterOf, reshaped, strideFor, type Levels } from './kernels/raster';
 import { surveyTiles } from './kernels/tiles';
 import { futureFrames, warp } from './kernels/warp';
@@ -88,7 +88,7 @@ function createRegridder(radarGeometry: GridGeometry, tileStride: number) {
   const meshes: Record<string, Mesh> = {};
   return ({ rates, geometry }: InputFrame): Uint8Array => {
     const locator = createLocator(geometry);
-    const mesh = (meshes[JSON.stringify(geometry)] ??= meshOver(radarGeometry, tileStride, (x, y) =>
+    const mesh = (meshes[JSON.stringify(geometry)] ??= moveMesh(flatMesh(radarGeometry, tileStride), (x, y) =>
       positionOn(locator, placeOn(radar, x, y)),
     ));
     const levels = unpack(rates, geometry);

@@ -9,8 +9,7 @@ import {
 import { MINUTE_MS, toIso } from '@/core/time';
 import { UNKNOWN_LEVEL } from '@/server/grids/levels';
 import { KINDS_BY_CODE } from '@/server/grids/variables';
-import type { Position } from './kernels/mesh';
-import { nearestLevel } from './kernels/raster';
+import { nearestLevel, type Position } from './kernels/raster';
 import { createTracer, type Tracer } from './kernels/trace';
 import { Trail } from './kernels/trail';
 import { placeOn, positionOn } from './run';

@@ -6,8 +6,7 @@ import { MINUTE_MS } from '@/core/time';
 import { createLocator, type GridGeometry, type Locator } from '@/server/grids/geometry';
 import { squeeze } from '@/server/grids/pack';
 import type { RainField } from './kernels/field';
-import type { Position } from './kernels/mesh';
-import type { Levels } from './kernels/raster';
+import type { Levels, Position } from './kernels/raster';
 
 /** One region's nowcast. */
 export interface NowcastRun {

@@ -1,6 +1,6 @@
 import { MINUTES_AHEAD } from '@/core/precipitation/minutes';
 import { timingOfRates, type PrecipitationTiming } from '@/core/precipitation/timing';
-import type { Position } from './kernels/mesh';
+import type { Position } from './kernels/raster';
 import type { RainScan } from './nowcast';
 import { cellCentre, isCovered, kindAt, tracerFrom } from './radar-hour';
 import type { HeldRun } from './store';

@@ -1,7 +1,6 @@
 import { UNKNOWN_LEVEL } from '@/server/grids/levels';
 import { KIND_CODES } from '@/server/grids/variables';
-import type { Position } from './mesh';
-import { blankLevels, type Levels, type Shape } from './raster';
+import { blankLevels, type Levels, type Position, type Shape } from './raster';
 
 // The line between rain and snow follows the temperature, and hardly moves while echoes cross it.
 // So the kind belongs to the ground: it is that of the nearest precipitation.

@@ -1,6 +1,6 @@
 import { blankSurface, levelAt, strideFor, type Levels, type Pyramid, type Surface } from './raster';
 import { addTo, blur, shrink } from './surface';
-import { boxesNearEcho, forEachSpan, type Box, type Tiles } from './tiles';
+import { boxesNearEcho, EVERYWHERE, forEachSpan, type Box, type Tiles } from './tiles';
 import { LEG_MINUTES, type Motion } from './trail';
 import { TUNING } from './tuning';
 
@@ -39,6 +39,8 @@ export function estimateMotion({ observations, tiles, kmPerCell }: Scene): Motio
   const blank = () => blankSurface(tiles);
   const motion = { across: blank(), down: blank() };
   const boxes = boxesNearEcho(tiles, 0);
+  const sigma = TUNING.motionBlurKm / kmPerCell;
+  const surroundings = boxesNearEcho(tiles, 2 * sigma);
   for (const cellKm of PASS_CELLS_KM) {
     const stride = strideFor(cellKm, kmPerCell);
     const evidence = { xx: blank(), xy: blank(), yy: blank(), x: blank(), y: blank() };
@@ -51,7 +53,7 @@ export function estimateMotion({ observations, tiles, kmPerCell }: Scene): Motio
         weight: OLDER_PAIR_WEIGHT ** index,
       });
     });
-    solve(motion, evidence, TUNING.motionBlurKm / kmPerCell);
+    solve(motion, (term) => pool(evidence[term], sigma, surroundings).values);
   }
   return motion;
 }
@@ -120,14 +122,13 @@ function gatherEvidence(
 }
 
 /** Near evidence rules where there is any, and ever farther evidence fills in where there is none. */
-function pool(surface: Surface, sigma: number, depth = POOLING_DEPTH): Surface {
-  const near = blur(surface, sigma);
-  if (depth > 0) addTo(near, pool(shrink(near), sigma * 2, depth - 1), FARTHER_WEIGHT);
+function pool(surface: Surface, sigma: number, boxes: Box[], depth = POOLING_DEPTH): Surface {
+  const near = blur(surface, sigma, boxes);
+  if (depth > 0) addTo(near, pool(shrink(near), sigma * 2, EVERYWHERE, depth - 1), FARTHER_WEIGHT);
   return near;
 }
 
-function solve(motion: Motion, evidence: Evidence, sigma: number) {
-  const pooled = (term: keyof Evidence) => pool(evidence[term], sigma).values;
+function solve(motion: Motion, pooled: (term: keyof Evidence) => Float32Array) {
   const [xx, xy, yy, x, y] = [pooled('xx'), pooled('xy'), pooled('yy'), pooled('x'), pooled('y')];
   const [across, down] = [motion.across.values, motion.down.values];
   for (let tile = 0; tile < across.length; tile++) {

@@ -1,10 +1,13 @@
 import { UNKNOWN_LEVEL } from '@/server/grids/levels';
 import { halve, meanLevel, type Extent, type Merge } from '@/server/grids/pyramid';
 
-/**
- * The radar's grid or a coarser copy. Positions are always in radar cells from the grid's corner,
- * so the first radar cell has its centre at (0.5, 0.5).
- */
+/** In radar cells from the grid's corner, on any raster: the first radar cell's centre is (0.5, 0.5). */
+export interface Position {
+  x: number;
+  y: number;
+}
+
+/** The radar's grid or a coarser copy. */
 export interface Raster<Values> extends Extent {
   /** Radar cells along each side of a cell. */
   stride: number;
@@ -28,8 +31,8 @@ export const blankLevels = (shape: Shape): Levels =>
 
 /** The same ground in cells of another size. */
 export const reshaped = ({ columns, rows, stride }: Shape, newStride: number): Shape => ({
-  columns: Math.ceil((columns * stride) / newStride),
-  rows: Math.ceil((rows * stride) / newStride),
+  columns: Math.ceil((columns * stride) / newStride) | 0,
+  rows: Math.ceil((rows * stride) / newStride) | 0,
   stride: newStride,
 });
 

@@ -17,11 +17,9 @@ export interface Stage {
 
 /** Later stages hold less detail, so they need fewer cells. */
 const STAGES = [
-  { leadMin: 10, cellKm: 2 },
-  { leadMin: 20, cellKm: 2 },
-  { leadMin: 40, cellKm: 4 },
-  { leadMin: 60, cellKm: 4 },
-  { leadMin: 120, cellKm: 8 },
+  { cellKm: 2, leadsMin: [10, 20] },
+  { cellKm: 4, leadsMin: [40, 60] },
+  { cellKm: 8, leadsMin: [120] },
 ];
 const REGION_KM = 256;
 
@@ -30,31 +28,34 @@ export function evolve(scene: Scene, motion: Motion): Stage[] {
   const { levelsAt } = scene.observations[0]!;
   const echoes = boxesNearEcho(tiles, 0);
   const census = countLevels(levelsAt(1), echoes, strideFor(REGION_KM, kmPerCell));
-  const leadsMin = STAGES.map(({ leadMin }) => leadMin);
-  const growth = growthBy(leadsMin, scene, motion);
+  const allLeadsMin = STAGES.flatMap(({ leadsMin }) => leadsMin);
+  const growth = growthBy(allLeadsMin, scene, motion);
 
-  const later = STAGES.map(({ leadMin, cellKm }, index) => {
+  const later = STAGES.flatMap(({ cellKm, leadsMin }) => {
     const seen = levelsAt(strideFor(cellKm, kmPerCell));
-    const sigma = (TUNING.blurKmPerMin * leadMin) / kmPerCell;
-    const boxes = boxesNearEcho(tiles, 2 * sigma);
-    const roots = soften(seen, sigma, boxes);
-    addTo(roots, growth[index]!, 1, boxes);
-    const levels = rescale(roots, seen, boxes, census, {
-      share: TUNING.wideningPerHour * Math.sqrt(leadMin / 60),
-      mostCells: TUNING.widestRim * sigma,
+    const [roots, squares] = [rootsOf(seen, echoes), rootsOf(seen, echoes, 2)];
+    return leadsMin.map((leadMin) => {
+      const sigma = (TUNING.blurKmPerMin * leadMin) / kmPerCell;
+      const boxes = boxesNearEcho(tiles, 2 * sigma);
+      const pattern = soften(roots, squares, sigma, boxes);
+      addTo(pattern, growth[allLeadsMin.indexOf(leadMin)]!, 1, boxes);
+      const levels = rescale(pattern, seen, boxes, census, {
+        share: TUNING.wideningPerHour * Math.sqrt(leadMin / 60),
+        mostCells: TUNING.widestRim * sigma,
+      });
+      return { leadMin, levels, tiles: surveyTiles(levels, tiles.stride) };
     });
-    return { leadMin, levels, tiles: surveyTiles(levels, tiles.stride) };
   });
   return [{ leadMin: 0, levels: levelsAt(1), tiles }, ...later];
 }
 
 /** The local mean of the roots, plus a share of their local standard deviation. */
-function soften(levels: Levels, sigma: number, boxes: Box[]): Surface {
-  const softened = blur(rootsOf(levels, boxes), sigma, boxes);
+function soften(roots: Surface, squares: Surface, sigma: number, boxes: Box[]): Surface {
+  const softened = blur(roots, sigma, boxes);
   const means = softened.values;
-  const meanSquares = blur(rootsOf(levels, boxes, 2), sigma, boxes).values;
-  forEachSpan(levels, boxes, (row, from, to) => {
-    const start = row * levels.columns;
+  const meanSquares = blur(squares, sigma, boxes).values;
+  forEachSpan(roots, boxes, (row, from, to) => {
+    const start = row * roots.columns;
     for (let at = start + from; at < start + to; at++) {
       means[at]! += TUNING.unevenGain * Math.sqrt(Math.abs(meanSquares[at]! - means[at]! * means[at]!));
     }

@@ -2,8 +2,8 @@ import { MINUTES_AHEAD, WET_MM_HR } from '@/core/precipitation/minutes';
 import { UNKNOWN_LEVEL } from '@/server/grids/levels';
 import { LADDERS } from '@/server/grids/variables';
 import { flagsIn, levelThen, momentAt, type Moment, type RainField } from './field';
-import { boxAround, type Position } from './mesh';
-import { HAS_DRY } from './tiles';
+import type { Position } from './raster';
+import { HAS_DRY, type Box } from './tiles';
 import { Trail } from './trail';
 import { TUNING } from './tuning';
 
@@ -80,6 +80,13 @@ export function createTracer(field: RainField, firstLeadMin: number) {
     },
   };
 }
+
+const boxAround = (a: Position, b: Position, c: Position, d: Position): Box => ({
+  left: Math.min(a.x, b.x, c.x, d.x),
+  top: Math.min(a.y, b.y, c.y, d.y),
+  right: Math.max(a.x, b.x, c.x, d.x),
+  bottom: Math.max(a.y, b.y, c.y, d.y),
+});
 
 function wetShareAround(moment: Moment, { x, y }: Position, spread: number): number {
   let known = 0;

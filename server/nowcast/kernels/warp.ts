@@ -1,15 +1,21 @@
+import { lerp } from '@/core/numbers';
 import { UNKNOWN_LEVEL } from '@/server/grids/levels';
 import { flagsIn, levelThen, momentAt, type Moment, type RainField } from './field';
-import { boxAround, meshOver, type Mesh, type Position } from './mesh';
+import { boxOfTile, flatMesh, moveMesh, type Mesh } from './mesh';
 import { HAS_DRY, HAS_UNKNOWN } from './tiles';
-import { Trail } from './trail';
+import { LEG_MINUTES, Trail } from './trail';
 
 /** The forecast on the radar's own grid at each lead time, which must rise. */
 export function* futureFrames(field: RainField, leadsMin: number[]) {
   const { levels, tiles } = field.stages[0]!;
-  const mesh = meshOver(levels, tiles.stride, (x, y) => new Trail(field.motion, x, y));
+  const upstream = (from: Mesh, minutes: number) =>
+    moveMesh(from, (x, y) => new Trail(field.motion, x, y).followTo(minutes));
+  let legStart = flatMesh(levels, tiles.stride);
+  let legStartMin = 0;
   for (const leadMin of leadsMin) {
-    for (const row of mesh.corners) row.forEach((corner) => corner.followTo(leadMin));
+    for (; legStartMin + LEG_MINUTES <= leadMin; legStartMin += LEG_MINUTES)
+      legStart = upstream(legStart, LEG_MINUTES);
+    const mesh = leadMin === legStartMin ? legStart : upstream(legStart, leadMin - legStartMin);
     const moment = momentAt(field, leadMin);
     // Two samples to each of the stage's cells carry all the detail that it has.
     yield { leadMin, levels: warp(mesh, moment, Math.max(1, moment.to.levels.stride >> 1)) };
@@ -20,12 +26,13 @@ export function* futureFrames(field: RainField, leadsMin: number[]) {
  * Draws a frame by sampling the source every `step` cells, a power of two, and interpolating between.
  * Tiles that are all dry or all unknown are not sampled.
  */
-export function warp({ columns, rows, tileStride, corners }: Mesh, source: Moment, step: number): Uint8Array {
+export function warp(mesh: Mesh, source: Moment, step: number): Uint8Array {
+  const { tileStride, cornersAcross } = mesh;
+  const { columns, rows } = mesh.frame;
   const frame = new Uint8Array(columns * rows);
-  const band = new Band(corners[0]!.length - 1, tileStride, step);
-  for (let index = 0; index < corners.length - 1; index++) {
-    band.draw(source, corners[index]!, corners[index + 1]!);
-    const top = index * tileStride;
+  const band = new Band(cornersAcross - 1, tileStride, step);
+  for (let top = 0, firstTile = 0; top < rows; top += tileStride, firstTile += cornersAcross) {
+    band.draw(source, mesh, firstTile);
     for (let row = 0; row < tileStride && top + row < rows; row++) {
       frame.set(band.levels.subarray(row * band.width, row * band.width + columns), (top + row) * columns);
     }
@@ -51,34 +58,31 @@ class Band {
     this.samples = new Float64Array(this.samplesASide ** 2);
   }
 
-  draw(source: Moment, upper: Position[], lower: Position[]) {
+  draw(source: Moment, mesh: Mesh, firstTile: number) {
     const { levels, width, side } = this;
     const mixed: number[] = [];
     levels.fill(0, 0, width);
-    for (let tile = 0; tile < upper.length - 1; tile++) {
-      const flags = flagsIn(
-        source,
-        boxAround(upper[tile]!, upper[tile + 1]!, lower[tile]!, lower[tile + 1]!),
-      );
-      if (flags === HAS_UNKNOWN)
-        for (let at = tile * side; at < (tile + 1) * side; at++) levels[at] = UNKNOWN_LEVEL;
+    for (let left = 0, tile = firstTile; left < width; left += side, tile++) {
+      const flags = flagsIn(source, boxOfTile(mesh, tile));
+      if (flags === HAS_UNKNOWN) for (let at = left; at < left + side; at++) levels[at] = UNKNOWN_LEVEL;
       else if (flags !== HAS_DRY) mixed.push(tile);
     }
     for (let row = 1; row < side; row++) levels.copyWithin(row * width, 0, width);
     for (const tile of mixed) {
-      this.sampleTile(source, upper[tile]!, upper[tile + 1]!, lower[tile]!, lower[tile + 1]!);
-      this.paintTile(tile * side);
+      this.sampleTile(source, mesh, tile);
+      this.paintTile((tile - firstTile) * side);
     }
   }
 
-  private sampleTile(source: Moment, a: Position, b: Position, c: Position, d: Position) {
+  private sampleTile(source: Moment, { xs, ys, cornersAcross }: Mesh, tile: number) {
     const { samples, side, step } = this;
+    const below = tile + cornersAcross;
     for (let row = 0, at = 0; row <= side; row += step) {
       const down = (row + 0.5) / side;
-      const startX = a.x + (c.x - a.x) * down;
-      const startY = a.y + (c.y - a.y) * down;
-      const slopeX = (b.x + (d.x - b.x) * down - startX) / side;
-      const slopeY = (b.y + (d.y - b.y) * down - startY) / side;
+      const startX = lerp(xs[tile]!, xs[below]!, down);
+      const startY = lerp(ys[tile]!, ys[below]!, down);
+      const slopeX = (lerp(xs[tile + 1]!, xs[below + 1]!, down) - startX) / side;
+      const slopeY = (lerp(ys[tile + 1]!, ys[below + 1]!, down) - startY) / side;
       for (let column = 0; column <= side; column += step) {
         samples[at++] = levelThen(source, startX + slopeX * (column + 0.5), startY + slopeY * (column + 0.5));
       }

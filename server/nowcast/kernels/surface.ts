@@ -1,4 +1,3 @@
-import { clamp } from '@/core/numbers';
 import { blankSurface, reshaped, valueAt, type Surface } from './raster';
 import { EVERYWHERE, forEachSpan } from './tiles';
 
@@ -16,41 +15,62 @@ function gaussianWeights(sigma: number): Float64Array {
 
 /** A Gaussian blur, with `sigma` in radar cells. Outside the boxes the result is 0. */
 export function blur(surface: Surface, sigma: number, boxes = EVERYWHERE): Surface {
-  const { columns, rows, values } = surface;
+  const { columns } = surface;
   const weights = gaussianWeights(sigma / surface.stride);
   const radius = weights.length - 1;
   const blurred = blankSurface(surface);
-  const output = blurred.values;
-  // One row blurred vertically, with its end values repeated on both sides.
+  // One row blurred vertically, with its end values repeated `radius` times on both sides.
   const line = new Float64Array(columns + 2 * radius);
-
   forEachSpan(surface, boxes, (row, from, to) => {
     const left = Math.max(from - radius, 0);
     const right = Math.min(to + radius, columns);
-    const start = row * columns;
-    for (let column = left; column < right; column++)
-      line[column + radius] = weights[0]! * values[start + column]!;
-    for (let offset = 1; offset <= radius; offset++) {
-      const weight = weights[offset]!;
-      const above = clamp(row - offset, 0, rows - 1) * columns;
-      const below = clamp(row + offset, 0, rows - 1) * columns;
-      for (let column = left; column < right; column++) {
-        line[column + radius]! += weight * (values[above + column]! + values[below + column]!);
-      }
-    }
+    blurDown(surface, weights, row, left, right, line);
     if (left === 0) line.fill(line[radius]!, 0, radius);
     if (right === columns) line.fill(line[columns + radius - 1]!, columns + radius);
-
-    for (let column = from; column < to; column++) {
-      const middle = column + radius;
-      let sum = weights[0]! * line[middle]!;
-      for (let offset = 1; offset <= radius; offset++) {
-        sum += weights[offset]! * (line[middle - offset]! + line[middle + offset]!);
-      }
-      output[start + column] = sum;
-    }
+    blurAcross(line, weights, row, from, to, blurred);
   });
   return blurred;
+}
+
+function blurDown(
+  { columns, rows, values }: Surface,
+  weights: Float64Array,
+  row: number,
+  from: number,
+  to: number,
+  line: Float64Array,
+) {
+  const radius = weights.length - 1;
+  const ownWeight = weights[0]!;
+  for (let column = from; column < to; column++)
+    line[column + radius] = ownWeight * values[row * columns + column]!;
+  for (let offset = 1; offset <= radius; offset++) {
+    const weight = weights[offset]!;
+    const above = Math.max(row - offset, 0) * columns;
+    const below = Math.min(row + offset, rows - 1) * columns;
+    for (let column = from; column < to; column++) {
+      line[column + radius]! += weight * (values[above + column]! + values[below + column]!);
+    }
+  }
+}
+
+function blurAcross(
+  line: Float64Array,
+  weights: Float64Array,
+  row: number,
+  from: number,
+  to: number,
+  { columns, values }: Surface,
+) {
+  const radius = weights.length - 1;
+  for (let column = from; column < to; column++) {
+    const middle = column + radius;
+    let sum = weights[0]! * line[middle]!;
+    for (let offset = 1; offset <= radius; offset++) {
+      sum += weights[offset]! * (line[middle - offset]! + line[middle + offset]!);
+    }
+    values[row * columns + column] = sum;
+  }
 }
 
 /** The mean of each two by two cells. */

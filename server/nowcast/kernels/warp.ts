@@ -2,8 +2,13 @@ import { lerp } from '@/core/numbers';
 import { UNKNOWN_LEVEL } from '@/server/grids/levels';
 import { flagsIn, levelThen, momentAt, type Moment, type RainField } from './field';
 import { boxOfTile, flatMesh, moveMesh, type Mesh } from './mesh';
+import { strideFor } from './raster';
 import { HAS_DRY, HAS_UNKNOWN } from './tiles';
 import { LEG_MINUTES, Trail } from './trail';
+import { TUNING } from './tuning';
+
+/** As a share of the blur. */
+const SAMPLE_SPACING = 0.75;
 
 /** The forecast on the radar's own grid at each lead time, which must rise. */
 export function* futureFrames(field: RainField, leadsMin: number[]) {
@@ -16,9 +21,12 @@ export function* futureFrames(field: RainField, leadsMin: number[]) {
     for (; legStartMin + LEG_MINUTES <= leadMin; legStartMin += LEG_MINUTES)
       legStart = upstream(legStart, LEG_MINUTES);
     const mesh = leadMin === legStartMin ? legStart : upstream(legStart, leadMin - legStartMin);
-    const moment = momentAt(field, leadMin);
-    // Two samples to each of the stage's cells carry all the detail that it has.
-    yield { leadMin, levels: warp(mesh, moment, Math.max(1, moment.to.levels.stride >> 1)) };
+    // A forecast holds no detail finer than its blur.
+    const step = Math.min(
+      strideFor(TUNING.blurKmPerMin * leadMin * SAMPLE_SPACING, field.kmPerCell),
+      tiles.stride,
+    );
+    yield { leadMin, levels: warp(mesh, momentAt(field, leadMin), step) };
   }
 }
 

@@ -11,6 +11,8 @@ export interface Ground {
   /** 0 to 1 in a desert. */
   arid: number;
   elevationM: number;
+  /** About -1 in a valley to 1 on a hilltop. */
+  relief: number;
 }
 
 type Patch = [lat: number, lon: number, halfHeightDeg: number, halfWidthDeg: number, peak: number];
@@ -101,14 +103,15 @@ export function groundAt(lat: number, lon: number): Ground {
   }
   const land = readSmoothly(masks.land, lat, lon);
   const inland = readSmoothly(masks.inland, lat, lon) * (0.55 + 0.45 * land);
-  if (land === 0) return { land, inland, arid: 0, elevationM: 0 };
+  if (land === 0) return { land, inland, arid: 0, elevationM: 0, relief: 0 };
 
-  const ridges = 1 + 0.22 * globeNoise(lat * 0.6, lon, 0.5, 256) + 0.12 * globeNoise(lat, lon, 7.5, 512);
+  const relief = 0.75 * globeNoise(lat * 0.6, lon, 0.5, 128) + 0.55 * globeNoise(lat, lon, 7, 512);
   const iceCapM = 2800 * bell((lat + 90) / 18);
   return {
     land,
     inland,
     arid: land * Math.min(1, sumOf(DESERTS, lat, lon)),
-    elevationM: land * ((90 + sumOf(HIGHLANDS_M, lat, lon)) * ridges + iceCapM),
+    elevationM: land * ((90 + sumOf(HIGHLANDS_M, lat, lon)) * (1 + 0.15 * relief) + iceCapM),
+    relief: land * relief,
   };
 }

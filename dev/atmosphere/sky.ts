@@ -80,17 +80,17 @@ export class Sky {
 
     const afternoon = afternoonAt(timeMs, lon);
     const heatShowers =
-      ramp(meanC, 14, 26) *
+      ramp(meanC, 4, 22) *
       ramp(damp + 0.6 * bell((lat - 4) / 8), 0, 0.7) *
       (1 + 0.3 * afternoon * ground.land);
-    const moisture = (1 - 0.55 * ground.arid) * (0.7 + 0.3 * ramp(meanC, -22, 4));
+    const moisture = (1 - 0.55 * ground.arid) * (0.8 + 0.2 * ramp(meanC, -22, 4));
     const lift = Math.min(
       1.1,
       (fronts.lift + 0.5 * ramp(damp, 0.1, 0.8)) * moisture + this.downpour(lat, lon),
     );
     const unrest = Math.min(
       1,
-      Math.max(fronts.unrest * (0.6 + 0.4 * ramp(meanC, -4, 12)), 0.48 * heatShowers),
+      Math.max(fronts.unrest * (0.6 + 0.4 * ramp(meanC, -4, 12)), 0.56 * heatShowers),
     );
 
     const clear = 1 - ramp(lift + 0.3 * unrest, 0.05, 0.6);
@@ -132,23 +132,25 @@ export class Sky {
   conditions(
     lat: number,
     lon: number,
-    { lift, unrest, tempC, dewC: usualDewC } = this.airMass(lat, lon),
+    air = this.airMass(lat, lon),
     flow = this.flow(lat, lon),
     ground = groundAt(lat, lon),
   ): Conditions {
+    const { lift, unrest } = air;
+    // Hilltops are cooler and windier than the valleys between them.
+    const hills = ground.relief * (0.4 + Math.min(1, ground.elevationM / 2000));
+    const tempC = air.tempC - 1.8 * hills;
     const vortex = vortexOf(this.hurricane, this.hours, lat, lon);
     const reign = vortex?.reign ?? 0;
     const stormCloud = vortex?.cloud ?? 0;
     const precipMmHr = this.precipitation(lat, lon, lift, unrest);
-    const precipKind = kindAt(tempC);
-    const dewC = lerp(usualDewC, tempC, 0.85 * stormCloud);
+    const precipKind = kindAt(air.tempC);
+    const dewC = lerp(Math.min(air.dewC, tempC), tempC, 0.85 * stormCloud);
     const humidityPct = (100 * vapourMb(dewC)) / vapourMb(tempC);
 
-    const {
-      pressureMb,
-      eastKph: windEastKph,
-      northKph: windNorthKph,
-    } = vortex ? flowWithin(vortex, this.hurricane, flow) : flow;
+    const { pressureMb, eastKph, northKph } = vortex ? flowWithin(vortex, this.hurricane, flow) : flow;
+    const windEastKph = eastKph * (1 + 0.3 * hills);
+    const windNorthKph = northKph * (1 + 0.3 * hills);
     const windKph = Math.sqrt(windEastKph * windEastKph + windNorthKph * windNorthKph);
 
     const cloud = Math.max(

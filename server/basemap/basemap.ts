@@ -8,7 +8,7 @@ import { BASEMAP_MAX_ZOOM, tileSketchSchema } from '@/core/basemap/tiles';
 import { tileRateLimit } from '@/server/http/api';
 import { preparedBytes, prepareJson, sendPrepared, type PreparedJson } from '@/server/http/prepared-json';
 import { Problem } from '@/server/http/problem';
-import { integerBetween } from '@/server/http/query';
+import { tileAddressSchema } from '@/server/map/tile-address';
 import type { Platform } from '@/server/platform/platform';
 import { readSettings } from '@/server/platform/settings';
 import { mapStyle, type StyleSources } from '@/theme/map-style';
@@ -23,16 +23,7 @@ const FOR_A_WEEK = 'public, max-age=604800';
 const SKETCH_CACHE_BYTES = 8_000_000;
 
 const tileParams = (maxZoom: number) =>
-  z
-    .object({
-      z: integerBetween(0, maxZoom),
-      x: integerBetween(0, 2 ** maxZoom),
-      y: integerBetween(0, 2 ** maxZoom),
-    })
-    .refine(
-      (tile) => Math.max(tile.x, tile.y) < 2 ** tile.z,
-      'x and y must be less than 2 to the power of z',
-    );
+  tileAddressSchema.refine((tile) => tile.z <= maxZoom, { path: ['z'], error: `must be at most ${maxZoom}` });
 
 async function sendVectorTile(reply: FastifyReply, gzipped: Buffer) {
   reply

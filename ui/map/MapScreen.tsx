@@ -3,7 +3,7 @@ import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { useCallback, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Coordinates } from '@/core/geo';
 import { FIELD_LAYERS } from '@/core/map/layers';
 import { roundTo } from '@/core/numbers';
@@ -11,7 +11,8 @@ import { useOnline } from '@/state/connection';
 import { useMapLayers } from '@/state/map';
 import { useInForeground, useMapManifest } from '@/state/map-data';
 import { useActivePlace } from '@/state/places';
-import { space } from '@/theme/metrics';
+import { space, TOUCH_TARGET } from '@/theme/metrics';
+import { useDelayed } from '@/ui/primitives/delayed';
 import { useScreenInsets } from '@/ui/primitives/layout';
 import { BaseMap, type BaseMapHandle } from './base/BaseMap';
 import { useCamera } from './camera';
@@ -28,18 +29,20 @@ import { SpotCard, SpotMarker, type Spot } from './places/SpotCard';
 import { usePlayback } from './timeline/playback';
 import { TimelinePanel } from './timeline/TimelinePanel';
 
-/** On a shorter screen, the card of a tapped spot takes the legend's room. */
-const ROOM_FOR_BOTH = 760;
+/** The map stays as it is while another screen slides over it. */
+const LINGER_MS = 600;
 /** About a metre. */
 const SPOT_DECIMALS = 5;
 
 export function MapScreen() {
   useLinkedLayer();
   const insets = useScreenInsets();
-  const { height } = useWindowDimensions();
+  // The height that the panels leave to the legend and the buttons.
+  const [room, setRoom] = useState(Infinity);
   const online = useOnline();
   const isFocused = useIsFocused();
-  const isWatched = useInForeground() && isFocused;
+  const isInFront = useInForeground() && isFocused;
+  const isWatched = useDelayed(isInFront, LINGER_MS) || isInFront;
   const showsWeather = isWatched && online;
 
   const place = useActivePlace();
@@ -120,15 +123,17 @@ export function MapScreen() {
       </BaseMap>
 
       <View style={[styles.chrome, insets]}>
-        <View style={styles.key}>
-          <LayerTitle field={field} />
-          {layer && playback.wanted && (!spot || height >= ROOM_FOR_BOTH) && <Legend layer={layer} />}
-        </View>
-        <View style={styles.buttons}>
-          <MapButtons camera={camera} placeName={place?.name} />
+        <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}>
+          <View style={styles.key}>
+            {online && <LayerTitle field={field} />}
+            {layer && playback.wanted && <Legend layer={layer} room={room} />}
+          </View>
+          <View style={styles.buttons}>
+            <MapButtons camera={camera} placeName={place?.name} room={room} />
+            <Credits layer={layer} />
+          </View>
         </View>
         <View style={styles.panels}>
-          <Credits layer={layer} />
           {overlayNotice !== '' && !spot && <MapNotice icon={WarningIcon} message={overlayNotice} />}
           {spot && (
             <SpotCard
@@ -150,10 +155,10 @@ const styles = StyleSheet.create({
   chrome: {
     position: 'absolute',
     margin: space.md,
-    alignItems: 'center',
-    justifyContent: 'flex-end',
+    gap: space.sm,
     pointerEvents: 'box-none',
   },
+  room: { flex: 1, minHeight: 2 * TOUCH_TARGET, alignItems: 'flex-end', pointerEvents: 'box-none' },
   key: {
     position: 'absolute',
     top: 0,
@@ -162,6 +167,13 @@ const styles = StyleSheet.create({
     gap: space.sm,
     pointerEvents: 'none',
   },
-  buttons: { position: 'absolute', top: 0, right: 0, pointerEvents: 'box-none' },
-  panels: { width: '100%', maxWidth: 560, flexShrink: 1, gap: space.sm, pointerEvents: 'box-none' },
+  buttons: { flex: 1, alignItems: 'flex-end', justifyContent: 'space-between', pointerEvents: 'box-none' },
+  panels: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 560,
+    flexShrink: 1,
+    gap: space.sm,
+    pointerEvents: 'box-none',
+  },
 });

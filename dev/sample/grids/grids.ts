@@ -9,9 +9,9 @@ import type { PaintTask } from './sample-grid.worker';
 const RADAR_EVERY_MS = 10 * MINUTE_MS;
 const RADAR_FRAMES = 13;
 const MODEL_EVERY_MS = 6 * HOUR_MS;
-const MODEL_DELAY_MS = 3 * HOUR_MS;
-/** The newest run is up to nine hours old, and must still reach a day ahead. */
-const MODEL_HOURS = 36;
+const MODEL_DELAY_MS = 2 * HOUR_MS;
+/** The newest run is up to eight hours old, and must still reach a day ahead. */
+const MODEL_HOURS = 33;
 
 const radarRuns = (nowMs: number): OfferedRun[] =>
   Array.from({ length: RADAR_FRAMES }, (_, age) => {

@@ -49,7 +49,7 @@ function weather(geometry: GridGeometry, airStride: number, flowStride: number):
     const field = () => new Float32Array(air.lift.length);
     // prettier-ignore
     const fields = {
-      tempC: air.tempC, dewC: field(), humidity: field(), cloud: field(), pressureMb: field(),
+      tempC: field(), dewC: field(), humidity: field(), cloud: field(), pressureMb: field(),
       windEastKph: field(), windNorthKph: field(), gustKph: field(), visKm: field(), uv: field(),
       precipMmHr: field(), precipKind: field(), smokeUgM3: field(),
     };
@@ -61,6 +61,7 @@ function weather(geometry: GridGeometry, airStride: number, flowStride: number):
         { pressureMb: flow.pressureMb[cell]!, eastKph: flow.eastKph[cell]!, northKph: flow.northKph[cell]! },
         (grounds[cell] ??= groundAt(lat, lon)),
       );
+      fields.tempC[cell] = here.tempC;
       fields.dewC[cell] = here.dewC;
       fields.humidity[cell] = here.humidityPct;
       fields.cloud[cell] = here.cloudPct;

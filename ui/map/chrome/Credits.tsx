@@ -56,7 +56,7 @@ export function Credits({ layer }: { layer: LayerManifest | undefined }) {
 }
 
 const styles = StyleSheet.create({
-  target: { alignSelf: 'flex-end', justifyContent: 'flex-end' },
+  target: { justifyContent: 'flex-end' },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -16,7 +16,9 @@ import { Glass } from '@/ui/primitives/Glass';
 import { Text } from '@/ui/primitives/Text';
 import { useTheme } from '@/ui/primitives/theme';
 
-const STRIP = { width: 10, height: 116 };
+const STRIP = { width: 10, height: 116, shortHeight: 58 };
+/** With less height above the panels, the legend shortens and then gives way. */
+const ROOM_FOR = { whole: 310, keysBelow: 250, short: 180 };
 const MOST_TEXT_SCALE = 1.2;
 
 /** From the top of the strip down. */
@@ -32,7 +34,7 @@ function Key({ label, children }: { label: string; children: ReactNode }) {
   return (
     <View style={styles.key}>
       <View style={styles.swatch}>{children}</View>
-      <Text variant="caption" maxScale={MOST_TEXT_SCALE} style={styles.keyLabel}>
+      <Text variant="caption" maxScale={MOST_TEXT_SCALE}>
         {label}
       </Text>
     </View>
@@ -40,13 +42,21 @@ function Key({ label, children }: { label: string; children: ReactNode }) {
 }
 
 /** The field's colours, upright, with round numbers in the user's units. */
-export const Legend = memo(function Legend({ layer: { id, legend } }: { layer: LayerManifest }) {
+export const Legend = memo(function Legend({
+  layer: { id, legend },
+  room,
+}: {
+  layer: LayerManifest;
+  room: number;
+}) {
   const { scheme, palette, textScale } = useTheme();
   const units = useUnits();
   const [main, ...others] = legend.ramps;
-  if (!main) return null;
+  if (!main || room < ROOM_FOR.short) return null;
 
-  const ticks = legendTicks(main, units);
+  const isShort = room < ROOM_FOR.whole;
+  const height = isShort ? STRIP.shortHeight : STRIP.height;
+  const ticks = legendTicks(main, units).filter((_, index) => !isShort || index % 2 === 0);
   const unit = main.scale === 'aqi' ? 'AQI' : unitLabel(SCALES[main.scale].quantity, units);
   const opacity = FIELD_OPACITY[id];
   const halfLine = 8.5 * Math.min(textScale, MOST_TEXT_SCALE);
@@ -55,47 +65,51 @@ export const Legend = memo(function Legend({ layer: { id, legend } }: { layer: L
       accessible
       role="img"
       aria-label={`Legend: ${FIELD_LAYERS[id].title}, from ${ticks[0]?.value} to ${ticks[ticks.length - 1]?.value} ${unit}`}
-      style={styles.legend}
+      style={[styles.legend, room < ROOM_FOR.keysBelow && styles.sideBySide]}
     >
-      <Text variant="caption" weight="bold" tone="heading" maxScale={MOST_TEXT_SCALE}>
-        {unit}
-      </Text>
-      <View style={styles.scale}>
-        <View style={[styles.strip, { backgroundColor: mapColors[scheme].land }]}>
-          <Ramp ramp={main} opacity={opacity} />
+      <View>
+        <Text variant="caption" weight="bold" tone="heading" maxScale={MOST_TEXT_SCALE}>
+          {unit}
+        </Text>
+        <View style={styles.scale}>
+          <View style={[styles.strip, { height, backgroundColor: mapColors[scheme].land }]}>
+            <Ramp ramp={main} opacity={opacity} />
+          </View>
+          {ticks.map(({ share, value }) => (
+            <Text
+              key={value}
+              variant="caption"
+              tabular
+              maxScale={MOST_TEXT_SCALE}
+              style={[styles.tick, { bottom: share * height - halfLine }]}
+            >
+              {value}
+            </Text>
+          ))}
         </View>
-        {ticks.map(({ share, value }) => (
-          <Text
-            key={value}
-            variant="caption"
-            tabular
-            maxScale={MOST_TEXT_SCALE}
-            style={[styles.tick, { bottom: share * STRIP.height - halfLine }]}
-          >
-            {value}
-          </Text>
-        ))}
       </View>
-      {others.map((ramp) => (
-        <Key key={ramp.scale} label={capitalize(ramp.scale)}>
-          <Ramp ramp={ramp} opacity={opacity} />
+      <View>
+        {others.map((ramp) => (
+          <Key key={ramp.scale} label={capitalize(ramp.scale)}>
+            <Ramp ramp={ramp} opacity={opacity} />
+          </Key>
+        ))}
+        <Key label={legend.hatched.label}>
+          <Svg width={STRIP.width} height={STRIP.width}>
+            <Path d="M0 4L4 0M0 10L10 0M6 10L10 6" stroke={palette.outline} strokeWidth={1.2} />
+          </Svg>
         </Key>
-      ))}
-      <Key label={legend.hatched.label}>
-        <Svg width={STRIP.width} height={STRIP.width}>
-          <Path d="M0 4L4 0M0 10L10 0M6 10L10 6" stroke={palette.outline} strokeWidth={1.2} />
-        </Svg>
-      </Key>
+      </View>
     </Glass>
   );
 });
 
 const styles = StyleSheet.create({
   legend: { paddingHorizontal: 9, paddingVertical: 7, borderRadius: radius.field, pointerEvents: 'none' },
+  sideBySide: { flexDirection: 'row', alignItems: 'flex-end' },
   scale: { minWidth: 52, marginTop: space.sm, marginBottom: 10 },
-  strip: { ...STRIP, borderRadius: STRIP.width / 2, overflow: 'hidden' },
+  strip: { width: STRIP.width, borderRadius: STRIP.width / 2, overflow: 'hidden' },
   tick: { position: 'absolute', left: STRIP.width + 6 },
   key: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  keyLabel: { maxWidth: 72 },
   swatch: { width: STRIP.width, height: STRIP.width, borderRadius: 3, overflow: 'hidden' },
 });

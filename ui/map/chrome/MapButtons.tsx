@@ -13,6 +13,9 @@ import { Icon, type IconShape } from '@/ui/primitives/Icon';
 import { Touchable, type TouchableProps } from '@/ui/primitives/Touchable';
 import { LayerPicker } from './LayerPicker';
 
+/** Where the panels leave less height than this, a button gives way. Pinching still zooms. */
+const ROOM_FOR = { zoom: 240, recentre: 142 };
+
 function MapButton({ icon, ...button }: TouchableProps & { icon: IconShape }) {
   return (
     <Touchable style={styles.button} {...button}>
@@ -21,7 +24,13 @@ function MapButton({ icon, ...button }: TouchableProps & { icon: IconShape }) {
   );
 }
 
-export function MapButtons({ camera, placeName }: { camera: MapCamera; placeName: string | undefined }) {
+interface MapButtonsProps {
+  camera: MapCamera;
+  placeName: string | undefined;
+  room: number;
+}
+
+export function MapButtons({ camera, placeName, room }: MapButtonsProps) {
   const [isPicking, setPicking] = useState(false);
   const { viewport, zoomBy, recentre } = camera;
   return (
@@ -29,31 +38,31 @@ export function MapButtons({ camera, placeName }: { camera: MapCamera; placeName
       <Glass>
         <MapButton aria-label="Map layers" icon={StackIcon} onPress={() => setPicking(true)} />
       </Glass>
-      {viewport && (
-        <>
-          <Glass>
-            <MapButton
-              aria-label="Zoom in"
-              icon={PlusIcon}
-              disabled={viewport.zoom >= ZOOM_RANGE.max}
-              onPress={() => zoomBy(1)}
-            />
-            <Divider />
-            <MapButton
-              aria-label="Zoom out"
-              icon={MinusIcon}
-              disabled={viewport.zoom <= ZOOM_RANGE.min}
-              onPress={() => zoomBy(-1)}
-            />
-          </Glass>
-          <Glass>
-            <MapButton
-              aria-label={placeName ? `Center on ${placeName}` : 'Center the map'}
-              icon={CrosshairIcon}
-              onPress={recentre}
-            />
-          </Glass>
-        </>
+      {viewport && room >= ROOM_FOR.zoom && (
+        <Glass>
+          <MapButton
+            aria-label="Zoom in"
+            icon={PlusIcon}
+            disabled={viewport.zoom >= ZOOM_RANGE.max}
+            onPress={() => zoomBy(1)}
+          />
+          <Divider />
+          <MapButton
+            aria-label="Zoom out"
+            icon={MinusIcon}
+            disabled={viewport.zoom <= ZOOM_RANGE.min}
+            onPress={() => zoomBy(-1)}
+          />
+        </Glass>
+      )}
+      {viewport && room >= ROOM_FOR.recentre && (
+        <Glass>
+          <MapButton
+            aria-label={placeName ? `Center on ${placeName}` : 'Center the map'}
+            icon={CrosshairIcon}
+            onPress={recentre}
+          />
+        </Glass>
       )}
       <LayerPicker visible={isPicking} onClose={() => setPicking(false)} />
     </View>

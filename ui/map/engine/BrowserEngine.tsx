@@ -148,4 +148,10 @@ function Marker({ at, anchor, onPress, children }: MarkerProps) {
 
 const UNTOUCHABLE = { pointerEvents: 'none' } as const;
 
-export const engine: MapEngine = { Canvas, Source, Marker, tileArrives: tiles.arrives };
+export const engine: MapEngine = {
+  Canvas,
+  Source,
+  Marker,
+  tileArrives: tiles.arrives,
+  forgetTiles: tiles.clear,
+};

@@ -126,4 +126,4 @@ async function tileArrives(url: string, signal: AbortSignal): Promise<boolean> {
   return true;
 }
 
-export const engine: MapEngine = { Canvas, Source, Marker, tileArrives };
+export const engine: MapEngine = { Canvas, Source, Marker, tileArrives, forgetTiles: () => arrived.clear() };

@@ -69,6 +69,8 @@ export interface MapEngine {
   Marker: ComponentType<MarkerProps>;
   /** Whether the server gives this tile. Neither MapLibre reports every failure itself. */
   tileArrives(url: string, signal: AbortSignal): Promise<boolean>;
+  /** Drops what is remembered of tiles, when their field leaves the map. */
+  forgetTiles(): void;
 }
 
 export interface PressTarget {

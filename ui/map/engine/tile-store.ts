@@ -62,5 +62,6 @@ export function createTileStore(budgetBytes: number) {
       if (!bytes && !signal.aborted) forget(url);
       return Boolean(bytes);
     },
+    clear: () => [...kept.keys()].forEach(forget),
   };
 }

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import type { MapViewport } from '@/core/basemap/view';
 import { SECOND_MS } from '@/core/time';
+import { useMapContext } from '@/ui/map/engine/engine';
 import { useIdSet } from '@/ui/map/timeline/id-set';
 import type { Playback } from '@/ui/map/timeline/playback';
 import { useDelayed } from '@/ui/primitives/delayed';
@@ -13,6 +14,9 @@ const OUTAGE_OVER_MS = 45 * SECOND_MS;
 /** The frames around the playhead. A step changes only which of them is opaque. */
 export function FieldFrames({ playback, viewport }: { playback: Playback; viewport: MapViewport }) {
   const { field, mounted, shown, reportReady } = playback;
+  const { forgetTiles } = useMapContext().engine;
+  useEffect(() => forgetTiles, [forgetTiles, field]);
+
   const [framesWithGaps, reportGaps] = useIdSet();
   const hasGaps = framesWithGaps.size > 0;
   const hadGaps = useDelayed(hasGaps, hasGaps ? 0 : OUTAGE_OVER_MS);

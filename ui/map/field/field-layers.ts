@@ -12,7 +12,7 @@ export const FIELD_OPACITY: Record<FieldLayerId, number> = {
   precipitation: 0.92,
   wind: 0.8,
   temperature: 0.72,
-  airQuality: 0.45,
+  airQuality: 0.66,
   smoke: 0.9,
   humidity: 0.68,
   pressure: 0.62,
@@ -30,7 +30,11 @@ interface FrameLook {
 export const rasterLayer = ({ id, visible }: FrameLook, field: FieldLayerId): MapLayer => ({
   id: `${id}-colours`,
   type: 'raster',
-  paint: { 'raster-opacity': visible ? FIELD_OPACITY[field] : 0, 'raster-fade-duration': 0 },
+  paint: {
+    'raster-opacity': visible ? FIELD_OPACITY[field] : 0,
+    'raster-opacity-transition': { duration: 0, delay: 0 },
+    'raster-fade-duration': 0,
+  },
 });
 
 export const gapLayer = ({ id, visible, scheme }: FrameLook): MapLayer => ({
@@ -82,7 +86,7 @@ function isobars({ id, visible, scheme, units }: FrameLook): MapLayer[] {
         'text-font': MAP_FONTS.bold,
         'text-size': 11.5,
         // Or the labels of hidden frames would crowd out those of the visible one.
-        'text-ignore-placement': true,
+        'text-ignore-placement': !visible,
       },
       paint: {
         'text-color': city,

@@ -1,0 +1,114 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Page } from '@playwright/test';
+import type { FieldLayerId } from '@/core/map/layers';
+import { mapManifestSchema, type MapFrame } from '@/core/map/manifest';
+import { projectPath } from '@/server/platform/paths';
+import { chooseLayer, mapIsDrawn, timelineOf } from './map-steps';
+
+/** One drawing of the map. `grey` and `weather` are shares of its area. */
+interface Picture {
+  atMs: number;
+  hash: number;
+  grey: number;
+  weather: number;
+}
+
+declare const mapProbe: { pictures: Picture[]; textures: number; latest?: unknown; bare?: unknown };
+
+export const WEATHER_TILES = /\/v1\/map\/tiles\//;
+const STILL_MS = 1200;
+
+export const installProbe = (page: Page) =>
+  page.addInitScript({ path: projectPath('test/browser/map-probe.js') });
+
+/** What the map has drawn since this was last asked. */
+export const takePictures = (page: Page) => page.evaluate(() => mapProbe.pictures.splice(0));
+export const latestPicture = (page: Page) => page.evaluate(() => mapProbe.pictures.at(-1));
+export const liveTextures = (page: Page) => page.evaluate(() => mapProbe.textures);
+
+/** Waits until the towns' letters have arrived and the map has stopped drawing. */
+export const baseIsDrawn = (page: Page) =>
+  page.waitForFunction(
+    (stillMs) =>
+      performance.getEntriesByType('resource').some(({ name }) => name.includes('/glyphs/')) &&
+      performance.now() - (mapProbe.pictures.at(-1)?.atMs ?? 0) > stillMs,
+    STILL_MS,
+    { polling: 100 },
+  );
+
+export function watchTileRequests(page: Page): string[] {
+  const urls: string[] = [];
+  page.on('request', (request) => WEATHER_TILES.test(request.url()) && urls.push(request.url()));
+  return urls;
+}
+
+/** Holds the manifest still, with only some of each layer's frames. */
+export async function offerFrames(
+  page: Page,
+  choose: (frames: MapFrame[], layer: FieldLayerId) => MapFrame[],
+) {
+  const manifest = mapManifestSchema.parse(await (await page.request.get('/v1/map/layers')).json());
+  const layers = manifest.layers.map((layer) => ({ ...layer, frames: choose(layer.frames, layer.id) }));
+  await page.route('**/v1/map/layers', (route) => route.fulfill({ json: { ...manifest, layers } }));
+  return layers;
+}
+
+/** Resolves when the playhead has gone back to the start. */
+const loopEnds = (page: Page) =>
+  timelineOf(page).evaluate(
+    (slider) =>
+      new Promise<void>((resolve) => {
+        new MutationObserver(([change]) => {
+          if (Number(change?.oldValue) - Number(slider.ariaValueNow) > 60) resolve();
+        }).observe(slider, { attributeFilter: ['aria-valuenow'], attributeOldValue: true });
+      }),
+  );
+
+/** Plays twelve frames of temperature, which covers the whole map, twice. One frame's tiles come two seconds late. */
+export async function playTwoLoops(page: Page, openMap: () => Promise<unknown>) {
+  const layers = await offerFrames(page, (frames, layer) =>
+    layer === 'temperature' ? frames.slice(4, 16) : [],
+  );
+  const frames = layers.flatMap((layer) => layer.frames);
+  const frameOf = (url = '') => frames.findIndex(({ id }) => url.includes(`/${id}/`));
+  await page.route(WEATHER_TILES, async (route) => {
+    if (frameOf(route.request().url()) === 6) await sleep(2000);
+    await route.continue();
+  });
+  const requests = watchTileRequests(page);
+  await installProbe(page);
+  await openMap();
+  await baseIsDrawn(page);
+  await page.evaluate(() => void (mapProbe.bare = mapProbe.latest));
+
+  await chooseLayer(page, 'Temperature');
+  await mapIsDrawn(page);
+  await page.waitForFunction(() => (mapProbe.pictures.at(-1)?.weather ?? 0) > 0.5);
+  await takePictures(page);
+  await page.getByRole('button', { name: 'Play' }).click();
+  await loopEnds(page);
+  const firstLoop = requests.splice(0);
+  await loopEnds(page);
+
+  const pictures = await takePictures(page);
+  return {
+    firstFrameAsked: frameOf(firstLoop[0]),
+    framesAsked: new Set(firstLoop.map(frameOf)).size,
+    repeatedRequests: firstLoop.length - new Set(firstLoop).size,
+    secondLoopRequests: requests.length,
+    pictures: pictures.length,
+    differentPictures: new Set(pictures.map(({ hash }) => hash)).size,
+    blankPictures: pictures.filter(({ weather }) => weather < 0.9).length,
+  };
+}
+
+/** Leaves a playing map for another tab, and counts what it does there. */
+export async function workWhileHidden(page: Page) {
+  await page.getByRole('tab', { name: 'Settings', exact: true }).click();
+  await page.getByTestId('map-timeline').waitFor({ state: 'detached' });
+  await baseIsDrawn(page);
+  await takePictures(page);
+  const requests = watchTileRequests(page);
+  await sleep(1500);
+  return { requests: requests.length, pictures: (await takePictures(page)).length };
+}

@@ -13,7 +13,7 @@ export interface PromptJob {
  * A process runs one pass at a time. The sweep picks up what a lost signal or a dead worker left.
  */
 export function createPromptJob(platform: Platform, name: string, sweepMs: number, job: Job): PromptJob {
-  const { jobs, signals, settings, log } = platform;
+  const { api, jobs, signals, settings, log } = platform;
   const stopping = new AbortController();
   let last: Promise<unknown> = Promise.resolve();
   let next: Promise<void> | undefined;
@@ -29,8 +29,13 @@ export function createPromptJob(platform: Platform, name: string, sweepMs: numbe
   }
 
   const start = () => void run();
-  const sweep = settings.ROLE === 'api' ? undefined : setInterval(start, sweepMs).unref();
-  if (sweep) signals.on(name, start);
+  let sweep: NodeJS.Timeout | undefined;
+  // Not before every subject is made: one that has yet to sign up as a reviewer would be passed over.
+  api.addHook('onReady', async () => {
+    if (settings.ROLE === 'api') return;
+    sweep = setInterval(start, sweepMs).unref();
+    signals.on(name, start);
+  });
   jobs.onWake(name, run);
   platform.onStop(() => {
     clearInterval(sweep);

@@ -9,6 +9,7 @@ export type Reviewer = (devices: Device[]) => Promise<unknown>;
 
 const JOB = 'push-reviews';
 const SWEEP_MS = 5 * SECOND_MS;
+const RETRY_MS = 20 * SECOND_MS;
 const BATCH = 500;
 
 /** A repeat takes a new ticket, so that a review already under way does not count for it. */
@@ -26,7 +27,7 @@ export async function scheduleReviews(
 
 /** Hands devices that are due to the reviewers. A review is struck off only once all have finished. */
 export function createReviews(platform: Platform, directory: Directory, reviewers: Reviewer[]) {
-  const { db, clock, locks } = platform;
+  const { db, clock, locks, log } = platform;
 
   async function reviewDue(stopping: AbortSignal) {
     while (!stopping.aborted) {
@@ -37,7 +38,15 @@ export function createReviews(platform: Platform, directory: Directory, reviewer
       );
       if (rows.length === 0) return;
       const devices = await directory.devicesById(rows.map(({ id }) => id));
-      for (const review of reviewers) await review(devices);
+      try {
+        for (const review of reviewers) await review(devices);
+      } catch (err) {
+        log.error({ err }, 'a review failed, and makes way for the others');
+        await scheduleReviews(
+          db,
+          rows.map(({ id }) => ({ deviceId: id, dueAt: clock.now() + RETRY_MS })),
+        );
+      }
       await db.$client.query('delete from push_reviews where due_at <= $1 and ticket = any($2)', [
         now,
         rows.map(({ ticket }) => ticket),

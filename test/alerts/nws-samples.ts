@@ -65,8 +65,8 @@ export function nwsFeed() {
     /** The properties of /points for each "lat,lon". */
     points: {},
     async replay({ url }) {
-      const [, kind, name] = /^\/(\w+)\/(.*)$/.exec(url.pathname);
       if (url.host !== 'api.weather.gov') return undefined;
+      const [, kind, name] = /^\/(\w+)\/(.*)$/.exec(url.pathname);
       if (kind === 'alerts') return feed.reply ?? { body: { features: feed.features } };
       if (kind === 'points') return feed.points[name] && { body: { properties: feed.points[name] } };
       return feed.outlines[name] && { body: { geometry: await feed.outlines[name] } };

@@ -100,7 +100,7 @@ test('the banner keeps a name whole in large text, shows a watch as one, and dro
   await page.setViewportSize({ width: 320, height: 640 });
   await openApp(page);
   await setTextScale(page, 2);
-  await expect(banner(page).getByRole('button')).toHaveText([/^Severe/, /^Tornado WatchWatch/]);
+  await expect(banner(page).getByRole('button')).toHaveText([/^Severe/, /^Tornado WatchMay become extreme/]);
   const linesOfLongestWord = await banner(page)
     .getByText(STORM)
     .evaluate(({ firstChild }) => {

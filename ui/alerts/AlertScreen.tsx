@@ -80,8 +80,8 @@ export function AlertScreen() {
         <AlertsSettingsRow title="Alert settings" />
       </RowGroup>
       <Text variant="caption" align="center">
-        From {alert.sender}, sent {times.moment(alert.sent)}. Times are{' '}
-        {place ? `local to ${place.name}` : 'on your clock'}.
+        {`${alert.sender}, ${times.moment(alert.sent)}\n`}
+        Times are {place ? `local to ${place.name}` : 'on your clock'}
       </Text>
     </Screen>
   );

@@ -56,27 +56,22 @@ export function AlertSettingsScreen() {
   }
 
   return (
-    <Screen
-      title="Alerts"
-      subtitle={place ? `For ${place.isCurrentLocation ? 'your current location' : place.name}` : undefined}
-      pinned={
-        places.length > 1 && (
-          <PillSwitcher<string>
-            label="Place"
-            layout="scroll"
-            options={places.map(pillOf)}
-            value={place?.id ?? null}
-            onChange={choose}
-          />
-        )
-      }
-    >
+    <Screen title="Alerts">
       <PushTrouble />
       <RowGroup>
         <NotificationConsentRow />
       </RowGroup>
       {place ? (
         <>
+          {places.length > 1 && (
+            <PillSwitcher<string>
+              label="Place"
+              layout="scroll"
+              options={places.map(pillOf)}
+              value={place.id}
+              onChange={choose}
+            />
+          )}
           <PlacePrefs place={place} />
           {places.length > 1 && (
             <Button

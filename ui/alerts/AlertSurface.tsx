@@ -19,7 +19,7 @@ export function AlertSurface({ alert, style, ...rest }: ViewProps & { alert: Ale
       {...rest}
     >
       <LinearGradient
-        colors={[glow ?? palette.bannerFrom, palette.bannerTo]}
+        colors={glow ?? [palette.bannerFrom, palette.bannerTo]}
         start={{ x: 0, y: 0 }}
         end={{ x: 0.8, y: 1 }}
         style={[StyleSheet.absoluteFill, styles.rounded]}
@@ -39,7 +39,6 @@ interface HeadlineProps {
 
 /** A label, the alert's whole name, and one quiet line. */
 export function AlertHeadline({ alert, when, label, trailing }: HeadlineProps) {
-  const rating = [ratingOf(alert), alert.threat].filter(Boolean).join(' · ');
   return (
     <View style={styles.headline}>
       <View style={styles.labelRow}>
@@ -49,13 +48,18 @@ export function AlertHeadline({ alert, when, label, trailing }: HeadlineProps) {
           maxScale={1.4}
           style={[styles.label, { color: severityColors[alert.severity].onBanner }]}
         >
-          {label ?? rating}
+          {label ?? ratingOf(alert)}
         </Text>
         {trailing}
       </View>
       <Text variant="value" tone="onBanner">
         {alert.event}
       </Text>
+      {alert.threat ? (
+        <Text weight="semibold" tone="onBanner" maxScale={1.7}>
+          {alert.threat}
+        </Text>
+      ) : null}
       <Text variant="small" tone="onBannerMuted">
         {when}
       </Text>

@@ -26,14 +26,14 @@ const EXAMPLES: Record<Severity, string> = {
 const KINDS: Record<AlertKind, { title: string; detail: string; icon: IconShape }> = {
   precipitation: {
     title: 'Precipitation start',
-    detail: 'Once a shower, where radar reaches',
+    detail: 'Once a shower, by radar',
     icon: CloudRainIcon,
   },
-  tropical: { title: 'Tropical', detail: 'Hurricane warnings and storms you track', icon: HurricaneIcon },
-  fire: { title: 'Fire', detail: 'Fire weather, new fires nearby and fires you track', icon: FireIcon },
+  tropical: { title: 'Tropical', detail: 'Warnings and tracked storms', icon: HurricaneIcon },
+  fire: { title: 'Fire', detail: 'Warnings, new and tracked fires', icon: FireIcon },
   air: {
     title: 'Smoke and air quality',
-    detail: 'When the air turns unhealthy, or worse',
+    detail: 'When the air turns unhealthy',
     icon: FaceMaskIcon,
   },
 };
@@ -46,14 +46,15 @@ const switched = <T,>(list: T[], item: T, on: boolean) => [
 ];
 
 interface GroupProps {
+  placeName: string;
   prefs: AlertPrefs;
   change(changes: Partial<AlertPrefs>): void;
 }
 
-function Severities({ prefs, change }: GroupProps) {
+function Severities({ placeName, prefs, change }: GroupProps) {
   return (
     <RowGroup
-      title="Severity"
+      title={`Severity · ${placeName}`}
       footer="As the agency rates each alert. The forecast lists every alert, whatever you choose."
     >
       {[...SEVERITIES].reverse().map((severity) => (
@@ -70,10 +71,10 @@ function Severities({ prefs, change }: GroupProps) {
   );
 }
 
-function Kinds({ prefs, change }: GroupProps) {
+function Kinds({ placeName, prefs, change }: GroupProps) {
   const hasRainAlerts = useCanUse('precipitation-alerts');
   return (
-    <RowGroup title="Kinds">
+    <RowGroup title={`Kinds · ${placeName}`}>
       {ALERT_KINDS.map((kind) =>
         kind === 'precipitation' && !hasRainAlerts ? (
           <Row
@@ -95,7 +96,7 @@ function Kinds({ prefs, change }: GroupProps) {
   );
 }
 
-function QuietHours({ prefs: { quietStart, quietEnd }, change }: GroupProps) {
+function QuietHours({ placeName, prefs: { quietStart, quietEnd }, change }: GroupProps) {
   const isOn = quietStart !== null && quietEnd !== null;
   const footer =
     isOn && quietStart === quietEnd
@@ -106,7 +107,7 @@ function QuietHours({ prefs: { quietStart, quietEnd }, change }: GroupProps) {
       <ToggleRow
         icon={MoonIcon}
         title="Quiet hours"
-        detail="Only extreme alerts come through"
+        detail={`Only extreme alerts for ${placeName}`}
         value={isOn}
         onChange={(on) => change(on ? NIGHT : { quietStart: null, quietEnd: null })}
       />
@@ -142,6 +143,7 @@ function QuietHours({ prefs: { quietStart, quietEnd }, change }: GroupProps) {
 export function PlacePrefs({ place }: { place: Place }) {
   const app = useApp();
   const group: GroupProps = {
+    placeName: place.isCurrentLocation ? 'your location' : place.name,
     prefs: useAlertPrefs(place.id),
     change: (changes) => changePrefs(app, place.id, changes),
   };

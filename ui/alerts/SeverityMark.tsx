@@ -5,7 +5,7 @@ import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle
 import { WarningOctagonIcon } from 'phosphor-react-native/src/icons/WarningOctagon';
 import { StyleSheet, View } from 'react-native';
 import type { Level, Severity } from '@/core/alerts/severity';
-import { severityColors } from '@/theme/alerts';
+import { severityColors, watchInk } from '@/theme/alerts';
 import { radius } from '@/theme/metrics';
 import type { IconShape } from '@/ui/primitives/Icon';
 
@@ -22,15 +22,15 @@ interface Props {
   size?: number;
 }
 
-/** Each severity has its own shape as well as its colour. A watch is an outline with binoculars. */
+/** Each severity has its own shape as well as its colour. A watch is pale, with binoculars. */
 export function SeverityMark({ severity, level, size = 32 }: Props) {
-  const { fill, onFill } = severityColors[severity];
+  const { fill, onFill, onBanner } = severityColors[severity];
   const isWatch = level === 'watch';
   const Shape = isWatch ? BinocularsIcon : SHAPES[severity];
-  const paint = isWatch ? { borderColor: fill, borderWidth: 2 } : { backgroundColor: fill };
+  const paint = isWatch ? { backgroundColor: onBanner } : { backgroundColor: fill };
   return (
     <View aria-hidden style={[styles.mark, { width: size, height: size }, paint]}>
-      <Shape size={Math.round(size * 0.56)} color={isWatch ? fill : onFill} weight="fill" />
+      <Shape size={Math.round(size * 0.64)} color={isWatch ? watchInk : onFill} weight="bold" />
     </View>
   );
 }

@@ -6,9 +6,9 @@ import { useApp } from '@/state/app';
 import { useUnits } from '@/state/layout';
 import { useNow } from '@/state/now';
 
-/** A watch leads with what it is, since its severity is only what may come. */
+/** A watch's severity is only what may come. */
 export const ratingOf = ({ severity, level }: Pick<Alert, 'severity' | 'level'>): string =>
-  level === 'watch' ? `Watch · may be ${severity}` : capitalize(severity);
+  level === 'watch' ? `May become ${severity}` : capitalize(severity);
 
 export type AlertTimes = ReturnType<typeof useAlertTimes>;
 

@@ -28,6 +28,7 @@ export async function createApi(settings: ServerSettings, log: FastifyBaseLogger
     loggerInstance: log,
     // Addresses hold coordinates, so requests are not logged.
     logController: new LogController({ disableRequestLogging: true }),
+    childLoggerFactory: (logger) => logger,
     trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
     bodyLimit: LARGEST_BODY_BYTES,
     requestTimeout: 30 * SECOND_MS,
@@ -38,7 +39,16 @@ export async function createApi(settings: ServerSettings, log: FastifyBaseLogger
   api.setValidatorCompiler(validatorCompiler);
   api.setSerializerCompiler(serializerCompiler);
   api.setErrorHandler(answerWithProblem);
-  await api.register(rateLimit, { max: settings.REQUESTS_PER_MINUTE, timeWindow: MINUTE_MS, cache: 50_000 });
+  await api.register(rateLimit, {
+    max: settings.REQUESTS_PER_MINUTE,
+    timeWindow: MINUTE_MS,
+    cache: 50_000,
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
+  });
   await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await api.register(swagger, {
     openapi: { openapi: '3.1.0', info: { title: 'Petrel', version: '1' } },

@@ -8,6 +8,7 @@ import {
 } from 'graphile-worker';
 import { createPool, type Database } from '@/server/db/connection';
 import type { Locks } from '@/server/db/locks';
+import { FeedError } from '@/server/feeds/feed-error';
 import type { Logger } from '@/server/platform/log';
 import { repeatAcrossProcesses } from './repeat';
 
@@ -51,7 +52,9 @@ export async function createJobs({ db, databaseUrl, locks, log }: JobsOptions): 
   await locks.waitFor('migrate', () => runMigrations({ pgPool, logger }));
 
   const logFailure = (name: string) => (err: unknown) => {
-    if (!stopping.signal.aborted) log.error({ err, job: name }, 'a job failed');
+    // A feed's failure is already in its health record and the log.
+    if (!stopping.signal.aborted && !(err instanceof FeedError))
+      log.error({ err, job: name }, 'a job failed');
   };
   const onWake = (name: string, job: Job) => {
     tasks[name] = async () => void (await job(stopping.signal));

@@ -188,8 +188,8 @@ describe.skipIf(!hasRecordings)("NIFC's recorded replies", () => {
     }
     expect(told).toEqual([
       [],
-      ['Seven Cabins Fire has grown to 2645 acres'],
-      ['Seven Cabins Fire has grown to 8971 acres'],
+      ['Seven Cabins Fire has grown to 2,645 acres'],
+      ['Seven Cabins Fire has grown to 8,971 acres'],
       [],
       ['Seven Cabins Fire is near Capitan', 'Seven Cabins Fire has grown to 19,088 acres'],
       ['Seven Cabins Fire has grown to 28,750 acres'],

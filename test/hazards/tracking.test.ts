@@ -37,7 +37,7 @@ describe('a tracked fire', () => {
     expect(await perimeterAt(20)).toMatchObject([
       {
         title: NEAR_HOME,
-        body: 'Its perimeter is 12 mi north of Home. 1000 acres, 0% contained. Follow local authorities for evacuation orders.',
+        body: 'Its perimeter is 12 mi north of Home. 1,000 acres, 0% contained. Follow local authorities for evacuation orders.',
         path: '/fire/a',
       },
     ]);
@@ -87,7 +87,9 @@ describe('a tracked fire', () => {
     ];
     for (const fields of reports) told.push(...titles(await perimeterAt(50, fields)));
     expect(told).toEqual(
-      ['is 30% contained', 'has grown to 1500 acres', 'is contained'].map((news) => `Dry Gulch Fire ${news}`),
+      ['is 30% contained', 'has grown to 1,500 acres', 'is contained'].map(
+        (news) => `Dry Gulch Fire ${news}`,
+      ),
     );
 
     server.reply('Perimeters', { body: { features: [] } });

@@ -8,6 +8,7 @@ import { useUnits } from '@/state/layout';
 import { useTrackedItem } from '@/state/tracking';
 import { fireColors } from '@/theme/hazards';
 import { Row } from '@/ui/primitives/Row';
+import { useTheme } from '@/ui/primitives/theme';
 import { Disc } from '@/ui/tracking/Disc';
 import { openHazard } from '@/ui/tracking/links';
 
@@ -29,7 +30,7 @@ export function FireRow({ fire, note = describeWhere(fire) }: { fire: FireSummar
     <Row
       title={fireTitle(fire)}
       detail={[describeFire(fire, units), note].filter(Boolean).join('\n')}
-      leading={<FireDisc fire={fire} />}
+      leading={!useTheme().isLargeText && <FireDisc fire={fire} />}
       onPress={() => openHazard('fire', fire.id)}
     />
   );

@@ -25,13 +25,13 @@ function statusOf({ kind, containedPct }: FireDetail): string {
 
 function Overview({ fire }: { fire: FireDetail }) {
   const units = useUnits();
-  const { palette } = useTheme();
+  const { palette, isLargeText } = useTheme();
   return (
     <Card>
       <Summary
         value={fire.acres === null ? 'Size not reported' : formatQuantity('area', fire.acres, units)}
         sentence={statusOf(fire)}
-        picture={<FireDisc large fire={fire} />}
+        picture={!isLargeText && <FireDisc large fire={fire} />}
       />
       {isWildfire(fire) && fire.containedPct !== null && (
         <View style={[styles.bar, { backgroundColor: palette.well }]}>

@@ -5,6 +5,7 @@ import { useUnits } from '@/state/layout';
 import { stormColors } from '@/theme/hazards';
 import { Row } from '@/ui/primitives/Row';
 import { Text } from '@/ui/primitives/Text';
+import { useTheme } from '@/ui/primitives/theme';
 import { Disc } from '@/ui/tracking/Disc';
 import { openHazard } from '@/ui/tracking/links';
 
@@ -25,7 +26,7 @@ export function StormRow({ storm, note }: { storm: StormSummary; note?: string }
     <Row
       title={stormTitle(storm)}
       detail={[describeStrength(storm, units), note].filter(Boolean).join('\n')}
-      leading={<StormDisc rank={storm} />}
+      leading={!useTheme().isLargeText && <StormDisc rank={storm} />}
       onPress={() => openHazard('hurricane', storm.id)}
     />
   );

@@ -19,6 +19,7 @@ import { Columns } from '@/ui/detail/WeatherScreen';
 import { Card, CardLabel } from '@/ui/primitives/Card';
 import { Notice } from '@/ui/primitives/Notice';
 import { Text } from '@/ui/primitives/Text';
+import { useTheme } from '@/ui/primitives/theme';
 import { HazardScreen } from '@/ui/tracking/HazardScreen';
 import { TrackControls } from '@/ui/tracking/TrackControls';
 import { useHomeZone } from '@/ui/tracking/zone';
@@ -40,7 +41,7 @@ function Overview({ storm }: { storm: Storm }) {
       <Summary
         value={shortRank(storm)}
         sentence={storm.windKph === null ? 'Its wind is not reported.' : `Sustained winds of ${wind}`}
-        picture={<StormDisc large rank={storm} />}
+        picture={!useTheme().isLargeText && <StormDisc large rank={storm} />}
       />
       <StormMap storm={storm} height={300} />
     </Card>

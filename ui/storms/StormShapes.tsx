@@ -58,7 +58,7 @@ const layersIn = (colors: MapColors) => ({
   marks: [
     dots('past-point', 2.5, colors),
     dots('forecast-point', 5, colors),
-    { ...nameLayer('storm-times', colors, { size: 11, offset: 1 }), minzoom: 2.2 },
+    { ...nameLayer('storm-times', colors, { size: 11, offset: 0.8, anchored: true }), minzoom: 2.2 },
   ],
 });
 

@@ -1,5 +1,5 @@
 import type { Feature } from 'geojson';
-import { kmBetween, type Coordinates } from '@/core/geo';
+import { bearingBetween, kmBetween, type Coordinates } from '@/core/geo';
 import { boundsOf, type Bounds, type LonLat } from '@/core/shapes';
 import { COASTAL_WARNING_KINDS, type Storm, type TrackPoint } from '@/core/storms/storm';
 import { trackAhead } from '@/core/storms/track';
@@ -10,6 +10,9 @@ import { feature, pointFeature, toLonLat } from '@/ui/tracking/features';
 
 const LEAST_VIEW_DEG = 3;
 const NEIGHBOUR_KM = 2000;
+/** Puts a label to the right of a track that heads north, northeast and so on round. */
+// prettier-ignore
+const ANCHOR_BY_HEADING = ['left', 'top-left', 'top', 'top-right', 'right', 'bottom-right', 'bottom', 'bottom-left'];
 
 /** A cone's edge, less the seam where it was cut at the date line. */
 function withoutSeam(ring: LonLat[]): LonLat[][] {
@@ -30,10 +33,12 @@ export function stormFeatures(storm: Storm, sayTime: (timeMs: number) => string)
     pointFeature(point, { id, part, color: stormColors(point).fill, ...more });
 
   /** One point a day has its time beside it, but none so early that the storm's own mark would hide it. */
-  function labelOf({ time }: TrackPoint) {
+  function labelOf(point: TrackPoint, before: Coordinates = storm) {
+    const { time } = point;
+    const anchor = ANCHOR_BY_HEADING[Math.round(bearingBetween(before, point) / 45) % 8];
     const [timeMs, endMs] = [Date.parse(time), Date.parse(forecastTrack.at(-1)?.time ?? time)];
     const isLabelled = (endMs - timeMs) % DAY_MS === 0 && timeMs - Date.parse(storm.updatedAt) >= DAY_MS;
-    return isLabelled ? { name: sayTime(timeMs) } : {};
+    return isLabelled ? { name: sayTime(timeMs), anchor } : {};
   }
 
   const past = [
@@ -53,7 +58,9 @@ export function stormFeatures(storm: Storm, sayTime: (timeMs: number) => string)
       .reverse()
       .map(({ kind, coast }) => lines('warning', coast, coastalWarningColors[kind])),
     lines('forecast', cutAtDateLine(trackAhead(storm).map(toLonLat))),
-    ...forecastTrack.map((point) => dot('forecast-point', point, labelOf(point))),
+    ...forecastTrack.map((point, index) =>
+      dot('forecast-point', point, labelOf(point, forecastTrack[index - 1])),
+    ),
   ];
 }
 

@@ -27,9 +27,9 @@ function roomUnder(turns: TidePoint[]): number[] {
 }
 
 /** A day's curve on the station's clock, over its night and daylight. */
-export function TideChart({ tides, day, inWeek, cursor = true, ...chart }: TideChartProps) {
+export function TideChart({ tides, day, inWeek, cursor = true, label, height }: TideChartProps) {
   const { points, station, days, curveEstimated } = tides;
-  const { palette } = useTheme();
+  const { palette, isLargeText } = useTheme();
   const units = useUnits();
   const turns = turnsWithin(points, spanOf(day));
   const heights = points.map(({ timeMs, heightM }) => ({ timeMs, value: heightM }));
@@ -42,7 +42,8 @@ export function TideChart({ tides, day, inWeek, cursor = true, ...chart }: TideC
 
   return (
     <TimeChart
-      {...chart}
+      label={label}
+      height={isLargeText ? height * 1.3 : height}
       {...spanOf(day)}
       cursor={cursor}
       legend={cursor && !inWeek}

@@ -2,11 +2,19 @@ import { MAP_FONTS } from '@/core/basemap/style';
 import type { MapColors } from '@/theme/map';
 import type { MapLayer } from '@/ui/map/engine/engine';
 
-/** Writes each feature's `name` on whichever side has room, `offset` ems away. Earlier features win. */
+interface Lettering {
+  size: number;
+  /** From its point, in ems. */
+  offset: number;
+  /** Each feature's `anchor` picks its side. Otherwise it takes whichever has room. */
+  anchored?: boolean;
+}
+
+/** Writes each feature's `name` beside it. Earlier features win. */
 export const nameLayer = (
   id: string,
   colors: MapColors,
-  { size, offset }: { size: number; offset: number },
+  { size, offset, anchored }: Lettering,
 ): MapLayer => ({
   id,
   type: 'symbol',
@@ -15,8 +23,10 @@ export const nameLayer = (
     'text-field': ['get', 'name'],
     'text-font': MAP_FONTS.bold,
     'text-size': size,
-    'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
     'text-radial-offset': offset,
+    ...(anchored
+      ? { 'text-anchor': ['get', 'anchor'] }
+      : { 'text-variable-anchor': ['top', 'bottom', 'left', 'right'] }),
   },
   paint: { 'text-color': colors.city, 'text-halo-color': colors.halo, 'text-halo-width': 1.4 },
 });

@@ -32,7 +32,7 @@ const WARNING_REACH: [CoastalWarningKind, withinKm: number, withinHours: number]
 ];
 
 /** The advisory that forecasters would write on the sample atmosphere's hurricane. */
-export function writeAdvisory(atmosphere: Atmosphere, issuedMs: number): StormReport {
+export function writeAdvisory(atmosphere: Pick<Atmosphere, 'hurricaneAt'>, issuedMs: number): StormReport {
   const after = (hours: number) => atmosphere.hurricaneAt(issuedMs + hours * HOUR_MS);
   function pointAfter(hours: number): TrackPoint {
     const { lat, lon, windKt } = after(hours);

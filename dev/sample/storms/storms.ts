@@ -15,14 +15,27 @@ export function sampleStormSource({ atmosphere, clock, controls, outages }: Stan
   const poll = ({ platform }: Server) => platform.jobs.runNow(STORM_FEED);
   const issuedMs = () => floorTo(clock.now(), 3 * HOUR_MS);
   let isQuiet = false;
+  /** Changes the advisory alone, at once, where remaking the grids takes many seconds. */
+  let advisedKt: number | undefined;
+
+  function hurricaneAt(timeMs: number) {
+    const hurricane = atmosphere.hurricaneAt(timeMs);
+    return { ...hurricane, windKt: advisedKt ?? hurricane.windKt };
+  }
 
   controls.on('start', poll);
-  controls.on('weatherMoved', poll);
+  controls.on('weatherMoved', (server) => {
+    advisedKt = undefined;
+    return poll(server);
+  });
   controls.add({
     name: 'storms/set-category',
     label: "Change the hurricane's category (0 is a tropical storm)",
-    input: z.object({ category: z.int().min(0).max(5).default(5) }),
-    run: ({ category }, server) => atmosphere.change({ hurricaneWindKt: TYPICAL_WIND_KT[category] }, server),
+    input: z.object({ category: z.int().min(0).max(5).default(5), remakeRadar: z.boolean().default(false) }),
+    run({ category, remakeRadar }, server) {
+      advisedKt = TYPICAL_WIND_KT[category];
+      return remakeRadar ? atmosphere.change({ hurricaneWindKt: advisedKt }, server) : poll(server);
+    },
   });
   controls.add({
     name: 'storms/steer',
@@ -56,7 +69,7 @@ export function sampleStormSource({ atmosphere, clock, controls, outages }: Stan
     goneAfterMs: 0,
     async read() {
       await reachable();
-      return { records: isQuiet ? [] : [writeAdvisory(atmosphere, issuedMs())], skipped: 0 };
+      return { records: isQuiet ? [] : [writeAdvisory({ hurricaneAt }, issuedMs())], skipped: 0 };
     },
   };
 }

@@ -3,7 +3,7 @@ import { hourOfColumns } from '@/core/forecast/timeline';
 import type { Coordinates } from '@/core/geo';
 import { roundTo } from '@/core/numbers';
 import type { NextHour } from '@/core/precipitation/minutes';
-import { floorTo, HOUR_MS, toIso } from '@/core/time';
+import { DAY_MS, floorTo, HOUR_MS, toIso } from '@/core/time';
 import { airCorrections, airQualityNow } from '@/server/air/air-now';
 import type { MeasuredAir } from '@/server/air/monitors';
 import { pastMoments, summarisePast } from '@/server/history/past';
@@ -80,7 +80,9 @@ export function composeSnapshot(parts: SnapshotParts): ForecastSnapshot {
   const earlierToday = past.filter(({ timeMs }) => timeMs >= weekStartMs);
   const hours = [...earlierToday, ...ahead];
   const week = asColumns(hours, weekStartMs, point);
-  const sourceSeries = answers.map(({ series }) => series);
+  const recentRuns = answers.flatMap(({ series }) =>
+    blend.issuedAt - series.issuedAt < DAY_MS ? series : [],
+  );
 
   return {
     lat: point.lat,
@@ -101,7 +103,7 @@ export function composeSnapshot(parts: SnapshotParts): ForecastSnapshot {
     },
     hourly: ahead.slice(0, 24).map((_, hour) => hourOfColumns(week, earlierToday.length + hour)),
     week,
-    daily: days.map((day) => summariseDay(day, hours, now, sourceSeries)),
+    daily: days.map((day) => summariseDay(day, hours, now, recentRuns)),
     aqi,
     ...nextHour,
     past: summarisePast(past, nowMs),

@@ -27,8 +27,6 @@ import type { ForecastSources } from './source';
 import { eachSourceAlone } from './source-uses';
 
 export interface Forecasts {
-  /** For a person who is looking: may spend the point APIs' budget. Fails when nothing is known. */
-  forPerson(point: Coordinates): Promise<ForecastSnapshot>;
   /** For background work: reads only caches and our own grids. Null when they hold nothing. */
   fromCaches(point: Coordinates): Promise<ForecastSnapshot | null>;
   /** Has every process ask the sources anew. Their last answers stay, to fall back on. */
@@ -131,7 +129,6 @@ export async function createForecasts(platform: Platform, needs: Needs): Promise
   });
 
   return {
-    forPerson: (point) => snapshotOf(forecastCell(point), 'person'),
     async fromCaches(point) {
       const cell = forecastCell(point);
       const outlook = await outlooks.of(cell, 'background');

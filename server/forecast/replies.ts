@@ -7,8 +7,6 @@ import type { Asker } from './outlooks';
 
 const MEMORY_BYTES = 48 * 2 ** 20;
 
-export type Replies = ReturnType<typeof createReplies>;
-
 /** Each cell's snapshot as bytes ready to send, kept for the minute in which it was composed. */
 export function createReplies(
   clock: Clock,

@@ -101,7 +101,9 @@ describe.skipIf(!hasRecordings)('the production server, on recorded replies', ()
     const hourOf = (time) =>
       (Date.parse(time) + daysSince(RECORDED_AT.nws, startedAt) - Date.parse(startsAt)) / HOUR_MS;
     const { periods } = JSON.parse(readRecording('nws/new-york-nov-forecast-12h.json')).properties;
-    const coming = periods.filter(({ startTime }) => hourOf(startTime) >= 0);
+    const coming = periods.filter(
+      ({ startTime, endTime }) => hourOf(startTime) >= 0 && hourOf(endTime) + 2 <= tempC.length,
+    );
     const ours = coming.map(({ startTime, endTime, isDaytime }) => {
       // The NWS takes a night's low up to two hours into the morning.
       const hours = tempC.slice(hourOf(startTime), hourOf(endTime) + 2);

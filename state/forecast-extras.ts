@@ -8,20 +8,22 @@ import { useApp } from './app';
 import { cachedQuery } from './cached-query';
 import { FORECAST_FRESH_MS } from './forecast';
 
-function useAtPlace<Data>(path: string, schema: z.ZodType<Data>, { lat, lon }: Coordinates) {
+function useAtPlace<Data>(path: string, schema: z.ZodType<Data>, { lat, lon }: Coordinates, enabled = true) {
   const app = useApp();
-  return useQuery(
-    cachedQuery(app, {
+  return useQuery({
+    enabled,
+    ...cachedQuery(app, {
       key: [path, lat, lon],
       schema,
       staleMs: FORECAST_FRESH_MS,
       fetch: () => app.services.api.get(`/v1/${path}`, { query: { lat, lon }, schema }),
     }),
-  );
+  });
 }
 
 /** The last 48 hours. */
-export const useHistory = (place: Coordinates) => useAtPlace('history', historySchema, place);
+export const useHistory = (place: Coordinates, isWanted = true) =>
+  useAtPlace('history', historySchema, place, isWanted);
 
 /** Each source's own forecast. */
 export const useSourceSeries = (place: Coordinates) =>

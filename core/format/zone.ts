@@ -25,21 +25,35 @@ function remember<T>(memory: Map<string, T>, key: string, make: () => T): T {
   return made;
 }
 
+/** Zones named since 2020, and an older one with the same clock. */
+const OLDER_NAMES: Record<string, string> = {
+  'America/Ciudad_Juarez': 'America/Denver',
+  'America/Coyhaique': 'America/Punta_Arenas',
+  'America/Nuuk': 'America/Godthab',
+  'Europe/Kyiv': 'Europe/Kiev',
+  'Pacific/Kanton': 'Pacific/Enderbury',
+};
+
+/** A phone that knows a zone by neither name keeps its own clock, which beats a screen that cannot open. */
+function formatterFor(timeZone: string | undefined): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hour12: false,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+    });
+  } catch (error) {
+    if (timeZone === undefined) throw error;
+    return formatterFor(OLDER_NAMES[timeZone]);
+  }
+}
+
 function askOffsetMs(timeMs: number, timeZone: string): number {
-  const formatter = remember(
-    formatters,
-    timeZone,
-    () =>
-      new Intl.DateTimeFormat('en-US', {
-        timeZone,
-        hour12: false,
-        year: 'numeric',
-        month: 'numeric',
-        day: 'numeric',
-        hour: 'numeric',
-        minute: 'numeric',
-      }),
-  );
+  const formatter = remember(formatters, timeZone, () => formatterFor(timeZone));
   const fields = formatter.format(timeMs).match(/\d+/g) ?? [];
   const [month = NaN, day, year = NaN, hour = NaN, minute] = fields.map(Number);
   return Date.UTC(year, month - 1, day, hour % 24, minute) - floorTo(timeMs, MINUTE_MS);

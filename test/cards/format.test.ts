@@ -133,6 +133,11 @@ describe('times', () => {
     expect(formatMoment(nowMs - 240 * HOUR_MS, nowMs, 'UTC', METRIC_UNITS)).toBe('Jun 17, 02:00');
   });
 
+  it("keep the phone's own clock in a zone that it does not know", () => {
+    const timeMs = Date.parse('2026-07-01T12:00Z');
+    expect(localTime(timeMs, 'America/Not_Named_Yet').hour).toBe(new Date(timeMs).getHours());
+  });
+
   it('agree with Intl in the days around every clock change', () => {
     const zones = fc.constantFrom('America/Denver', 'Europe/Oslo', 'Australia/Lord_Howe', 'America/Santiago');
     const changes = fc.constantFrom('2026-03-08', '2026-03-29', '2026-04-05', '2026-09-06', '2026-11-01');

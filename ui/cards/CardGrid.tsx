@@ -53,7 +53,8 @@ export function CardGrid({ cards, width, watched, ...weather }: CardGridProps) {
         <View key={column} style={styles.column}>
           {slots.map(({ card, paired, top }) => (
             <Animated.View
-              key={card.type}
+              // A card that changes size is drawn afresh, where a transition would stretch its text.
+              key={`${card.type} ${card.detail} ${paired}`}
               ref={card.type === watched?.type ? watched.ref : undefined}
               layout={drawnDepth === Infinity ? toNewPlace : undefined}
               style={paired ? styles.half : styles.whole}

@@ -1,6 +1,6 @@
-import { LinearGradient } from 'expo-linear-gradient';
-import { useDeferredValue, useLayoutEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
+import { useDeferredValue, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { pastSentence } from '@/core/cards/certainty';
 import { speakHour } from '@/core/cards/spoken';
@@ -9,8 +9,9 @@ import { formatHour, formatWeekday } from '@/core/format/time';
 import { localTime } from '@/core/format/zone';
 import type { ListedMetric } from '@/core/layout/layout';
 import { useHistory } from '@/state/forecast-extras';
-import { CARD_PADDING, radius, space } from '@/theme/metrics';
+import { CARD_PADDING, radius, space, TOUCH_TARGET } from '@/theme/metrics';
 import { openDay, openDetail } from '@/ui/detail/links';
+import { Icon } from '@/ui/primitives/Icon';
 import { Text } from '@/ui/primitives/Text';
 import { useTheme } from '@/ui/primitives/theme';
 import { Touchable } from '@/ui/primitives/Touchable';
@@ -19,46 +20,49 @@ import { HourCell } from './HourCell';
 import { isWordy } from './Reading';
 
 const NARROWEST_CELL = { plain: 53, wordy: 64 };
-const EDGE = 10;
 
-/** Cells are sized so that the last one in view is cut in half, which shows that the strip scrolls. */
-function cellWidthFor(cardWidth: number, narrowest: number): number {
-  const room = cardWidth + 2 * CARD_PADDING - EDGE;
-  const whole = Math.floor(room / narrowest - 0.5);
-  return Math.floor(room / (whole + 0.5));
+/** The last cell in view is cut in half, which shows that the strip scrolls. */
+function cellWidthFor(
+  room: number,
+  hours: TimelineHour[],
+  metrics: ListedMetric[],
+  textScale: number,
+): number {
+  const showsSnow = metrics.includes('precipMm') && hours.some(({ snowMm }) => snowMm);
+  const narrowest = NARROWEST_CELL[showsSnow || metrics.some(isWordy) ? 'wordy' : 'plain'];
+  return Math.floor(room / (Math.floor(room / (narrowest * Math.max(1, textScale * 0.95)) - 0.5) + 0.5));
 }
 
-/** The next 24 hours, opening on now. A swipe the other way reaches up to 48 hours back. */
-export function HourStrip({
-  place,
-  outlook,
-  metrics: chosen,
-  width,
-}: PlaceWeather & { metrics: ListedMetric[]; width: number }) {
+/** Under a row of chances, a row of nothing but zero amounts says nothing more. */
+const worthARow = (metrics: ListedMetric[], hours: TimelineHour[]) =>
+  metrics.includes('popPct') && hours.every(({ precipMm }) => precipMm === 0)
+    ? metrics.filter((metric) => metric !== 'precipMm')
+    : metrics;
+
+interface HourStripProps extends PlaceWeather {
+  metrics: ListedMetric[];
+  width: number;
+}
+
+/** The next 24 hours. A button before them unrolls up to 48 past ones, which are fetched only then. */
+export function HourStrip({ place, outlook, metrics: chosen, width }: HourStripProps) {
   const { snapshot, current, hourly, nowMs, timeZone, units } = outlook;
   const { palette, textScale } = useTheme();
-  const history = useHistory(place).data;
   const scroller = useRef<ScrollView>(null);
   const [looksBack, setLooksBack] = useState(false);
+  const history = useHistory(place, looksBack);
   const isPainted = useDeferredValue(true, false);
 
-  const past = pastHours(snapshot, history, nowMs).filter(hasReadings);
-  // Under a row of chances, a row of nothing but zeros says nothing more.
-  const isAllDry = !past.some(({ precipMm }) => precipMm) && hourly.every(({ precipMm }) => precipMm === 0);
-  const metrics =
-    isAllDry && chosen.includes('popPct') ? chosen.filter((metric) => metric !== 'precipMm') : chosen;
-  const narrowest =
-    NARROWEST_CELL[
-      metrics.some(isWordy) || [...past, ...hourly].some(({ snowMm }) => snowMm) ? 'wordy' : 'plain'
-    ];
-  const cellWidth = cellWidthFor(width, narrowest * Math.max(1, textScale * 0.9));
-  const nowOffset = past.length * cellWidth;
-  const showNow = () => scroller.current?.scrollTo({ x: nowOffset, animated: false });
-  useLayoutEffect(showNow, [nowOffset]);
+  const past =
+    looksBack && !history.isPending ? pastHours(snapshot, history.data, nowMs).filter(hasReadings) : [];
+  const metrics = worthARow(chosen, [...past, ...hourly]);
+  const room = width + 2 * CARD_PADDING - space.xs - TOUCH_TARGET;
+  const cellWidth = cellWidthFor(room, [...past, ...hourly], metrics, textScale);
+  const ahead = isPainted ? hourly : hourly.slice(0, Math.ceil(room / cellWidth));
 
-  // Hours out of sight wait: those ahead for the first paint, and those behind for a swipe toward them.
-  const drawnPast = looksBack ? past : past.slice(-1);
-  const drawnAhead = isPainted ? hourly : hourly.slice(0, Math.ceil(width / cellWidth) + 1);
+  // With the past unrolled, now moves to the far edge.
+  const offset = Math.max(0, (past.length + 1) * cellWidth - room);
+  const showNow = () => scroller.current?.scrollTo({ x: offset, animated: false });
 
   function cell(hour: TimelineHour, tense?: 'past' | 'now') {
     const local = localTime(hour.timeMs, timeZone);
@@ -88,45 +92,46 @@ export function HourStrip({
     );
   }
 
+  function describePast() {
+    if (history.isPending) return 'Loading the past 48 hours…';
+    const note = history.data ? '' : 'The record of past hours couldn’t be loaded. ';
+    return note + (history.data || past.length > 0 ? pastSentence(past, metrics, history.data) : '');
+  }
+
   return (
     <>
-      <View style={styles.strip}>
-        <ScrollView
-          ref={scroller}
-          testID="hour-strip"
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          scrollEventThrottle={32}
-          onScroll={({ nativeEvent }) => setLooksBack(nativeEvent.contentOffset.x < nowOffset - space.sm)}
-          onContentSizeChange={showNow}
-          contentContainerStyle={styles.content}
-        >
-          <View style={[styles.row, styles.past, { width: nowOffset }]}>
-            {drawnPast.map((hour) => cell(hour, 'past'))}
-          </View>
-          <View style={[styles.row, { width: hourly.length * cellWidth }]}>
-            {drawnAhead.map((hour, index) =>
-              index === 0 ? cell({ ...hour, ...current }, 'now') : cell(hour),
-            )}
-          </View>
-        </ScrollView>
-        <LinearGradient
-          colors={[palette.card, `${palette.card}00`]}
-          start={{ x: 0.3, y: 0.5 }}
-          end={{ x: 1, y: 0.5 }}
-          style={styles.fade}
-        />
-      </View>
-      {looksBack && <Text variant="caption">{pastSentence(past, metrics, history)}</Text>}
+      <ScrollView
+        ref={scroller}
+        testID="hour-strip"
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        onContentSizeChange={offset > 0 ? showNow : undefined}
+        style={styles.strip}
+        contentContainerStyle={styles.content}
+      >
+        {past.length === 0 && (
+          <Touchable
+            aria-label="Past hours"
+            onPress={() => (looksBack ? history.refetch() : setLooksBack(true))}
+            style={styles.back}
+          >
+            <Text variant="caption" weight="medium" maxScale={1.3}>
+              Past
+            </Text>
+            <Icon icon={ClockCounterClockwiseIcon} tone="accent" />
+          </Touchable>
+        )}
+        {past.map((hour) => cell(hour, 'past'))}
+        {ahead.map((hour, index) => (index === 0 ? cell({ ...hour, ...current }, 'now') : cell(hour)))}
+      </ScrollView>
+      {looksBack && <Text variant="caption">{describePast()}</Text>}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  fade: { position: 'absolute', top: 0, bottom: space.sm, width: EDGE, pointerEvents: 'none' },
-  strip: { marginHorizontal: -CARD_PADDING, marginBottom: -space.xs },
-  content: { paddingHorizontal: EDGE },
-  row: { flexDirection: 'row' },
-  past: { justifyContent: 'flex-end' },
+  strip: { flexGrow: 0, marginHorizontal: -CARD_PADDING, marginBottom: -space.xs },
+  content: { paddingHorizontal: space.xs },
+  back: { alignItems: 'center', gap: 10, paddingVertical: space.sm },
   cell: { paddingVertical: space.sm, borderRadius: radius.field },
 });

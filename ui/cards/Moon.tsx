@@ -9,7 +9,7 @@ import { Text } from '@/ui/primitives/Text';
 import { spokenAs } from './spoken';
 
 // The moon is pale on dark by day too: in reverse, a crescent would read as gibbous.
-const [LIT] = glyphColors.dark.shaded.moon;
+const [, LIT] = glyphColors.dark.shaded.moon;
 const UNLIT = palettes.dark.faint;
 const SEAS = [
   { cx: -7, cy: -7, r: 5.5 },
@@ -23,7 +23,7 @@ export function MoonDisc({ day, size }: { day: Sky; size: number }) {
   return (
     <Svg aria-hidden width={size} height={size} viewBox="-21 -21 42 42">
       <Circle r={21} fill={UNLIT} />
-      <Path d={litMoonPath(day, 20)} fill={LIT} />
+      <Path d={litMoonPath(day, 19.5)} fill={LIT} />
       <G fill={UNLIT} opacity={0.16}>
         {SEAS.map((sea) => (
           <Circle key={sea.cx} {...sea} />

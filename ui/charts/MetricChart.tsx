@@ -39,7 +39,9 @@ function toSeries(hours: TimelineHour[], metric: MetricId, leads: boolean, palet
 /** The extremes that matter for a metric; over a week of temperatures, each day's high. */
 function marksOf(outlook: Outlook, hours: TimelineHour[], metric: MetricId, span: TimeSpan): ChartMark[] {
   const { bars, axisSpan, quantity } = METRIC_DISPLAY[metric];
-  const shown = hoursWithin(hours, span);
+  // A chart of the next 24 hours may lead in from the past, but its extremes are those to come.
+  const coming = spanAround(outlook.nowMs, 0, 24);
+  const shown = hoursWithin(hours, span.toMs === coming.toMs ? coming : span);
   const [high, low] = [highest(shown, metric), lowest(shown, metric)];
   const say = (value: number) => sayValue(outlook, metric, value);
   if (bars || !high || !low || say(high.value) === say(low.value)) return [];
@@ -83,22 +85,23 @@ export function MetricChart({
 }: MetricChartProps) {
   const { palette } = useTheme();
   const { axisIncludes, axisSpan } = METRIC_DISPLAY[lead];
+  const inView = hoursWithin(hours, { ...span, toMs: span.toMs + 1 });
   const startsEarlier = span.fromMs < spanAround(outlook.nowMs, 0, 0).fromMs;
   return (
     <TimeChart
       label={`${METRICS[lead].name} chart`}
       series={[
-        toSeries(hours, lead, true, palette),
-        ...others.map((other) => toSeries(hours, other, false, palette)),
+        toSeries(inView, lead, true, palette),
+        ...others.map((other) => toSeries(inView, other, false, palette)),
       ]}
       timeZone={outlook.timeZone}
       nowMs={startsEarlier ? outlook.nowMs : undefined}
       axisIncludes={axisIncludes}
       axisSpan={axisSpan}
-      nights={nightsOf(hours, outlook.snapshot.daily)}
+      nights={nightsOf(inView, outlook.snapshot.daily)}
       marks={marksOf(outlook, hours, others.includes('gustKph') ? 'gustKph' : lead, span)}
       noteAt={(timeMs) =>
-        hours.filter((hour) => hour.timeMs === timeMs).map((hour) => basisOf(hour, lead))[0]
+        inView.filter((hour) => hour.timeMs === timeMs).map((hour) => basisOf(hour, lead))[0]
       }
       cursor={!still}
       legend={!still || others.length > 0}

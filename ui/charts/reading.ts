@@ -14,12 +14,10 @@ export function readChart({ series, band, timeZone, noteAt }: Chart, timeMs: num
   });
 
   const spread = band?.find(isThen);
-  const say = (value: number) => formatQuantity(series[0].quantity, value, units).text;
-  const range =
-    spread &&
-    (say(spread.low) === say(spread.high)
-      ? 'Sources agree'
-      : `Sources ${say(spread.low)} to ${say(spread.high)}`);
+  const [low, high] = [spread?.low, spread?.high].map(
+    (end) => formatQuantity(series[0].quantity, end, units).text,
+  );
+  const range = spread && (low === high ? 'Sources agree' : `Sources ${low?.split(' ')[0]} to ${high}`);
   const notes = [range, noteAt?.(timeMs)].flatMap((note) => note ?? []);
 
   const spoken = [time, ...values.map((value) => `${value.series.name} ${value.spoken}`), ...notes].join(

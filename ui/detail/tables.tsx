@@ -1,8 +1,7 @@
 import { METRIC_DISPLAY } from '@/core/cards/metric-display';
 import { sayValue, type Outlook } from '@/core/cards/outlook';
-import { dayValue } from '@/core/cards/series';
+import { dayLow, dayValue } from '@/core/cards/series';
 import { speakDay, speakHour } from '@/core/cards/spoken';
-import { formatDayValue } from '@/core/cards/summaries';
 import { basisOf, type TimelineHour } from '@/core/cards/timeline';
 import type { MetricId } from '@/core/forecast/metrics';
 import { compassPoint } from '@/core/format/compass';
@@ -22,11 +21,13 @@ const OCCASIONAL: MetricId[] = ['snowMm', 'smokeUgM3'];
 const worthAColumn = (metrics: readonly MetricId[], hasSome: (metric: MetricId) => boolean) =>
   metrics.filter((metric) => !OCCASIONAL.includes(metric) || hasSome(metric));
 
-const headingsOf = (metrics: MetricId[]) =>
-  metrics.map((metric) => {
-    if (metric === 'precipMm' && metrics.includes('snowMm')) return 'Water';
-    return metric === 'tempC' ? 'Temp' : METRIC_DISPLAY[metric].label;
-  });
+function headingOf(metric: MetricId, among: MetricId[]): string {
+  if (metric === 'precipMm' && among.includes('snowMm')) return 'Water';
+  return metric === 'tempC' ? 'Temp' : METRIC_DISPLAY[metric].label;
+}
+
+const sayCell = (outlook: Outlook, metric: MetricId, value: number | null) =>
+  metric === 'windDeg' ? compassPoint(value) : sayValue(outlook, metric, value);
 
 export function HourTable({ outlook, hours, ...table }: TableOf & { hours: TimelineHour[] }) {
   const { timeZone, units, today } = outlook;
@@ -41,26 +42,35 @@ export function HourTable({ outlook, hours, ...table }: TableOf & { hours: Timel
       note: bases.has('Modelled') ? (bases.size > 1 ? 'Partly modelled' : 'Modelled') : undefined,
       section: date === dateBefore ? undefined : formatDay(date, today, 'long'),
       picture: <WeatherGlyph condCode={hour.condCode} isDay={hour.isDay} size={24} />,
-      cells: metrics.map((metric) =>
-        metric === 'windDeg' ? compassPoint(hour.windDeg) : sayValue(outlook, metric, hour[metric]),
-      ),
+      cells: metrics.map((metric) => sayCell(outlook, metric, hour[metric])),
       spoken: speakHour(outlook, hour, metrics),
     };
   });
-  return <Table label="Hour by hour" columns={headingsOf(metrics)} rows={rows} />;
+  return (
+    <Table label="Hour by hour" columns={metrics.map((metric) => headingOf(metric, metrics))} rows={rows} />
+  );
 }
 
 export function DayTable({ outlook, onPressDay, ...table }: TableOf & { onPressDay(date: string): void }) {
   const { daily, today } = outlook;
-  const metrics = worthAColumn(table.metrics, (metric) => daily.some((day) => dayValue(day, metric)));
+  const hasLows = (metric: MetricId) => daily.some((day) => dayLow(day, metric) !== undefined);
+  // A high and a low take a column each, so only the leading metric gets them.
+  const metrics = worthAColumn(table.metrics, (metric) => daily.some((day) => dayValue(day, metric))).filter(
+    (metric, index) => index === 0 || !hasLows(metric),
+  );
   const rows = daily.map((day) => ({
     key: day.date,
     title: formatDay(day.date, today),
     picture: <WeatherGlyph condCode={day.condCode} size={24} />,
-    cells: metrics.map((metric) =>
-      metric === 'windDeg' ? compassPoint(day.windDeg) : formatDayValue(outlook, day, metric).text,
+    cells: metrics.flatMap((metric) =>
+      [dayValue(day, metric), dayLow(day, metric)].flatMap((value) =>
+        value === undefined ? [] : sayCell(outlook, metric, value),
+      ),
     ),
     spoken: speakDay(outlook, day, metrics),
   }));
-  return <Table label="Day by day" columns={headingsOf(metrics)} rows={rows} onPressRow={onPressDay} />;
+  const columns = metrics.flatMap((metric) =>
+    hasLows(metric) ? ['High', 'Low'] : headingOf(metric, metrics),
+  );
+  return <Table label="Day by day" columns={columns} rows={rows} onPressRow={onPressDay} />;
 }

@@ -7,6 +7,7 @@ import { capitalize } from '@/core/format/words';
 import { HOUR_MS } from '@/core/time';
 
 const WORTH_MENTIONING_PCT = 20;
+const TRACE_MM = 0.1;
 const WET_DAY_MM = 0.5;
 
 /** What is expected to fall, over as many of the next 24 hours as are known. */
@@ -21,7 +22,7 @@ function precipitationSentence(outlook: Outlook): string {
   if (!heaviest) return 'No precipitation data for the coming hours.';
   const when = sayAround(outlook, heaviest.timeMs);
   if (snowMm) return `${sayValue(outlook, 'precipMm', waterMm)} of water in all. Heaviest snow ${when}.`;
-  if (waterMm) return `Heaviest ${when}.`;
+  if (waterMm !== null && waterMm >= TRACE_MM) return `Heaviest ${when}.`;
 
   const likeliest = highest(hours, 'popPct');
   if (likeliest && likeliest.value >= WORTH_MENTIONING_PCT) {
@@ -37,6 +38,7 @@ function precipitationSentence(outlook: Outlook): string {
       : `${sayValue(outlook, 'precipMm', wetDay.precipMm)} of rain`;
     return `Next is ${amount} ${sayDay(outlook, wetDay.date)}.`;
   }
+  if (waterMm) return 'No more than a trace.';
   const isDryWeek = later.length >= 6 && later.every(({ precipMm }) => precipMm === 0);
   return isDryWeek ? 'None expected all week.' : `Dry for the next ${sayHours(hours.length)}.`;
 }

@@ -1,3 +1,4 @@
+import * as z from 'zod';
 import { serveStandInStore } from '@/dev/billing/store';
 import type { Controls } from '@/dev/controls/controls';
 import { serveControls } from '@/dev/controls/routes';
@@ -14,6 +15,12 @@ export async function createDevServer(
     ...parts,
     createSenders: (platform) => createStandInSenders(platform, controls),
     webRoot: projectPath('dev/dist/web'),
+  });
+  controls.add({
+    name: 'jobs/run',
+    label: 'Run a scheduled job now',
+    input: z.object({ name: z.string().default('rules') }),
+    run: ({ name }) => server.platform.jobs.runNow(name),
   });
   serveStandInStore(server.platform, controls);
   serveControls(server, controls);

@@ -1,8 +1,42 @@
-// SEED
+import { CalendarCheckIcon } from 'phosphor-react-native/src/icons/CalendarCheck';
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import type { MetricId } from '@/core/forecast/metrics';
+import { formatQuantity } from '@/core/format/quantity';
+import { RULE_METRICS } from '@/core/rules/metrics';
+import { metricWords, ruleSentence } from '@/core/rules/sentences';
+import { useApp } from '@/state/app';
+import { useRules } from '@/state/rules';
 import type { PlaceWeather } from '@/ui/cards/definition';
+import { Row, RowGroup } from '@/ui/primitives/Row';
+import { openRule, startRule } from './links';
 
 /** Stands under a detail view's chart. `metric` is the one that leads the chart. */
-export function RuleFromDetail(_props: PlaceWeather & { metric: MetricId }) {
-  return null;
+export function RuleFromDetail({ outlook: { current, units }, metric }: PlaceWeather & { metric: MetricId }) {
+  const app = useApp();
+  const rules = useRules().activeRules.filter(({ conditions }) =>
+    conditions.some((each) => each.metric === metric),
+  );
+  const value = current?.[metric] ?? null;
+  const from =
+    value === null ? metricWords(metric) : formatQuantity(RULE_METRICS[metric].quantity, value, units).text;
+  return (
+    <RowGroup
+      footer={rules.length > 0 ? 'Hours that match a rule are shaded green on the chart.' : undefined}
+    >
+      {rules.map((rule) => (
+        <Row
+          key={rule.id}
+          icon={CalendarCheckIcon}
+          title={rule.name}
+          detail={ruleSentence(rule, units)}
+          onPress={() => openRule({ id: rule.id })}
+        />
+      ))}
+      <Row
+        icon={PlusIcon}
+        title={`Make a rule from ${from}`}
+        onPress={() => startRule(app, { metric, value: String(value ?? '') })}
+      />
+    </RowGroup>
+  );
 }

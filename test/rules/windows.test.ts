@@ -1,0 +1,157 @@
+import * as fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { draftOf, readDraft } from '@/core/rules/draft';
+import { RULE_METRICS, ruleMetricSchema } from '@/core/rules/metrics';
+import { ruleSentence, windowWords } from '@/core/rules/sentences';
+import { inRoundNumbers, STARTERS, template } from '@/core/rules/starters';
+import { readThreshold, writeThreshold } from '@/core/rules/threshold';
+import { ruleHoursOf, windowsOf } from '@/core/rules/windows';
+import { HOUR_MS } from '@/core/time';
+import { METRIC_UNITS, US_UNITS } from '@/core/units/units';
+import { NOON, seriesOf, snapshotOf } from '@/test/forecast/builders';
+
+const ruleOf = (metric, test, value, rest = {}) => template('Test', [{ metric, test, value }], rest);
+
+/** Windows as hours after noon on a Wednesday. */
+function windowsIn(values, rule, tides = []) {
+  const hours = ruleHoursOf(snapshotOf([seriesOf({ tempC: 10, ...values })]), tides);
+  return windowsOf(rule, hours, NOON).map(({ fromMs, toMs }) =>
+    [fromMs, toMs].map((timeMs) => (timeMs - NOON) / HOUR_MS),
+  );
+}
+
+describe("a rule's windows", () => {
+  const tempC = (hour) => ([3, 6, 7, 8].includes(hour) ? 0 : 10);
+
+  it('are the runs of matching hours that last long enough', () => {
+    expect(windowsIn({ tempC }, ruleOf('tempC', 'atMost', 0))).toEqual([
+      [3, 4],
+      [6, 9],
+    ]);
+    expect(windowsIn({ tempC }, ruleOf('tempC', 'atMost', 0, { shortestHours: 2 }))).toEqual([[6, 9]]);
+  });
+
+  it.each(['aqi', 'gustKph', 'tideM'])('never include an hour whose %s is unknown', (metric) => {
+    expect(windowsIn({}, ruleOf(metric, 'atMost', 1000))).toEqual([]);
+  });
+
+  it("follow the place's clock, and count hours past midnight with the evening before", () => {
+    expect(windowsIn({}, ruleOf('tempC', 'atLeast', 0, { days: [5], fromHour: 22, toHour: 2 }))).toEqual([
+      [58, 62],
+    ]);
+  });
+
+  it('find a low tide in daylight, and pass over the one at night', () => {
+    const tides = [0, 2, 0, 2].map((heightM, index) => ({
+      timeMs: NOON + (2 + index * 6) * HOUR_MS,
+      heightM,
+      type: null,
+    }));
+    expect(windowsIn({}, ruleOf('tideM', 'atMost', 0.3), tides)).toEqual([
+      [2, 3],
+      [13, 15],
+    ]);
+    expect(windowsIn({}, ruleOf('tideM', 'atMost', 0.3, { light: 'day' }), tides)).toEqual([[2, 3]]);
+  });
+
+  it('take a wind from either side of north as northerly', () => {
+    expect(
+      windowsIn(
+        { windKph: 20, windDeg: (hour) => [350, 10, 90][hour] ?? 180 },
+        ruleOf('windDeg', 'around', 0),
+      ),
+    ).toEqual([[0, 2]]);
+  });
+
+  it('cover exactly the known hours that pass the test', () => {
+    fc.assert(
+      fc.property(
+        fc.array(fc.option(fc.integer({ min: -5, max: 5 })), { maxLength: 60 }),
+        fc.integer({ min: -5, max: 5 }),
+        (values, limit) => {
+          const hours = { startMs: 0, count: values.length, valueOf: (_metric, hour) => values[hour] };
+          const windows = windowsOf(ruleOf('tempC', 'atMost', limit), hours, 0);
+          const isCovered = (_, hour) =>
+            windows.some(({ fromMs, toMs }) => fromMs <= hour * HOUR_MS && hour * HOUR_MS < toMs);
+          expect(values.map(isCovered)).toEqual(values.map((value) => value !== null && value <= limit));
+        },
+      ),
+    );
+  });
+});
+
+describe('a typed threshold', () => {
+  it.each([
+    ['2,5', 2.5],
+    ['2.5', 2.5],
+    [' -3 ', -3],
+    ['− 3°', -3],
+    ['+4 °C', 4],
+    [',5', 0.5],
+    ['１２', 12],
+    ['0', 0],
+  ])('reads %j as %d', (text, value) => {
+    expect(readThreshold('tempC', text, METRIC_UNITS)).toEqual({ value });
+  });
+
+  it('is stored in the base unit', () => {
+    expect(readThreshold('tempC', '68', US_UNITS)).toEqual({ value: 20 });
+  });
+
+  it.each([
+    ['tempC', '', 'Type a number'],
+    ['tempC', '1.2.3', 'Type a number'],
+    ['tempC', '32F', 'in °C'],
+    ['pressureMb', '1,013', 'thousands or decimals'],
+    ['humidity', '120', 'from 0 to 100%'],
+  ])('for %s refuses %j and says why', (metric, text, cause) => {
+    expect(readThreshold(metric, text, METRIC_UNITS).fault).toContain(cause);
+  });
+
+  it('reads back what was written, for every metric and unit', () => {
+    fc.assert(
+      fc.property(
+        fc.constantFrom(...ruleMetricSchema.options),
+        fc.constantFrom(METRIC_UNITS, US_UNITS),
+        fc.integer({ min: 1, max: 999 }),
+        (metric, units, step) => {
+          const [low, high] = RULE_METRICS[metric].range;
+          const text = writeThreshold(metric, low + ((high - low) * step) / 1000, units);
+          expect(writeThreshold(metric, readThreshold(metric, text, units).value, units)).toBe(text);
+        },
+      ),
+      { numRuns: 500 },
+    );
+  });
+
+  it('is not rounded by opening and saving its rule in another unit', () => {
+    const rule = ruleOf('windKph', 'atMost', 17.77);
+    expect(readDraft(draftOf(rule, US_UNITS), US_UNITS).rule).toEqual(rule);
+  });
+});
+
+describe('in words', () => {
+  it('a rule is one sentence', () => {
+    expect(
+      STARTERS.slice(0, 2).map((starter) => ruleSentence(inRoundNumbers(starter, US_UNITS), US_UNITS)),
+    ).toEqual([
+      'Temperature at most 36°.',
+      'Chance of precipitation at most 20%, on weekdays, from 7 AM to 9 AM, for 2 hours or more.',
+    ]);
+  });
+
+  it.each([
+    [-1, 3, 'Now until 3 PM'],
+    [19, 21, 'Tomorrow 7 AM to 9 AM'],
+    [6, 56, 'Today 6 PM to Friday 8 PM'],
+  ])('hours %d to %d are "%s"', (from, to, words) => {
+    expect(
+      windowWords(
+        { fromMs: NOON + from * HOUR_MS, toMs: NOON + to * HOUR_MS },
+        NOON,
+        () => 'America/Denver',
+        US_UNITS,
+      ),
+    ).toBe(words);
+  });
+});

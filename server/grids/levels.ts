@@ -28,7 +28,8 @@ export function ladder(first: number, ...flights: [upTo: number, step: number][]
     levelOf(value) {
       if (Number.isNaN(value)) return UNKNOWN_LEVEL;
       let level = 0;
-      for (let stride = 128; stride > 0; stride >>= 1) if (value >= floors[level + stride]!) level += stride;
+      // A binary search without branches, which real weather would mispredict half the time.
+      for (let stride = 128; stride > 0; stride >>= 1) level += stride * +(value >= floors[level + stride]!);
       return level;
     },
   };

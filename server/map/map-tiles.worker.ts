@@ -1,4 +1,5 @@
 import type { FieldLayerId, VectorKind } from '@/core/map/layers';
+import type { LayerSeries } from '@/core/map/point-series';
 import { isDatabaseUnavailable } from '@/server/db/errors';
 import { createPlaneReader, type FrameRef } from '@/server/grids/plane-reader';
 import { readParts, RunGone } from '@/server/grids/shelves';
@@ -21,8 +22,10 @@ export interface TileRequest {
 
 export type MapTask = TileRequest | SeriesRequest;
 
+export type BodyOf<Task extends MapTask> = Task extends TileRequest ? Uint8Array : LayerSeries;
+
 /** A reply's body, or why there is none. An error would lose its class on the way out of the thread. */
-export type MapOutcome = Uint8Array | 'run-gone' | 'database-unavailable';
+export type MapOutcome = BodyOf<MapTask> | 'run-gone' | 'database-unavailable';
 
 const BLOCK_CACHE_BYTES = 64 * 2 ** 20;
 const VECTOR_PAINTERS = { arrows: drawArrows, isobars: drawIsobars };
@@ -30,9 +33,7 @@ const VECTOR_PAINTERS = { arrows: drawArrows, isobars: drawIsobars };
 const db = openThreadDatabase(2);
 const readAreas = createPlaneReader((addresses) => readParts(db, addresses), BLOCK_CACHE_BYTES);
 
-async function bodyOf(task: MapTask): Promise<Uint8Array> {
-  if ('point' in task) return Buffer.from(JSON.stringify(await readLayerSeries(readAreas, task)));
-  const { layer, stack, tile, form } = task;
+function draw({ layer, stack, tile, form }: TileRequest): Promise<Uint8Array> {
   if (typeof form === 'string') return VECTOR_PAINTERS[form](readAreas, stack, tile);
   const look = { variable: LAYER_VARIABLES[layer], palette: paletteOf(layer) };
   return drawRasterTile(readAreas, stack, look, tileView(tile, form));
@@ -40,8 +41,9 @@ async function bodyOf(task: MapTask): Promise<Uint8Array> {
 
 export default async function answer(task: MapTask): Promise<MapOutcome> {
   try {
+    if ('point' in task) return await readLayerSeries(readAreas, task);
     // Copied, because a view would take its whole shared buffer along.
-    return new Uint8Array(await bodyOf(task));
+    return new Uint8Array(await draw(task));
   } catch (error) {
     if (error instanceof RunGone) return 'run-gone';
     if (isDatabaseUnavailable(error)) return 'database-unavailable';

@@ -48,7 +48,7 @@ export async function createMapLayers(platform: Platform, { grids }: { grids: Gr
     },
     async ({ params: { layer }, query: point }) => {
       const scenes = scenesOf(await grids.catalog.current(), layer, clock.now());
-      return JSON.parse((await paint({ dataSet, layer, scenes, point })).toString());
+      return paint({ dataSet, layer, scenes, point });
     },
   );
 }

@@ -47,48 +47,52 @@ const lookUpBytes = (table: Uint8Array, word: number) =>
   (table[(word >> 16) & 255]! << 16) |
   (table[word >>> 24]! << 24);
 
+/** The two sums of Adler-32, the checksum that ends a zlib stream. */
+interface Checksum {
+  sum: number;
+  sumOfSums: number;
+}
+
 /**
- * Each line as its difference from the one above, with the Adler-32 checksum that ends a zlib stream.
+ * Writes a line's difference from the one above, whose palette indices are in `above`.
  * Most pixels are like the one above, so colouring, filtering and summing share one pass that skips those.
  */
-function filterLines(pixels: Uint8Array, size: number, indexTable: Uint8Array) {
-  const lines = scratch.subarray(0, size * (size + 1)).fill(0);
-  const { length } = lines;
-  const words = wordsOf(pixels);
-  const wordsALine = size >> 2;
-  let sum = 1;
-  let sumOfSums = length;
-  for (let y = 0; y < size; y++) {
-    lines[y * (size + 1)] = UP_FILTER;
-    sum += UP_FILTER;
-    sumOfSums += UP_FILTER * (length - y * (size + 1));
-    for (let word = y * wordsALine, end = word + wordsALine; word < end; word++) {
-      if (y > 0 && words[word] === words[word - wordsALine]) continue;
-      const above = y > 0 ? lookUpBytes(indexTable, words[word - wordsALine]!) : 0;
-      const change = subtractBytes(lookUpBytes(indexTable, words[word]!), above);
-      const at = 4 * word + y + 1;
-      scratchView.setInt32(at, change, true);
-      const lastOne = change >>> 24;
-      const lastTwo = lastOne + ((change >> 16) & 255);
-      const lastThree = lastTwo + ((change >> 8) & 255);
-      const allFour = lastThree + (change & 255);
-      sum += allFour;
-      sumOfSums += allFour * (length - at) - lastThree - lastTwo - lastOne;
-    }
+function filterLine(words: Int32Array, y: number, table: Uint8Array, above: Int32Array, checksum: Checksum) {
+  const count = above.length | 0;
+  const length = 4 * count + 1;
+  const start = Math.imul(y, length);
+  const first = Math.imul(y, count);
+  let sum = UP_FILTER;
+  let weighted = UP_FILTER * length;
+  scratch[start] = UP_FILTER;
+  for (let x = 0; x < count; x++) {
+    const word = words[first + x]!;
+    if (y > 0 && word === words[first + x - count]) continue;
+    const indices = lookUpBytes(table, word);
+    const change = subtractBytes(indices, above[x]!);
+    above[x] = indices;
+    scratchView.setInt32(start + 1 + (x << 2), change, true);
+    const lastOne = change >>> 24;
+    const lastTwo = lastOne + ((change >> 16) & 255);
+    const lastThree = lastTwo + ((change >> 8) & 255);
+    const allFour = lastThree + (change & 255);
+    sum = (sum + allFour) | 0;
+    weighted = (weighted + Math.imul(allFour, (count - x) << 2) - lastThree - lastTwo - lastOne) | 0;
   }
-  return { lines, checksum: [...twoBytes(sumOfSums % ADLER_MODULUS), ...twoBytes(sum % ADLER_MODULUS)] };
+  checksum.sumOfSums = (checksum.sumOfSums + checksum.sum * length + weighted) % ADLER_MODULUS;
+  checksum.sum = (checksum.sum + sum) % ADLER_MODULUS;
+}
+
+function imageData(pixels: Uint8Array, size: number, table: Uint8Array): Buffer {
+  const lines = scratch.subarray(0, size * (size + 1)).fill(0);
+  const [words, above, checksum] = [wordsOf(pixels), new Int32Array(size >> 2), { sum: 1, sumOfSums: 0 }];
+  for (let y = 0; y < size; y++) filterLine(words, y, table, above, checksum);
+  return chunk('IDAT', ZLIB_HEADER, deflateRuns(lines), twoBytes(checksum.sumOfSums), twoBytes(checksum.sum));
 }
 
 /** A square palette PNG. `indexTable` gives the palette index for each value of a pixel. */
 export function encodePng(pixels: Uint8Array, size: number, indexTable: Uint8Array, palette: Buffer): Buffer {
   const side = [0, 0, ...twoBytes(size)];
   const header = chunk('IHDR', [...side, ...side, 8, INDEXED_COLOUR, 0, 0, 0]);
-  const { lines, checksum } = filterLines(pixels, size, indexTable);
-  return Buffer.concat([
-    SIGNATURE,
-    header,
-    palette,
-    chunk('IDAT', ZLIB_HEADER, deflateRuns(lines), checksum),
-    END,
-  ]);
+  return Buffer.concat([SIGNATURE, header, palette, imageData(pixels, size, indexTable), END]);
 }

@@ -7,11 +7,11 @@ import { tileRateLimit } from '@/server/http/api';
 import { Problem } from '@/server/http/problem';
 import type { Platform } from '@/server/platform/platform';
 import type { TileRequest } from './map-tiles.worker';
-import { unknownFrame } from './painter';
+import { unknownFrame, type Paint } from './painter';
 import { findScene } from './scene-name';
 import { tileAddressSchema } from './tile-address';
 
-const TILE_CACHE_BYTES = 128 * 2 ** 20;
+const TILE_CACHE_BYTES = 64 * 2 ** 20;
 const ENTRY_OVERHEAD_BYTES = 700;
 const SCENE_PATH = '/v1/map/tiles/:dataSet/:layer/:frame';
 
@@ -22,13 +22,9 @@ const tileParams = tileAddressSchema.safeExtend({
 });
 const rasterParams = tileParams.safeExtend({ size: z.enum(['256', '512']) });
 
-export function serveTiles(
-  platform: Platform,
-  { catalog }: Grids,
-  paint: (tile: TileRequest) => Promise<Buffer>,
-) {
+export function serveTiles(platform: Platform, { catalog }: Grids, paint: Paint) {
   const { api, settings } = platform;
-  const tiles = new LRUCache<string, Buffer, TileRequest>({
+  const tiles = new LRUCache<string, Uint8Array, TileRequest>({
     maxSize: TILE_CACHE_BYTES,
     sizeCalculation: (tile) => tile.length + ENTRY_OVERHEAD_BYTES,
     fetchMethod: (_key, _stale, { context }) => paint(context),

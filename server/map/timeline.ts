@@ -16,6 +16,10 @@ export interface Scene {
 const QUARTER_HOURS_UNTIL_MS = 6 * HOUR_MS;
 const LEAST_GAP_MS = 5 * MINUTE_MS;
 
+/** Two regions that each have a frame the other lacks would give one picture twice. */
+const differsFromPrevious = ({ stack }: Scene, index: number, scenes: Scene[]) =>
+  stack.some((frame) => !scenes[index - 1]?.stack.includes(frame));
+
 /** Radar while it is there, then the nowcast, then the models. Each has the models beneath it. */
 function precipitationScenes(catalog: Catalog, modelScenes: Scene[], now: number): Scene[] {
   const [radars, nowcasts, models] = (['radar', 'nowcast', 'model'] as const).map((role) =>
@@ -30,7 +34,7 @@ function precipitationScenes(catalog: Catalog, modelScenes: Scene[], now: number
   const fromRadar = [
     ...observed.map((time) => ({ time, stack: stackAt([...radars, ...models], time) })),
     ...ahead.map((time) => ({ time, stack: stackAt([...nowcasts, ...models], time) })),
-  ];
+  ].filter(differsFromPrevious);
   const [first, last] = [fromRadar[0], fromRadar.at(-1)];
   if (!first || !last) return modelScenes;
   return [

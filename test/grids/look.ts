@@ -27,7 +27,7 @@ export function readPixels(png: Buffer) {
 export function lookAt(png: Buffer, place: Coordinates, zoom: number) {
   const { size, at } = readPixels(png);
   const position = tilePosition(place, zoom);
-  const [x, y] = [position.x, position.y].map((tiles) => Math.floor((tiles % 1) * size));
+  const [x, y] = [Math.floor((position.x % 1) * size), Math.floor((position.y % 1) * size)];
   const isHatch = (color: number[]) => `${color}` === `${parseHex(NO_DATA_HATCH)}`;
   const beside = Array.from({ length: size / 32 }, (_, step) => at(x ^ step, y));
   return { color: beside.find((color) => !isHatch(color))!, isHatched: beside.some(isHatch) };

@@ -18,7 +18,7 @@ type Entry = [octet: number, length: number, value: number];
 /** A section with numbers at the octets that the WMO's tables give. Negative ones get a sign bit. */
 function section(number: number, headerLength: number, entries: Entry[], body: Uint8Array = Buffer.alloc(0)) {
   const bytes = Buffer.concat([Buffer.alloc(headerLength), body]);
-  for (const [octet, length, value] of [[1, 4, bytes.length], [5, 1, number], ...entries]) {
+  for (const [octet, length, value] of [[1, 4, bytes.length], [5, 1, number], ...entries] as Entry[]) {
     bytes.writeUIntBE(
       Math.round(Math.abs(value)) + (value < 0 ? 2 ** (8 * length - 1) : 0),
       octet - 1,
@@ -63,7 +63,9 @@ const GROUP_LENGTH = 5;
 /** Groups of five, with missing points marked in the data, after second differences if `order` is 2. */
 function complexData(codes: number[], order: 0 | 2) {
   const known = codes.filter((code) => !Number.isNaN(code));
-  const differences = known.map((code, at) => (order ? code - 2 * known[at - 1] + known[at - 2] || 0 : code));
+  const differences = known.map((code, at) =>
+    order ? code - 2 * known[at - 1]! + known[at - 2]! || 0 : code,
+  );
   const least = Math.min(0, ...differences);
   const stored = codes.map((code) => (Number.isNaN(code) ? NaN : differences.shift()! - least));
   const groups = Array.from({ length: Math.ceil(codes.length / GROUP_LENGTH) }, (_, group) => {
@@ -73,7 +75,7 @@ function complexData(codes: number[], order: 0 | 2) {
     const isConstant = spread === 0 && present.length === GROUP_LENGTH;
     return { base, width: isConstant ? 0 : Math.ceil(Math.log2(spread + 2)) };
   });
-  const groupAt = (index: number) => groups[Math.floor(index / GROUP_LENGTH)];
+  const groupAt = (index: number) => groups[Math.floor(index / GROUP_LENGTH)]!;
   const offsets = stored.map((code, at) =>
     Number.isNaN(code) ? 2 ** groupAt(at).width - 1 : code - groupAt(at).base,
   );
@@ -83,7 +85,7 @@ function complexData(codes: number[], order: 0 | 2) {
     [43, 4, codes.length % GROUP_LENGTH || GROUP_LENGTH], [48, 1, order], [49, 1, 3],
   ];
   const data = Buffer.concat([
-    packBits(order ? [known[0], known[1], 2 ** 23 - least] : [], () => 24),
+    packBits(order ? [...known.slice(0, 2), 2 ** 23 - least] : [], () => 24),
     packBits(
       groups.map(({ base }) => base),
       () => 20,

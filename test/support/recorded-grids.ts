@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { lerp } from '@/core/numbers';
 import { floorTo, HOUR_MS, MINUTE_MS, toIso, type Clock } from '@/core/time';
 import { readMessages } from '@/server/grib/messages';
 import { decodeValues } from '@/server/grib/values';
 import { createLocator, latLonGrid, type GridGeometry } from '@/server/grids/geometry';
-import { lerp } from '@/core/numbers';
 import type { Replay } from './feed-mirror';
 import { patchGrib, writeGrib } from './grib-writer';
 import { modelFiles, radarBucket, timed, type ModelFields } from './noaa-mirror';
@@ -49,7 +49,7 @@ function regrid(bytes: Buffer, geometry: GridGeometry, decimals: number): Buffer
   const { columns, rows } = message.geometry;
   const [from, to] = [createLocator(message.geometry), createLocator(geometry)];
   const at = (column: number, row: number) =>
-    source[Math.min(row | 0, rows - 1) * columns + ((column | 0) % columns)];
+    source[Math.min(row | 0, rows - 1) * columns + ((column | 0) % columns)]!;
   const values = new Float32Array(geometry.columns * geometry.rows).map((_, cell) => {
     const position = from.locate(to.placeOf(cell % geometry.columns, Math.floor(cell / geometry.columns)));
     const [x, y] = [position.column + columns, position.row];
@@ -107,9 +107,9 @@ export function recordedModels({
 }: ModelOptions = {}) {
   const now = Date.now();
   const read = (file: string, message = 1) =>
-    readMessages(readFileSync(join(folder, `grib/${file}.grib2`)))[message - 1].bytes;
+    readMessages(readFileSync(join(folder, `grib/${file}.grib2`)))[message - 1]!.bytes;
   const fromGfs = (parameter: string, geometry?: GridGeometry) => {
-    const [message, decimals] = GFS_SET[parameter];
+    const [message, decimals] = GFS_SET[parameter]!;
     const bytes = read('gfs/20221107.t00z.1p00.f024.surface-set', message);
     return { [parameter]: geometry ? regrid(bytes, geometry, decimals) : bytes };
   };
@@ -130,7 +130,7 @@ export function recordedModels({
     return {
       ...precipitation(),
       ...fromGfs('RH:2 m above ground', geometry),
-      'MSLMA:mean sea level': fromGfs('PRMSL:mean sea level', geometry)['PRMSL:mean sea level'],
+      'MSLMA:mean sea level': fromGfs('PRMSL:mean sea level', geometry)['PRMSL:mean sea level']!,
       'VIS:surface': read('hrrr/20231104.t01z.wrfsfcf05.first10', 5),
       'GUST:surface': read('hrrr/20231104.t01z.wrfsfcf05.first10', 9),
       'TMP:2 m above ground': temperature,

@@ -1,4 +1,5 @@
 import { capitalize } from '@/core/format/words';
+import type { Alert } from './alert';
 
 export interface Paragraph {
   /** "What", from the NWS's "* WHAT...". */
@@ -35,22 +36,26 @@ export function paragraphsOf(agencyText: string): Paragraph[] {
     });
 }
 
-const firstSentence = (text: string) =>
-  (/^[^]{12,}?[.!?](?=\s|$)/.exec(text)?.[0] ?? text).replace(/\s+/g, ' ');
+const sentencesOf = (text = '') => text.replace(/\s+/g, ' ').match(/\S.{11,}?[.!?](?= |$)|\S.*$/g) ?? [];
+
+/** One text can serve a watch and a warning together, and a sentence about the other would mislead. */
+const firstAbout = (event: string, paragraph?: Paragraph) =>
+  sentencesOf(paragraph?.text).find(
+    (sentence) => sentence.includes(event) || !/Warning|Watch|Advisory/.test(sentence),
+  );
 
 /** The hazard and the first thing to do, in the agency's own words. */
 export function gistOf({
+  event,
   description,
   instruction,
-}: {
-  description: string;
-  instruction: string | null;
-}): string {
+}: Pick<Alert, 'event' | 'description' | 'instruction'>): string {
   const paragraphs = paragraphsOf(description);
   const hazard = paragraphs.find(({ label }) => label === 'What' || label === 'Hazard');
+  // Some marine alerts carry a whole routine forecast, whose opening says nothing of the hazard.
+  const opening = /Forecast for/i.test(paragraphs[0]?.text ?? '')
+    ? undefined
+    : paragraphs.find(({ text }) => /[a-z)][.!](\s|$)/.test(text));
   const [advice] = paragraphsOf(instruction ?? '');
-  const opening = paragraphs.find(({ text }) => /[a-z][.!](\s|$)/.test(text));
-  return [hazard ?? opening, advice]
-    .flatMap((paragraph) => (paragraph ? firstSentence(paragraph.text) : []))
-    .join(' ');
+  return [hazard ?? opening, advice].flatMap((paragraph) => firstAbout(event, paragraph) ?? []).join(' ');
 }

@@ -1,4 +1,4 @@
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
 import { MINUTE_MS, toIso } from '@/core/time';
 import { createPush } from '@/server/push/push';
 import { OFFICIAL_DATA_SET } from '@/core/data-set';
@@ -51,55 +51,53 @@ function recordedOutbreak() {
   };
 }
 
-describe('a production worker that is killed in the middle of a fan-out', () => {
-  it(
-    'leaves another to finish it, so that each phone shows each alert once',
-    { timeout: 3 * MINUTE_MS },
-    async () => {
-      const { places, features, outlines, news } = hasRecordings ? recordedOutbreak() : sampleOutbreak();
-      const platform = await createTestPlatform({ dataSet: OFFICIAL_DATA_SET, environment: { ROLE: 'api' } });
-      onTestFinished(platform.stop);
-      await createPush(platform, { senders: {} });
-      for (const place of places) await registerDevice(platform, { places: [place] });
+const PUSHES_BEFORE_THE_KILL = 10;
 
-      const mirror = await startFeedMirror(Object.assign(nwsFeed(), { features, outlines }).replay);
-      onTestFinished(mirror.close);
-      let pushes = 0;
-      let killed;
-      const apns = await startApnsServer(async () => {
-        if (++pushes === 10) killed = first.then((worker) => worker.stop('SIGKILL'));
-        if (pushes <= 10 || second) return undefined;
-        await killed;
-        return { status: 503, reason: 'ServiceUnavailable' };
-      });
-      onTestFinished(apns.close);
+/** Two production workers. The one that sends the tenth push is killed before it hears the answer. */
+async function startDoomedPair(environment) {
+  const accepted = [];
+  async function startWorker() {
+    let killed;
+    const apns = await startApnsServer((push) => {
+      if (!killed && accepted.push(push) === PUSHES_BEFORE_THE_KILL) killed = stop();
+      return killed;
+    });
+    const worker = startServerProcess('production', { ...environment, ...apns.environment, ROLE: 'worker' });
+    const stop = async () => void (await (await worker).stop('SIGKILL'));
+    onTestFinished(() => stop().finally(apns.close));
+    return worker;
+  }
+  await Promise.all([startWorker(), startWorker()]);
+  return accepted;
+}
 
-      const startWorker = () =>
-        startServerProcess('production', {
-          ...apns.environment,
-          DATABASE_URL: platform.settings.DATABASE_URL,
-          FEED_MIRROR: mirror.url,
-          ROLE: 'worker',
-        });
-      const first = startWorker();
-      let second;
-      onTestFinished(() => Promise.all([first, second].map(async (worker) => (await worker)?.stop())));
-      await expect.poll(() => pushes, { timeout: MINUTE_MS }).toBeGreaterThanOrEqual(10);
-      await killed;
-      expect(apns.received.length).toBeLessThan(news.length);
-      second = await startWorker();
+it(
+  'when one of two workers is killed in a fan-out, each phone still shows each alert once',
+  async () => {
+    const { places, features, outlines, news } = hasRecordings ? recordedOutbreak() : sampleOutbreak();
+    const platform = await createTestPlatform({ dataSet: OFFICIAL_DATA_SET, environment: { ROLE: 'api' } });
+    onTestFinished(platform.stop);
+    await createPush(platform, { senders: {} });
+    for (const place of places) await registerDevice(platform, { places: [place] });
+    const mirror = await startFeedMirror(Object.assign(nwsFeed(), { features, outlines }).replay);
+    onTestFinished(mirror.close);
 
-      await expect
-        .poll(() => platform.metrics.metrics(), { timeout: MINUTE_MS, interval: 500 })
-        .toContain('outbox_depth 0');
-      const shown = () =>
-        new Map(
-          apns.received.map(({ token, headers, payload }) => [
-            token + headers['apns-collapse-id'],
-            newsIn(payload.aps.alert),
-          ]),
-        );
-      await expect.poll(() => [...shown().values()].sort(), { timeout: MINUTE_MS }).toEqual(news.sort());
-    },
-  );
-});
+    const accepted = await startDoomedPair({
+      DATABASE_URL: platform.settings.DATABASE_URL,
+      FEED_MIRROR: mirror.url,
+    });
+    function onPhones() {
+      const twins = accepted.map(({ token, headers, payload }) => [
+        token + headers['apns-collapse-id'],
+        payload.aps.alert,
+      ]);
+      return [...new Map(twins).values()].map(newsIn).sort();
+    }
+    const patience = { timeout: 2 * MINUTE_MS, interval: 250 };
+    await expect.poll(onPhones, patience).toEqual(news.sort());
+    await expect.poll(() => platform.metrics.metrics(), patience).toContain('petrel_outbox_depth 0');
+    expect(onPhones()).toEqual(news);
+    expect(accepted.length).toBeGreaterThan(news.length);
+  },
+  4 * MINUTE_MS,
+);

@@ -142,7 +142,14 @@ it('teleprinter lines are joined, lists are kept, and the gist is the hazard and
     },
     { label: 'Details', text: '- One.\n- Two.' },
   ]);
-  expect(gistOf({ description, instruction: 'Stay off the roads. Call for help.' })).toMatch(
-    /45 mph\. Stay off the roads\.$/,
-  );
+  expect(
+    gistOf({ event: 'Winter Storm Warning', description, instruction: 'Stay off the roads. Call for help.' }),
+  ).toMatch(/45 mph\. Stay off the roads\.$/);
+});
+
+it("a watch's gist says nothing of the warning that shares its text", () => {
+  const description = '* WHAT...For the Gale Warning, gusts to 45 kt. For the Gale Watch, gusts to 35 kt.';
+  expect(
+    gistOf({ event: 'Gale Watch', description, instruction: 'A Gale Warning means that gales are near.' }),
+  ).toBe('For the Gale Watch, gusts to 35 kt.');
 });

@@ -34,8 +34,10 @@ export function legendTicks(ramp: LegendRamp, units: Units): LegendTick[] {
   if (ramp.stepped) return ramp.stops.map(({ value }, band) => ({ value, share: band / ramp.stops.length }));
   const { quantity } = SCALES[ramp.scale];
   const shownAt = (share: number) => toDisplay(quantity, valueAlong(ramp, share), units);
+  // Where a scale jumps from one colour to another, its two stops are closer than any round number.
+  const unseen = (shownAt(1) - shownAt(0)) / 1500;
   return AIMS.map((aim) => {
-    const [low, middle, high] = [shownAt(aim - SLACK), shownAt(aim), shownAt(aim + SLACK)];
+    const [low, middle, high] = [shownAt(aim - SLACK) - unseen, shownAt(aim), shownAt(aim + SLACK) + unseen];
     const round = ROUND_STEPS.flatMap((step) =>
       [Math.round, Math.ceil, Math.floor].map((toWhole) => roundTo(toWhole(middle / step) * step, 3)),
     );

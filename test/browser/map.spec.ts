@@ -148,8 +148,9 @@ test('offline, even a first opening shows the outline, and the weather returns w
   page,
   context,
 }) => {
+  const screenCode = page.waitForResponse(/MapScreen/);
   await openMap(page, { path: '/settings' });
-  await expect(page.getByRole('tab', { name: 'Map' })).toBeVisible();
+  await (await screenCode).finished();
   await context.setOffline(true);
   await openTab(page, 'Map');
   await expect(page.getByText('You’re offline. Weather layers return')).toBeVisible();

@@ -130,7 +130,7 @@ describe('the legend', () => {
         for (const [index, tick] of ticks.slice(1).entries()) {
           expect(tick.value).toBeGreaterThan(ticks[index].value);
           expect(tick.share - ticks[index].share).toBeGreaterThan(0.15);
-          expect(`${tick.value}`.length).toBeLessThanOrEqual(5);
+          expect(`${tick.value}`.length).toBeLessThanOrEqual(4);
         }
       }
     },

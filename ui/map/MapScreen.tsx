@@ -53,7 +53,7 @@ export function MapScreen() {
   const { field } = useMapLayers();
   const manifest = useMapManifest(showsWeather);
   const layer = showsWeather ? manifest.data?.layers.find(({ id }) => id === field) : undefined;
-  const playback = usePlayback(field, layer);
+  const playback = usePlayback(field, layer, isInFront);
   const timeMs = (playback.shown ?? playback.wanted)?.timeMs ?? playback.nowMs;
 
   const [tapped, setTapped] = useState<(Spot & { isOpen: boolean }) | null>(null);

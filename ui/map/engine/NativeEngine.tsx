@@ -47,7 +47,7 @@ function Canvas({
     <AwaitingFullFrame value={awaiting}>
       <native.Map
         ref={map}
-        mapStyle={mapStyle as native.StyleSpecification}
+        mapStyle={mapStyle}
         accessibilityLabel={label}
         // Only a texture takes rounded corners and scrolls with its page.
         androidView={interactive ? 'surface' : 'texture'}
@@ -90,7 +90,7 @@ function Source({ id, content, layers, depth, onLoaded }: SourceProps) {
   }, [awaiting, onLoaded]);
 
   const children = layers.map((layer) => (
-    <native.Layer key={layer.id} {...(layer as native.LayerProps)} beforeId={depthLayerId(depth)} />
+    <native.Layer key={layer.id} {...layer} beforeId={depthLayerId(depth)} />
   ));
   if (content.type === 'geojson') return <native.GeoJSONSource {...{ id, children }} data={content.data} />;
   const tiled = { id, children, tiles: [content.tiles], maxzoom: content.maxzoom };

@@ -26,12 +26,13 @@ export type Playback = ReturnType<typeof usePlayback>;
  * The playhead is a time, not a frame, so it stays where it is when frames arrive or the field changes.
  * Until the user moves it, it follows now.
  */
-export function usePlayback(field: FieldLayerId, layer: LayerManifest | undefined) {
+export function usePlayback(field: FieldLayerId, layer: LayerManifest | undefined, isInFront: boolean) {
   const nowMs = useNow();
   const hoursAhead = useAllowance('radarHoursAhead');
   const speed = useLoopSpeed();
   const [playheadMs, setPlayheadMs] = useState<number | null>(null);
   const [isPlaying, setPlaying] = useState(false);
+  if (isPlaying && !isInFront) setPlaying(false);
   const [ready, reportReady] = useIdSet();
   const [last, setLast] = useState({ field, display: BLANK });
 

@@ -1,11 +1,15 @@
 import { queryOptions } from '@tanstack/react-query';
 import type * as z from 'zod';
+import { DAY_MS } from '@/core/time';
 import type { App } from './app';
 import { parseJson } from './storage';
 
 const PREFIX = 'cache/';
 /** Browsers allow an app about 5 MB and Android 6 MB. The rest is left for what the user made. */
 export const CACHE_BUDGET_BYTES = 3_500_000;
+
+/** No forecast reaches further. It also keeps the cache from becoming a record of where the phone has been. */
+const KEPT_MS = 7 * DAY_MS;
 
 type Key = readonly (string | number)[];
 
@@ -16,7 +20,7 @@ const storageKeyOf = (key: Key) => PREFIX + key.join('/');
 /** An entry is its time, a line break and its JSON, so that its age is known without parsing it. */
 const savedAtMs = (entry = '') => parseInt(entry, 10) || 0;
 
-/** Drops the oldest replies until the rest fit. */
+/** Drops replies that have outlived any use, and then the oldest until the rest fit. */
 export function trimCache({ storage }: App, budgetBytes: number): void {
   const newestFirst = storage
     .entries()
@@ -25,7 +29,7 @@ export function trimCache({ storage }: App, budgetBytes: number): void {
   let bytes = 0;
   for (const [key, entry] of newestFirst) {
     bytes += entry.length;
-    if (bytes > budgetBytes) storage.remove(key);
+    if (bytes > budgetBytes || Date.now() - savedAtMs(entry) > KEPT_MS) storage.remove(key);
   }
 }
 

@@ -67,7 +67,7 @@ const wisp = (x: number, y: number) => `M${x} ${y}q5.5-4.5 11 0t11 0 11 0 11 0`;
 /** Each condition's picture, from the back to the front. */
 const GLYPH_LAYERS: Record<ConditionId, (isDay: boolean) => Layer[]> = {
   clear: (isDay) => light(isDay),
-  mostlyClear: (isDay) => [...light(isDay, placed(0, -1, 0.92)), cloud(25, 25, 0.6)],
+  mostlyClear: (isDay) => [...light(isDay, placed(0, -1, 0.92)), cloud(20, 24, 0.64)],
   partlyCloudy: (isDay) => [...light(isDay, placed(isDay ? 18 : 20, 0, 0.72)), cloud(-2, 10, 0.88)],
   mostlyCloudy: (isDay) => [
     ...light(isDay, placed(0, 3, 0.58)),

@@ -93,7 +93,7 @@ const dark: Palette = {
   good: '#86CF99',
   goodWash: 'rgba(70,160,96,0.18)',
   warning: '#F4C87B',
-  warningWash: 'rgba(233,161,59,0.16)',
+  warningWash: 'rgba(255,226,178,0.12)',
   danger: '#F2A09C',
   dangerWash: 'rgba(232,129,125,0.15)',
 

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import * as z from 'zod';
 import { salvage } from '@/core/salvage';
-import { CACHE_BUDGET_BYTES, cachedQuery, keptAnswer } from '@/state/cached-query';
+import { DAY_MS } from '@/core/time';
+import { CACHE_BUDGET_BYTES, cachedQuery, keptAnswer, trimCache } from '@/state/cached-query';
 import { finishOnboarding, setAppearance, settingsStore } from '@/state/settings';
 import { definePersistedStore } from '@/state/store';
 import { createTestPhone } from '@/test/support/phone';
@@ -76,8 +77,8 @@ test('a refused save is reported, kept in memory, and saved on a retry', async (
 test('stored replies stay within their budget, and the oldest go first', async () => {
   const phone = createTestPhone();
   const reply = 'x'.repeat(CACHE_BUDGET_BYTES * 0.4);
-  phone.disk.set('petrel/test/cache/newer', `2000\n"${reply}"`);
-  phone.disk.set('petrel/test/cache/older', `1000\n"${reply}"`);
+  phone.disk.set('petrel/test/cache/newer', `${Date.now() - 1000}\n"${reply}"`);
+  phone.disk.set('petrel/test/cache/older', `${Date.now() - 2000}\n"${reply}"`);
   const queryOf = (app, name) =>
     cachedQuery(app, { key: [name], schema: z.string(), staleMs: 0, fetch: async () => reply });
   const first = await phone.launch();
@@ -90,4 +91,14 @@ test('stored replies stay within their budget, and the oldest go first', async (
     'newest',
   ]);
   expect(settingsStore(app).getState().onboarded).toBe(true);
+});
+
+test('a stored reply is cleared after a week, however small', async () => {
+  const phone = createTestPhone();
+  for (const days of [6, 8]) phone.disk.set(`petrel/test/cache/${days}`, `${Date.now() - days * DAY_MS}\n1`);
+  const app = await phone.launch();
+  trimCache(app, CACHE_BUDGET_BYTES);
+  await app.storage.settled();
+
+  expect([...phone.disk.keys()]).toEqual(['petrel/test/cache/6']);
 });

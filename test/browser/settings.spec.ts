@@ -47,3 +47,23 @@ test('an address that leads nowhere offers the way to Forecast', async ({ page }
   await page.getByRole('button', { name: 'Go to Forecast' }).click();
   await expect(title(page, 'Denver')).toBeVisible();
 });
+
+test('storage that cannot be read gives the crash screen, not an empty app, and a retry recovers', async ({
+  page,
+}) => {
+  await page.addInitScript(() => {
+    const { getItem } = Storage.prototype;
+    window.mendStorage = () => (Storage.prototype.getItem = getItem);
+    Storage.prototype.getItem = function (key) {
+      if (key.startsWith('petrel/')) throw new Error('Unreadable');
+      return getItem.call(this, key);
+    };
+  });
+  await openApp(page);
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await expectAccessible(page);
+
+  await page.evaluate(() => void window.mendStorage());
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(title(page, 'Denver')).toBeVisible();
+});

@@ -41,6 +41,8 @@ export function AppFrame() {
             screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palettes[scheme].page } }}
           >
             <Stack.Screen name="(tabs)" />
+            <Stack.Screen name="welcome" options={{ animation: 'none' }} />
+            <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
           </Stack>
           <UnsavedNotice />
           <Toasts />

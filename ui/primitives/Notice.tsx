@@ -1,7 +1,8 @@
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { radius, space } from '@/theme/metrics';
 import { CONTROL_MAX_SCALE } from '@/theme/type';
 import { Icon, type IconShape } from './Icon';
@@ -30,6 +31,10 @@ interface NoticeProps extends Toned {
 /** A sentence in the flow of a screen: a limit, a failure or a way forward. */
 export function Notice({ message, action, tone = 'info', icon = TONES[tone].icon }: NoticeProps) {
   const { palette, isLargeText } = useTheme();
+  // VoiceOver has no live regions.
+  useEffect(() => {
+    if (tone === 'danger' && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [tone, message]);
   const { ink, fill } = TONES[tone];
   return (
     <View style={[styles.notice, { backgroundColor: palette[fill] }]}>

@@ -14,7 +14,7 @@ export function LocationOffer() {
   const { openSettings } = app.services.system;
   const isSeeking = permission === 'granted' && fix === 'seeking';
   const details = {
-    undecided: 'See the forecast for exactly where you are.',
+    undecided: 'Get the forecast where you are.',
     denied: openSettings
       ? 'Location is off for Petrel. Turn it on in Settings.'
       : 'Location is off. Allow it in this browser’s site settings.',

@@ -11,7 +11,7 @@ const WHAT_LEAVES_THE_PHONE = {
   'To send notifications':
     'If you turn them on, the server keeps this phone’s push tokens, your places, alert choices, rules, tracked storms and fires, units, time zone and whether you have Premium. Turning them off above deletes all of it.',
   'Your location':
-    'Petrel reads it only while the app is open, and keeps only the latest position. You can turn it off in your device’s settings and add places by name instead.',
+    'Petrel reads it only while the app is open. Weather that was saved for where you were is cleared after a week. You can turn it off in your device’s settings and add places by name instead.',
   'Who else sees something':
     'Weather agencies get requests for an area from Petrel’s server, never from your phone. Apple or Google carries notifications and handles purchases. Petrel never sees your name or payment details.',
 };

@@ -3,7 +3,7 @@ import { CircleHalfIcon } from 'phosphor-react-native/src/icons/CircleHalf';
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { RulerIcon } from 'phosphor-react-native/src/icons/Ruler';
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
-import { SquaresFourIcon } from 'phosphor-react-native/src/icons/SquaresFour';
+import { RowsIcon } from 'phosphor-react-native/src/icons/Rows';
 import { summarizeUnits } from '@/core/units/choices';
 import { useApp } from '@/state/app';
 import { useLayoutCards, useUnits } from '@/state/layout';
@@ -46,7 +46,7 @@ export function SettingsScreen() {
           onPress={() => router.push('/settings/appearance')}
         />
         <Row
-          icon={SquaresFourIcon}
+          icon={RowsIcon}
           title="Cards"
           value={`${shownCards} shown`}
           onPress={() => router.push('/edit')}

@@ -64,6 +64,17 @@ export const CREDITS: Record<string, Credit[]> = {
       credit: 'Predictions for US stations.',
       url: 'https://tidesandcurrents.noaa.gov',
     },
+    {
+      name: 'Neaps tide database',
+      credit:
+        'Tidal constants, modified from NOAA, the Canadian Hydrographic Service, Kartverket (CC BY 4.0) and TICON-4.',
+      url: 'https://github.com/openwatersio/tide-database',
+    },
+    {
+      name: 'TICON-4',
+      credit: 'Hart-Davis, Dettmering and Seitz (2025), SEANOE, under CC BY 4.0.',
+      url: 'https://doi.org/10.17882/109129',
+    },
   ],
   'Places and maps': [
     { name: 'GeoNames', credit: 'Towns and ZIP codes, under CC BY 4.0.', url: 'https://www.geonames.org' },

@@ -6,7 +6,8 @@ import { layoutStore } from './layout';
 import { liveStore } from './live';
 import { activePlaceIn, placesStore } from './places';
 import { premiumStore } from './premium';
-import { rulesStore } from './rules';
+import { rulesStore, rulesToRegister } from './rules';
+import { tidesStore } from './tides';
 import { trackingStore } from './tracking';
 
 const SOURCES = [
@@ -16,6 +17,7 @@ const SOURCES = [
   premiumStore,
   trackingStore,
   rulesStore,
+  tidesStore,
   liveStore,
 ];
 
@@ -49,7 +51,7 @@ export function registrationParts(app: App): RegistrationParts {
       activePlaceId: activePlaceIn(saved)?.id ?? null,
       mutedEvents: settings.mutedEvents,
       trackedItems: trackingStore(app).getState().items,
-      rules: rulesStore(app).getState().rules,
+      rules: rulesToRegister(app),
       live: { enabled, startToken, activityToken },
     },
   };

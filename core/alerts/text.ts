@@ -53,7 +53,7 @@ export function gistOf({
   const paragraphs = paragraphsOf(description);
   const hazard = paragraphs.find(({ label }) => label === 'What' || label === 'Hazard');
   // Some marine alerts carry a whole routine forecast, whose opening says nothing of the hazard.
-  const opening = /Forecast for/i.test(paragraphs[0]?.text ?? '')
+  const opening = /Waters Forecast|^(Wind|Sea) forecasts /im.test(description)
     ? undefined
     : paragraphs.find(({ text }) => /[a-z)][.!](\s|$)/.test(text));
   const [advice] = paragraphsOf(instruction ?? '');

@@ -24,7 +24,7 @@ export interface InputFrame {
 export interface NowcastTask {
   /** Newest first. */
   radar: InputFrame[];
-  /** The model's frame for each lead time that has one. */
+  /** The model's frame for each lead time that has one, earliest first. */
   model: Map<number, InputFrame>;
 }
 
@@ -51,7 +51,8 @@ export default function runNowcast({ radar, model }: NowcastTask): NowcastResult
   const field = buildField(history, geometry, kmPerCellOf(geometry));
   const { levels: seen, tiles } = field.stages[0]!;
 
-  const sightings = [radar.find(({ kinds }) => kinds), ...new Set(model.values())];
+  const modelFrames = [...model.values()];
+  const sightings = [radar.find(({ kinds }) => kinds), modelFrames[0], modelFrames.at(-1)];
   const kindShape = reshaped(seen, strideFor(KIND_CELL_KM, field.kmPerCell));
   const kinds = mapKinds(
     kindShape,

@@ -1,5 +1,4 @@
 import { MINUTES_AHEAD, WET_MM_HR } from '@/core/precipitation/minutes';
-import { UNKNOWN_LEVEL } from '@/server/grids/levels';
 import { LADDERS } from '@/server/grids/variables';
 import { flagsIn, levelThen, momentAt, type Moment, type RainField } from './field';
 import type { Position } from './raster';
@@ -10,6 +9,7 @@ import { TUNING } from './tuning';
 const { values: MM_HR_OF_LEVEL, levelOf } = LADDERS.precipMmHr;
 const WET_LEVEL = levelOf(WET_MM_HR);
 const RATE_OF_LEVEL = Array.from(MM_HR_OF_LEVEL, (mmHr) => (mmHr < WET_MM_HR ? 0 : mmHr || null));
+const UNKNOWN_HOUR = Array.from({ length: MINUTES_AHEAD }, (): number | null => null);
 
 const DOUBT_NOW_KM = 1;
 const DOUBT_SAMPLES = 40;
@@ -37,12 +37,14 @@ export function createTracer(field: RainField, firstLeadMin: number) {
     /** In mm/h, or null where the weather comes from beyond radar coverage. Stretches left out are dry. */
     ratesAt({ x, y }: Position, stretches = WHOLE_HOUR): (number | null)[] {
       const trail = new Trail(field.motion, x, y);
-      const rates = Array<number | null>(MINUTES_AHEAD).fill(0);
+      const rates = UNKNOWN_HOUR.slice();
       for (let minute = 0; minute < MINUTES_AHEAD; minute++) {
-        if (!((stretches >> (minute / STRETCH_MINUTES)) & 1)) continue;
-        trail.followTo(leadsMin[minute]!);
-        const level = levelThen(moments[minute]!, trail.x, trail.y);
-        rates[minute] = RATE_OF_LEVEL[level >= 0 ? (level + 0.5) | 0 : UNKNOWN_LEVEL] ?? null;
+        let level = 0;
+        if ((stretches >> (minute / STRETCH_MINUTES)) & 1) {
+          trail.followTo(leadsMin[minute]!);
+          level = levelThen(moments[minute]!, trail.x, trail.y);
+        }
+        if (level >= 0) rates[minute] = RATE_OF_LEVEL[(level + 0.5) | 0]!;
       }
       return rates;
     },

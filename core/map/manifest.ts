@@ -6,7 +6,7 @@ const tileTemplate = z.string().describe('A path on this server, with {z}, {x} a
 
 export const frameBasisSchema = z.enum(['observed', 'forecast']);
 
-export const mapFrameSchema = z.object({
+const mapFrameSchema = z.object({
   id: z.string().describe('Changes whenever the picture does'),
   time: z.iso.datetime(),
   basis: frameBasisSchema,
@@ -24,7 +24,7 @@ const legendRampSchema = z.object({
 });
 export type LegendRamp = z.infer<typeof legendRampSchema>;
 
-export const layerManifestSchema = z.object({
+const layerManifestSchema = z.object({
   id: fieldLayerIdSchema,
   frames: z.array(mapFrameSchema).describe('In order of time; empty until data has arrived'),
   legend: z.object({

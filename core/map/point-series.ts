@@ -3,7 +3,7 @@ import { precipitationKindSchema } from '@/core/precipitation/minutes';
 import { fieldLayerIdSchema } from './layers';
 import { frameBasisSchema } from './manifest';
 
-export const layerReadingSchema = z.object({
+const layerReadingSchema = z.object({
   frameId: z.string(),
   time: z.iso.datetime(),
   value: z.number().nullable().describe("In the base unit of the layer's scale; null is unknown"),

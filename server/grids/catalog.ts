@@ -28,7 +28,7 @@ function newestAtEachTime(product: ProductId, steps: StoredStep[]): Frame[] {
 }
 
 /** Only the edition that was stored last counts for each product. */
-export function createCatalog(allSteps: StoredStep[], allSeries: StoredSeries[]): Catalog {
+function createCatalog(allSteps: StoredStep[], allSeries: StoredSeries[]): Catalog {
   const inOrder = allSteps.toSorted((a, b) => a.sequence - b.sequence);
   const editions = new Map(inOrder.map(({ product, edition }) => [product, edition]));
   const isCurrent = ({ product, edition }: StoredStep | StoredSeries) => editions.get(product) === edition;

@@ -4,7 +4,8 @@ import { canonicalCodes, codeLengths } from './huffman';
 /*
  * Deflate (RFC 1951) for differences, which repeat only in runs. zlib's run-length mode is a little smaller,
  * but setting it up and feeding its window byte by byte cost more than all the rest of drawing a tile.
- * Runs are sought four bytes at a time. A token is a byte, or RUN plus the number of times that the byte before it repeats.
+ * Runs are sought four bytes at a time.
+ * A token is a byte, or RUN plus the number of times that the byte before it repeats.
  */
 
 const END_OF_BLOCK = 256;

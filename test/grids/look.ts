@@ -16,7 +16,7 @@ export function tileOver(template: string, place: Coordinates, zoom: number): st
 }
 
 export function readPixels(png: Buffer) {
-  const { width: size, data }: { width: number; data: Buffer } = PNG.sync.read(png);
+  const { width: size, data } = PNG.sync.read(png);
   return {
     size,
     at: (x: number, y: number) => [...data.subarray(4 * (y * size + x), 4 * (y * size + x + 1))],

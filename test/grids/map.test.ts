@@ -276,7 +276,7 @@ describe('the other layers', () => {
       { value: 50 },
       { value: 51 },
     ]);
-    expect((await look('airQuality', LONDON)).color).toEqual([255, 255, 0, 255]);
+    expect((await look('airQuality', LONDON)).color).toEqual(rgbaAt(SCALES.aqi, 51));
   });
 
   it('put the wind from the north, and not the south, between winds from 350° and 10°', async () => {

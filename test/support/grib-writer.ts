@@ -113,9 +113,9 @@ function packCodes(codes: number[], { geometry, packing = 'simple', pngFilter = 
   // prettier-ignore
   const entries: Entry[] = [[6, 4, present.length / 2], [10, 2, packing === 'png' ? 41 : 0], [20, 1, 16]];
   if (packing === 'simple') return { entries, bitmap, data: present.swap16() };
-  const image = { width: geometry.columns, height: geometry.rows, data: present };
-  const grey = { colorType: 0, inputColorType: 0, bitDepth: 16, filterType: pngFilter };
-  return { entries, data: PNG.sync.write(image, grey) as Buffer };
+  const image = Object.assign(new PNG(), { width: geometry.columns, height: geometry.rows, data: present });
+  const grey = { colorType: 0, inputColorType: 0, bitDepth: 16, filterType: pngFilter } as const;
+  return { entries, data: PNG.sync.write(image, grey) };
 }
 
 /** One GRIB2 message. */

@@ -82,11 +82,6 @@ const GFS_SET: Record<string, [message: number, decimals: number]> = {
 };
 const QUARTER_DEGREE = latLonGrid({ west: 0, east: 360, south: -90, north: 90 }, 0.25);
 
-function once<T>(make: () => T): () => T {
-  let made: T | undefined;
-  return () => (made ??= make());
-}
-
 interface ModelOptions {
   /** Steps further ahead are not published, which keeps a test short. Point forecasts need whole runs. */
   hoursAhead?: number;
@@ -113,18 +108,17 @@ export function recordedModels({
     const bytes = read('gfs/20221107.t00z.1p00.f024.surface-set', message);
     return { [parameter]: geometry ? regrid(bytes, geometry, decimals) : bytes };
   };
-  const gfs = once<ModelFields>(() =>
+  const gfs = (): ModelFields =>
     Object.assign(
       {},
       ...Object.keys(GFS_SET).map((name) => fromGfs(name, fullSize ? QUARTER_DEGREE : undefined)),
-    ),
-  );
-  const precipitation = once(() => ({
+    );
+  const precipitation = () => ({
     'PRATE:surface': convert(read('hrrr/20201214.t00z.f12.apcp', 2), 1 / 3600, 0, 6),
     'CSNOW:surface': read('hrrr/20230722.t06z.f01.cfrzr-constant'),
     'CRAIN:surface': read('hrrr/20230722.t06z.f01.cfrzr-constant'),
-  }));
-  const hrrr = once(() => {
+  });
+  const hrrr = () => {
     const temperature = read('hrrr/20230722.t06z.f01.tmp-surface');
     const [{ geometry }] = readMessages(temperature);
     return {
@@ -140,9 +134,9 @@ export function recordedModels({
       'VGRD:10 m above ground': read('hrrr/20261116.t21z.f01.vgrd10m'),
       'TCDC:entire atmosphere': read('hrrr/20261117.t05z.f01.tcdc'),
     };
-  });
-  const dust = once(() => read('gefs/20260904.t00z.chem.f000.dust-pm10'));
-  const fineParticles = once(() => read('aqm/20240516.t12z.pm25.conus'));
+  };
+  const dust = read('gefs/20260904.t00z.chem.f000.dust-pm10');
+  const fineParticles = read('aqm/20240516.t12z.pm25.conus');
 
   const isOut = (runAt: number, leadHours: number) =>
     runAt + leadHours * HOUR_MS <= now + hoursAhead * HOUR_MS;
@@ -153,17 +147,27 @@ export function recordedModels({
   const quarters = (lead: number) => [45, 30, 15, 0].map((early) => `${lead * 60 - early} min fcst`);
   const aqmHours = (runAt: number) => [...Array(72).keys()].filter((hour) => isOut(runAt, hour));
 
+  // Making fields takes seconds, so each replay does it when it is taken, and not while a server waits.
   return {
-    hrrr: publish('hrrr', (lead) => timed(hrrr(), `${lead} hour fcst`)),
-    hrrrQuarterHours: publish('hrrr-15min', (lead) =>
-      Object.assign({}, ...quarters(lead).map((time) => timed(precipitation(), time))),
-    ),
-    gfs: publish('gfs', (lead) => timed(gfs(), `${lead} hour fcst`)),
+    get hrrr() {
+      const fields = hrrr();
+      return publish('hrrr', (lead) => timed(fields, `${lead} hour fcst`));
+    },
+    get hrrrQuarterHours() {
+      const fields = precipitation();
+      return publish('hrrr-15min', (lead) =>
+        Object.assign({}, ...quarters(lead).map((time) => timed(fields, time))),
+      );
+    },
+    get gfs() {
+      const fields = gfs();
+      return publish('gfs', (lead) => timed(fields, `${lead} hour fcst`));
+    },
     gefsAerosols: publish('gefs-aerosols', (lead) => ({
-      [`PMTF:surface:${lead} hour fcst:aerosol=Total aerosol:aerosol_size <2.5e-06`]: dust(),
+      [`PMTF:surface:${lead} hour fcst:aerosol=Total aerosol:aerosol_size <2.5e-06`]: dust,
     })),
     aqm: publish('aqm-pm25', (_, runAt) =>
-      Object.fromEntries(aqmHours(runAt).map((hour) => [hour, patchGrib(fineParticles(), 4, [19, 4, hour])])),
+      Object.fromEntries(aqmHours(runAt).map((hour) => [hour, patchGrib(fineParticles, 4, [19, 4, hour])])),
     ),
   } satisfies Record<string, Replay>;
 }

@@ -23,7 +23,7 @@ const fileName = (mosaic: Mosaic, time: number) =>
   `MRMS_${mosaic}_00.00_${dayStamp(time)}-${toIso(time).slice(11, 19).replaceAll(':', '')}.grib2.gz`;
 
 /** The times of the rate files in a listing, be it the bucket's XML or the server's web page. */
-export function parseListing(text: string): number[] {
+function parseListing(text: string): number[] {
   const names = text.matchAll(/MRMS_PrecipRate_00\.00_(\d{4})(\d\d)(\d\d)-(\d\d)(\d\d)(\d\d)\.grib2\.gz/g);
   const times = [...names].map((name) =>
     Date.parse(`${name.slice(1, 4).join('-')}T${name.slice(4).join(':')}Z`),

@@ -42,18 +42,19 @@ export const chosenStation = ({ choices }: { choices: z.infer<typeof choiceSchem
     ?.station;
 
 /** The stations within reach of a place, and the one that it uses: its chosen one, or else the nearest. */
-export function useStations(place: Place) {
+export function useStations(place: Place, enabled = true) {
   const app = useApp();
   const { lat, lon } = place;
-  const nearby = useQuery(
-    cachedQuery(app, {
+  const nearby = useQuery({
+    ...cachedQuery(app, {
       key: ['tide-stations', lat, lon],
       schema: stationListSchema,
       staleMs: 7 * DAY_MS,
       fetch: () =>
         app.services.api.get('/v1/tides/stations', { query: { lat, lon }, schema: stationListSchema }),
     }),
-  );
+    enabled,
+  });
   const chosen = useAppStore(tidesStore, (state) => chosenStation(state, place));
   return { nearby, station: chosen ?? nearby.data?.stations[0] };
 }
@@ -80,10 +81,11 @@ export type TidesState =
   | { status: 'failed'; retry(): unknown }
   | { status: 'ready'; tides: Tides };
 
-export function useTides(place: Place): TidesState {
+/** While not enabled it asks for nothing, and gives only what is stored. */
+export function useTides(place: Place, enabled = true): TidesState {
   const app = useApp();
   const nowMs = useNow();
-  const { nearby, station } = useStations(place);
+  const { nearby, station } = useStations(place, enabled);
   const id = station?.id ?? '';
   const table = useQuery({
     ...cachedQuery(app, {
@@ -93,7 +95,7 @@ export function useTides(place: Place): TidesState {
       fetch: () =>
         app.services.api.get(`/v1/tides/${id}`, { query: { days: DAYS_FETCHED }, schema: tideTableSchema }),
     }),
-    enabled: Boolean(station),
+    enabled: enabled && Boolean(station),
   });
   const points = useMemo(() => toPoints(table.data?.predictions ?? []), [table.data]);
 

@@ -10,9 +10,9 @@ import { PlacePins } from '@/ui/tracking/PlacePins';
 import { FireShapes } from './FireShapes';
 
 /** Enough country round a fire to show a town or two. */
-const MARGIN_DEG = 0.09;
+const MARGIN_DEG = { mapped: 0.12, unmapped: 0.25 };
 /** A saved place this near is brought into view. */
-const NEIGHBOUR_KM = 50;
+const NEIGHBOUR_KM = 60;
 
 export function FireMap({ fire }: { fire: FireDetail & Coordinates }) {
   const neighbours = usePlaces().filter((place) => kmBetween(place, fire) <= NEIGHBOUR_KM);
@@ -24,9 +24,10 @@ export function FireMap({ fire }: { fire: FireDetail & Coordinates }) {
     }),
     [fire],
   );
+  const margin = perimeter ? MARGIN_DEG.mapped : MARGIN_DEG.unmapped;
   const bounds = boundsOf([
-    [lon - MARGIN_DEG, lat - MARGIN_DEG],
-    [lon + MARGIN_DEG, lat + MARGIN_DEG],
+    [lon - margin, lat - margin],
+    [lon + margin, lat + margin],
     ...unwrapPath([...(perimeter?.geometry.coordinates.flat(2) ?? []), ...neighbours.map(toLonLat)], lon),
   ]);
   return (

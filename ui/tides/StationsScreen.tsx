@@ -4,7 +4,6 @@ import { formatQuantity } from '@/core/format/quantity';
 import type { Place } from '@/core/places/place';
 import { LONGEST_SEARCH } from '@/core/search';
 import type { FoundStation } from '@/core/tides/station';
-import { noStationSentence } from '@/core/tides/words';
 import { useApp } from '@/state/app';
 import { useUnits } from '@/state/layout';
 import { chooseStation, useStations, useStationSearch } from '@/state/tides';
@@ -55,7 +54,7 @@ function Picker({ place }: { place: Place }) {
       {data?.stations.length === 0 && (
         <EmptyState
           icon={MagnifyingGlassIcon}
-          title={typed ? 'No station by that name' : noStationSentence(units)}
+          title={typed ? 'No station by that name' : 'No station nearby'}
           message="Search for a harbor, a bay or a coastal town."
         />
       )}

@@ -87,8 +87,8 @@ function PlaceTides({ place }: { place: Place }) {
       {state.status === 'no-station' && (
         <EmptyState
           icon={WavesIcon}
-          title={noStationSentence(units)}
-          message={`You can still pick any station to show for ${place.name}.`}
+          title="No tide station"
+          message={`${noStationSentence(units)}. You can still pick any station for ${place.name}.`}
         >
           <Button label="Find a station" onPress={() => openStations(place)} />
         </EmptyState>

@@ -44,7 +44,12 @@ export async function ensureDatabase(name: string, template = 'template0'): Prom
 }
 
 export async function dropDatabase(name: string): Promise<void> {
-  await administer((client) =>
-    client.query(`drop database if exists ${escapeIdentifier(name)} with (force)`),
-  );
+  await administer(async (client) => {
+    // `with (force)` is refused while autovacuum is at work, which a plain drop ends by itself.
+    await client.query(
+      'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
+      [name],
+    );
+    await client.query(`drop database if exists ${escapeIdentifier(name)}`);
+  });
 }

@@ -76,6 +76,7 @@ test('a preset and Reset show in the preview and can be undone, and leaving asks
 
   await page.goBack();
   await button(page, 'Keep editing').click();
+  await expect(button(page, 'Keep editing')).toBeHidden();
   await expect(title(page, 'Layout')).toBeVisible();
   await button(page, 'Close').click();
   await button(page, 'Discard').click();

@@ -62,7 +62,7 @@ export function HourStrip({ place, outlook, metrics: chosen, width }: HourStripP
 
   // With the past unrolled, now moves to the far edge.
   const offset = Math.max(0, (past.length + 1) * cellWidth - room);
-  const showNow = () => scroller.current?.scrollTo({ x: offset, animated: false });
+  const showNow = () => offset > 0 && scroller.current?.scrollTo({ x: offset, animated: false });
 
   function cell(hour: TimelineHour, tense?: 'past' | 'now') {
     const local = localTime(hour.timeMs, timeZone);
@@ -105,7 +105,7 @@ export function HourStrip({ place, outlook, metrics: chosen, width }: HourStripP
         testID="hour-strip"
         horizontal
         showsHorizontalScrollIndicator={false}
-        onContentSizeChange={offset > 0 ? showNow : undefined}
+        onContentSizeChange={showNow}
         style={styles.strip}
         contentContainerStyle={styles.content}
       >

@@ -128,7 +128,7 @@ export function EditorScreen() {
           </Animated.ScrollView>
         </View>
       </TrialUnits>
-      <LeaveGuard when={isChanged} />
+      <LeaveGuard when={isChanged} message="Your forecast will stay as it was when you last saved." />
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { ConfirmDialog } from '@/ui/primitives/ConfirmDialog';
 
 /** Asks before unsaved changes are dropped, whether by a button, a swipe back or a closing tab. */
-export function LeaveGuard({ when }: { when: boolean }) {
+export function LeaveGuard({ when, message }: { when: boolean; message: string }) {
   const navigation = useNavigation();
   const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
   usePreventRemove(when, ({ data }) => setHeldAction(data.action));
@@ -21,7 +21,7 @@ export function LeaveGuard({ when }: { when: boolean }) {
     <ConfirmDialog
       visible={heldAction !== null}
       title="Discard changes?"
-      message="Your forecast will stay as it was when you last saved."
+      message={message}
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       destructive

@@ -23,7 +23,7 @@ export function temperatureSentence(outlook: Outlook): string {
   return `${capitalize(turns.join(', then ').replace(/(tomorrow.*) tomorrow/, '$1'))}.`;
 }
 
-export function feelsLikeSentence(outlook: Outlook): string {
+function feelsLikeSentence(outlook: Outlook): string {
   const { tempC, feelsC } = outlook.current ?? {};
   if (tempC == null || feelsC == null) return 'No feels-like reading right now.';
   const gapC = Math.abs(feelsC - tempC);

@@ -3,7 +3,7 @@ import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { useCallback, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Coordinates } from '@/core/geo';
 import { FIELD_LAYERS } from '@/core/map/layers';
 import { roundTo } from '@/core/numbers';
@@ -14,6 +14,7 @@ import { useActivePlace } from '@/state/places';
 import { space, TOUCH_TARGET } from '@/theme/metrics';
 import { useDelayed } from '@/ui/primitives/delayed';
 import { useScreenInsets } from '@/ui/primitives/layout';
+import { useTheme } from '@/ui/primitives/theme';
 import { BaseMap, type BaseMapHandle } from './base/BaseMap';
 import { useCamera } from './camera';
 import { Credits } from './chrome/Credits';
@@ -31,6 +32,8 @@ import { TimelinePanel } from './timeline/TimelinePanel';
 
 /** The map stays as it is while another screen slides over it. */
 const LINGER_MS = 600;
+/** On a shorter screen, or with larger text, what an overlay says takes the timeline's place. */
+const CRAMPED_BELOW = 400;
 /** About a metre. */
 const SPOT_DECIMALS = 5;
 
@@ -39,6 +42,7 @@ export function MapScreen() {
   const insets = useScreenInsets();
   // The height that the panels leave to the legend and the buttons.
   const [room, setRoom] = useState(Infinity);
+  const isCramped = useWindowDimensions().height < CRAMPED_BELOW * useTheme().textScale;
   const online = useOnline();
   const isFocused = useIsFocused();
   const isInFront = useInForeground() && isFocused;
@@ -143,7 +147,7 @@ export function MapScreen() {
               onClose={() => setTapped(null)}
             />
           )}
-          {panel()}
+          {!(spot?.callout && isCramped) && panel()}
         </View>
       </View>
     </View>

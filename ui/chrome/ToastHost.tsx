@@ -3,7 +3,8 @@ import { createTamagui, TamaguiProvider } from '@tamagui/core';
 import { toast, Toast, type ToastItemRenderProps } from '@tamagui/toast';
 import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SECOND_MS } from '@/core/time';
 import { GUTTER, MOTION_MS, space, TOUCH_TARGET } from '@/theme/metrics';
 import { Button } from '@/ui/primitives/Button';
@@ -64,7 +65,16 @@ function ToastCard({ toast: shown, index, handleClose }: ToastItemRenderProps) {
   );
 }
 
+/** Tamagui adds the system's insets by itself only in a browser. */
+function useOffset() {
+  const { top, bottom } = useSafeAreaInsets();
+  return Platform.OS === 'web'
+    ? OFFSET
+    : { ...OFFSET, top: OFFSET.top + top, bottom: OFFSET.bottom + bottom };
+}
+
 export function ToastHost() {
+  const offset = useOffset();
   const { scheme } = useTheme();
   // The map's timeline stands where a toast usually does.
   const position = usePathname() === '/map' ? 'top-center' : 'bottom-center';
@@ -75,7 +85,7 @@ export function ToastHost() {
   return (
     <TamaguiProvider config={config} defaultTheme={scheme}>
       <Toast position={position} visibleToasts={3}>
-        <Toast.Viewport portalToRoot={false} offset={OFFSET} role="region" label="Messages">
+        <Toast.Viewport portalToRoot={false} offset={offset} role="region" label="Messages">
           <Toast.List renderItem={(item) => <ToastCard {...item} />} />
         </Toast.Viewport>
       </Toast>

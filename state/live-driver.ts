@@ -1,11 +1,12 @@
 import { quietUntil } from '@/core/alerts/quiet-hours';
-import { liveContent } from '@/core/live/content';
+import { liveContent, type LiveContent } from '@/core/live/content';
 import { readLiveData } from '@/core/live/data-message';
 import { liveVerdict } from '@/core/live/verdict';
 import type { Place } from '@/core/places/place';
 import { precipitationTiming } from '@/core/precipitation/timing';
+import { HOUR_MS, MINUTE_MS } from '@/core/time';
 import { alertSettingsStore, prefsIn } from './alert-settings';
-import type { App } from './app';
+import { definePerApp, type App } from './app';
 import { layoutStore } from './layout';
 import { liveStore } from './live';
 import { minutesQuery } from './minutes';
@@ -15,50 +16,53 @@ import { canUseNow, premiumStore } from './premium';
 import { pushStore } from './push';
 
 const MAY_BE_PUSHED_TO = ['on', 'checking'];
+/** Where the server can start one it goes first, so that the two never both do. It looks every minute. */
+const WAIT_FOR_SERVER_MS = 3 * MINUTE_MS;
+
+/** Since when the open app has seen rain due. */
+const wetSince = definePerApp((): { ms?: number } => ({}));
 
 const isWanted = (app: App) => liveStore(app).getState().enabled && canUseNow(app, 'live-precipitation');
 
 function mayStartHere(app: App, place: Place, nowMs: number): boolean {
-  const { startToken, shownUntil } = liveStore(app).getState();
-  // Where the server can start one, it alone does, so that the two never both start one.
-  if (startToken !== null && MAY_BE_PUSHED_TO.includes(pushStore(app).getState().status)) return false;
-  return (
-    nowMs >= shownUntil &&
-    quietUntil(
-      prefsIn(alertSettingsStore(app).getState(), place.id),
-      nowMs,
-      (timeMs) => -new Date(timeMs).getTimezoneOffset(),
-    ) === null
-  );
+  const serverCanStart =
+    liveStore(app).getState().startToken !== null &&
+    MAY_BE_PUSHED_TO.includes(pushStore(app).getState().status);
+  if (serverCanStart && nowMs - (wetSince(app).ms ??= nowMs) < WAIT_FOR_SERVER_MS) return false;
+  const prefs = prefsIn(alertSettingsStore(app).getState(), place.id);
+  return quietUntil(prefs, nowMs, (timeMs) => -new Date(timeMs).getTimezoneOffset()) === null;
+}
+
+/** One that is gone while it should still be there was dismissed, and stays away for this shower. */
+async function showUnlessDismissed(app: App, content: LiveContent): Promise<void> {
+  const { live, clock, system } = app.services;
+  if (live.isShowing() || clock.now() >= liveStore(app).getState().shownUntil) await live.show(content);
+  // Android removes a stale one itself.
+  liveStore(app).setState({
+    shownUntil: system.platform === 'android' ? content.staleAt : content.madeAt + HOUR_MS,
+  });
+}
+
+function end(app: App): Promise<void> {
+  wetSince(app).ms = undefined;
+  if (liveStore(app).getState().shownUntil > 0) liveStore(app).setState({ shownUntil: 0 });
+  return app.services.live.end();
 }
 
 /** Brings live precipitation in line with the active place's next hour. */
 export async function refreshLive(app: App): Promise<void> {
   const { live, clock, system } = app.services;
   const place = activePlaceIn(placesStore(app).getState());
-  if (!place || !isWanted(app)) return live.end();
+  if (!place || !isWanted(app)) return end(app);
 
   const nextHour = await app.queries.fetchQuery(minutesQuery(app, place));
   const nowMs = clock.now();
-  const timing = precipitationTiming(nextHour, nowMs);
-  const verdict = liveVerdict(timing);
-  const { shownUntil } = liveStore(app).getState();
-  if (verdict === 'end') {
-    if (shownUntil > 0) liveStore(app).setState({ shownUntil: 0 });
-    return live.end();
+  const verdict = liveVerdict(precipitationTiming(nextHour, nowMs));
+  if (verdict === 'end') return end(app);
+  if (verdict === 'show' && (live.isShowing() || mayStartHere(app, place, nowMs))) {
+    const reader = { place, zone: system.region().timeZone, units: layoutStore(app).getState().units };
+    await showUnlessDismissed(app, liveContent(nextHour, reader, nowMs));
   }
-  if (verdict === 'leave') return;
-
-  const shows = live.isShowing() || mayStartHere(app, place, nowMs);
-  if (shows)
-    await live.show(
-      liveContent(
-        nextHour,
-        { place, zone: system.region().timeZone, units: layoutStore(app).getState().units },
-        nowMs,
-      ),
-    );
-  if (shows || nowMs < shownUntil) liveStore(app).setState({ shownUntil: timing.knownUntil });
 }
 
 /** Follows the rain while the app is open. A failure leaves what is showing to go stale by itself. */
@@ -77,5 +81,5 @@ export function startLive(app: App): void {
 export async function applyLivePush(app: App, data: Record<string, unknown>): Promise<void> {
   const content = readLiveData(data);
   if (content === undefined) return;
-  await (content && isWanted(app) ? app.services.live.show(content) : app.services.live.end());
+  await (content && isWanted(app) ? showUnlessDismissed(app, content) : end(app));
 }

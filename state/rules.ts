@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { allowanceOf } from '@/core/premium/features';
 import { needsTides, placeOfRule, ruleSchema, type Rule } from '@/core/rules/rule';
 import type { App } from './app';
+import { layoutStore, saveLayout } from './layout';
 import { placesStore } from './places';
 import { premiumStore, useAllowance } from './premium';
 import { definePersistedStore, useAppStore } from './store';
@@ -19,11 +20,19 @@ export function hasRoomForRule(app: App): boolean {
   return rulesStore(app).getState().rules.length < allowed;
 }
 
+function showGoodHours(app: App): void {
+  const { cards } = layoutStore(app).getState();
+  saveLayout(app, {
+    cards: cards.map((card) => (card.type === 'goodHours' ? { ...card, visible: true } : card)),
+  });
+}
+
 /** False when it is a new rule and the plan has no room for it. */
 export function saveRule(app: App, rule: Rule): boolean {
   const { rules } = rulesStore(app).getState();
   const isNew = !rules.some(({ id }) => id === rule.id);
   if (isNew && !hasRoomForRule(app)) return false;
+  if (rules.length === 0) showGoodHours(app);
   rulesStore(app).setState({
     rules: isNew ? [...rules, rule] : rules.map((kept) => (kept.id === rule.id ? rule : kept)),
   });

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { formatTime } from '@/core/format/time';
 import type { Zone } from '@/core/format/zone';
-import { appLink, placePath } from '@/core/links';
+import { appLink } from '@/core/links';
 import { clamp } from '@/core/numbers';
 import {
   MINUTES_REFRESH_MS,
@@ -55,7 +55,7 @@ function barOf(intensityMmHr: number | null): number {
 }
 
 interface Reader {
-  place: { id: string; name: string };
+  place: { name: string };
   /** The phone's, since the times stand beside its clock. */
   zone: Zone;
   units: Units;
@@ -68,7 +68,8 @@ export function liveContent(nextHour: NextHour, { place, zone, units }: Reader, 
   return {
     version: 1,
     place: place.name,
-    url: appLink(placePath(place.id)),
+    // Forecast opens on the active place, which is the one that it follows.
+    url: appLink('/'),
     kind: timing.kind ?? 'rain',
     sentence: timingSentence(timing, nowMs),
     words,

@@ -11,6 +11,8 @@ export type LiveEvent = 'start' | 'update' | 'end';
 export const CHECK_EVERY_MS = MINUTE_MS;
 /** Apple ends a Live Activity after this long. */
 const LONGEST_ACTIVITY_MS = 8 * HOUR_MS;
+/** A shower at the edge of the hour comes and goes from run to run, and each start alerts. */
+const REST_AFTER_END_MS = 20 * MINUTE_MS;
 const LONGEST_STALE_MS = 30 * MINUTE_MS;
 
 interface Situation {
@@ -47,7 +49,8 @@ export function planStep(
   const showing = { deviceId, startedAt: startedAt ?? nowMs, updateDueAt, token, endedToken };
 
   if (startedAt === null) {
-    const canStart = platform === 'android' || live.startToken !== null;
+    const canStart =
+      (platform === 'android' || live.startToken !== null) && nowMs >= (kept?.updateDueAt ?? 0);
     return verdict === 'show' && canStart && !isQuiet
       ? { event: 'start', token: live.startToken, after: showing }
       : null;
@@ -56,7 +59,13 @@ export function planStep(
   const end: Step = {
     event: 'end',
     token,
-    after: { ...showing, startedAt: null, token: null, endedToken: token ?? endedToken },
+    after: {
+      deviceId,
+      updateDueAt: nowMs + REST_AFTER_END_MS,
+      startedAt: null,
+      token: null,
+      endedToken: token ?? endedToken,
+    },
   };
   if (!live.enabled || nowMs - startedAt >= LONGEST_ACTIVITY_MS) return end;
   // One that cannot be reached cannot be ended, so it counts as showing and no second one starts.

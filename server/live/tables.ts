@@ -8,6 +8,7 @@ export const liveActivities = pgTable('live_activities', {
     .references(() => devices.id, { onDelete: 'cascade' }),
   /** Null while none is showing. */
   startedAt: instant(),
+  /** While none is showing, the earliest next start. */
   updateDueAt: instant().notNull(),
   /** Null on Android, and on iOS until the phone reports it. */
   token: text(),

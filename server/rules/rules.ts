@@ -1,9 +1,10 @@
+import { hash } from 'node:crypto';
 import { inArray, lt, sql } from 'drizzle-orm';
 import type { TimeSpan } from '@/core/cards/series';
 import { placePath } from '@/core/links';
 import { ruleSentence, windowWords } from '@/core/rules/sentences';
-import { followWindows, remember } from '@/core/rules/told';
-import { DAY_MS, floorTo, MINUTE_MS } from '@/core/time';
+import { followWindows } from '@/core/rules/told';
+import { DAY_MS, MINUTE_MS, toIso } from '@/core/time';
 import type { Platform } from '@/server/platform/platform';
 import type { Notice } from '@/server/push/notice';
 import type { Push } from '@/server/push/push';
@@ -13,64 +14,74 @@ import { watchesByCell, watchesOf } from './watches';
 
 export const RULES_JOB = 'rules';
 const CHECK_EVERY_MS = 15 * MINUTE_MS;
-const ROWS_A_WRITE = 2000;
 
-const subjectOf = ({ rule, place }: Finding) => `${rule.id}:${place.id}`;
+/** A rule whose terms are edited starts afresh. A new name or notice does not. */
+const subjectOf = ({ rule, place }: Finding) =>
+  hash('md5', JSON.stringify([{ ...rule, name: '', noticeHours: 0 }, place.id]), 'base64url');
 
-function noticeOf(finding: Finding, window: TimeSpan, told: TimeSpan | undefined, nowMs: number): Notice {
-  const { device, rule, place, zoneAt } = finding;
+function noticeOf(
+  { device, rule, place, zoneAt }: Finding,
+  subject: string,
+  news: TimeSpan[],
+  nowMs: number,
+): Notice | undefined {
+  const [first] = news;
+  if (!first) return undefined;
   return {
     device,
     places: [place],
-    // Named after the window before it, so that a pass cut short before its record does not tell it twice.
-    key: `rule:${rule.id}:${told?.toMs ?? `first:${floorTo(nowMs, DAY_MS)}`}`,
-    expiresAt: window.toMs,
+    key: `rule:${subject}:${first.fromMs}`,
+    expiresAt: first.toMs,
     compose: () => ({
       type: 'alert',
       severity: 'minor',
       title: `${rule.name} in ${place.name}`,
-      body: `${windowWords(window, nowMs, zoneAt, device.units)}. ${ruleSentence(rule, device.units)}`,
+      body: [
+        ...news.map((window) => windowWords(window, nowMs, zoneAt, device.units)),
+        ruleSentence(rule, device.units),
+      ].join('. '),
       path: placePath(place.id),
     }),
   };
 }
 
-/** Notifies ahead of each rule's next window, once, however the forecast shifts it. */
+/** Notifies ahead of each of a rule's windows, once, however the forecast shifts it. */
 export async function createRules(
   platform: Platform,
   { push, ...weather }: RuleWeather & { push: Push },
 ): Promise<void> {
-  const { db, clock, jobs } = platform;
+  const { db, clock, jobs, log } = platform;
   await platform.migrate('rules');
 
-  async function record(rows: (typeof toldWindows.$inferSelect)[]) {
-    const update = {
-      target: [toldWindows.deviceId, toldWindows.subject],
-      set: { fromMs: sql`excluded.from_at`, toMs: sql`excluded.to_at` },
-    };
-    while (rows.length > 0)
-      await db.insert(toldWindows).values(rows.splice(0, ROWS_A_WRITE)).onConflictDoUpdate(update);
-  }
+  // The join passes over a device that was deleted during the pass.
+  const record = (rows: Omit<typeof toldWindows.$inferSelect, 'writtenAt'>[], nowMs: number) =>
+    db.execute(sql`
+      insert into told_windows (device_id, subject, spans, written_at)
+      select id, subject, spans, ${toIso(nowMs)}
+      from json_to_recordset(${JSON.stringify(rows)}) as given("deviceId" uuid, subject text, spans json)
+      join devices on id = "deviceId"
+      on conflict (device_id, subject) do update set spans = excluded.spans, written_at = excluded.written_at`);
 
   async function tell(findings: Finding[], nowMs: number) {
     const withWindows = findings.filter(({ windows }) => windows.length > 0);
     const deviceIds = [...new Set(withWindows.map(({ device }) => device.id))];
     const rows = await db.select().from(toldWindows).where(inArray(toldWindows.deviceId, deviceIds));
-    const kept = new Map(rows.map((row) => [row.deviceId + row.subject, row]));
+    const kept = new Map(rows.map(({ deviceId, subject, spans }) => [deviceId + subject, spans]));
 
     const changes = withWindows.flatMap((finding) => {
       const [deviceId, subject] = [finding.device.id, subjectOf(finding)];
-      const told = kept.get(deviceId + subject);
-      const followed = followWindows(finding.rule, finding.windows, told, nowMs);
-      if (!followed) return [];
-      const row = { deviceId, subject, ...remember(followed.window, nowMs) };
-      if (row.fromMs === told?.fromMs && row.toMs === told.toMs) return [];
-      return { row, notice: followed.isNews ? noticeOf(finding, followed.window, told, nowMs) : undefined };
+      const before = kept.get(deviceId + subject) ?? [];
+      const { news, told } = followWindows(finding.rule, finding.windows, before, nowMs);
+      if (JSON.stringify(told) === JSON.stringify(before)) return [];
+      return { row: { deviceId, subject, spans: told }, notice: noticeOf(finding, subject, news, nowMs) };
     });
     const notices = changes.flatMap(({ notice }) => notice ?? []);
     const outcomes = await push.notify(notices);
     const held = new Set(notices.filter((_, index) => outcomes[index] === 'held'));
-    await record(changes.filter(({ notice }) => !notice || !held.has(notice)).map(({ row }) => row));
+    await record(
+      changes.filter(({ notice }) => !notice || !held.has(notice)).map(({ row }) => row),
+      nowMs,
+    );
   }
 
   push.onReview(async (devices) => {
@@ -83,10 +94,12 @@ export async function createRules(
     const findWindows = windowFinder(weather, nowMs);
     for await (const watches of watchesByCell(push, nowMs)) {
       if (stopping.aborted) return;
-      await tell(await findWindows(watches), nowMs);
+      await findWindows(watches)
+        .then((findings) => tell(findings, nowMs))
+        .catch((err: unknown) => log.error({ err }, 'a batch of rules was not checked'));
     }
   });
   jobs.cron('rules-forget', '41 3 * * *', () =>
-    db.delete(toldWindows).where(lt(toldWindows.toMs, clock.now() - 2 * DAY_MS)),
+    db.delete(toldWindows).where(lt(toldWindows.writtenAt, clock.now() - 3 * DAY_MS)),
   );
 }

@@ -1,18 +1,19 @@
-import { pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { json, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import type { TimeSpan } from '@/core/cards/series';
 import { instant } from '@/server/db/columns';
 import { devices } from '@/server/push/tables';
 
-/** The window that each rule last notified of. */
+/** The windows that each rule has notified of. */
 export const toldWindows = pgTable(
   'told_windows',
   {
     deviceId: uuid()
       .notNull()
       .references(() => devices.id, { onDelete: 'cascade' }),
-    /** The rule and its place. */
+    /** The rule, as it stood, and its place. */
     subject: text().notNull(),
-    fromMs: instant('from_at').notNull(),
-    toMs: instant('to_at').notNull(),
+    spans: json().$type<TimeSpan[]>().notNull(),
+    writtenAt: instant().notNull(),
   },
   (table) => [primaryKey({ columns: [table.deviceId, table.subject] })],
 );

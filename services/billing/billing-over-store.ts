@@ -54,7 +54,13 @@ export function billingOverStore({
     await Promise.allSettled(
       settled.filter(({ verified, finished }) => verified && !finished).map(({ id }) => store.finish(id)),
     );
-    if (owned.tier === 'free' && settled.some(({ verified }) => !verified)) {
+    if (
+      owned.tier === 'free' &&
+      settled.some(
+        ({ verified, state, expiresAt }) =>
+          !verified && state === 'purchased' && (expiresAt ?? Infinity) > clock.now(),
+      )
+    ) {
       throw new Error(`Your purchase could not be verified with ${storeName}. Try Restore purchases.`);
     }
     return owned;

@@ -4,6 +4,8 @@ import { PrecipitationActivity } from '@/targets/ios/PrecipitationActivity';
 import { activityProps } from '@/targets/ios/props';
 import type { LiveService, LiveTokens } from './live';
 
+const LOOK_EVERY_MS = 3000;
+
 export function createDeviceLive(): LiveService {
   const activities = createLiveActivity(LIVE_ACTIVITY_NAME, PrecipitationActivity);
   let report: (tokens: LiveTokens) => void = () => {};
@@ -12,14 +14,14 @@ export function createDeviceLive(): LiveService {
   /** The one activity, whoever started it. Any other is ended. */
   function current() {
     const [activity, ...others] = activities.getInstances();
-    for (const other of others) void other.end('immediate');
+    // Either call rejects if the activity has gone meanwhile.
+    void Promise.allSettled(others.map((other) => other.end('immediate')));
     const id = activity?.getId() ?? null;
     if (id !== followedId) {
       followedId = id;
       activity?.addPushTokenListener(({ pushToken }) => report({ activityToken: pushToken }));
-      void Promise.resolve(activity?.getPushToken()).then((token) =>
-        report({ activityToken: token ?? null }),
-      );
+      const token = activity?.getPushToken().catch(() => null) ?? Promise.resolve(null);
+      void token.then((activityToken) => report({ activityToken }));
     }
     return activity;
   }
@@ -43,6 +45,8 @@ export function createDeviceLive(): LiveService {
         report({ startToken: activityPushToStartToken }),
       );
       current();
+      // A start by push wakes a suspended app for some seconds, but raises no event.
+      setInterval(current, LOOK_EVERY_MS);
     },
   };
 }

@@ -131,6 +131,12 @@ describe('live precipitation with the app open', () => {
     expect(await world.readAfter(0)).toBeUndefined();
   });
 
+  it('starts one itself when the server has not after three minutes', async () => {
+    const { app, readAfter } = await premiumPhone();
+    liveStore(app).setState({ startToken: 'a'.repeat(64) });
+    expect([await readAfter(0), await readAfter(3)]).toEqual([undefined, 'Rain starts in 9 min']);
+  });
+
   it('draws and removes what the server pushes, and passes over other pushes', async () => {
     const { app, screen, readAfter } = await premiumPhone();
     await readAfter(0);

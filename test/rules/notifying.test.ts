@@ -56,6 +56,15 @@ describe('a rule on the server', () => {
     expect(await passAt(28, [39, 42])).toEqual(['Frost in Home: Tomorrow 03:00 to 06:00']);
   });
 
+  it('tells each of several windows, a nearer one that appears later, and none that comes back', async () => {
+    const { passAt, register } = await startRules();
+    await register();
+    expect(await passAt(0, [10, 12], [15, 17])).toEqual(['Frost in Home: Today 22:00 to 00:00']);
+    expect(await passAt(1, [3, 5])).toEqual(['Frost in Home: Today 15:00 to 17:00']);
+    expect(await passAt(2, [10, 12], [15, 17])).toEqual([]);
+    expect(await passAt(3, [10, 12], [15, 17])).toEqual(['Frost in Home: Tomorrow 03:00 to 05:00']);
+  });
+
   it('does not repeat itself through a window that lasts for days', async () => {
     const { passAt, register } = await startRules();
     await register();

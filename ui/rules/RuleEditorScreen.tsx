@@ -7,7 +7,7 @@ import { ruleSentence } from '@/core/rules/sentences';
 import { inRoundNumbers, STARTERS, template } from '@/core/rules/starters';
 import type { Units } from '@/core/units/units';
 import { useApp, type App } from '@/state/app';
-import { layoutStore, saveLayout, useUnits } from '@/state/layout';
+import { useUnits } from '@/state/layout';
 import { activePlaceIn, placesStore, usePlaces } from '@/state/places';
 import { deleteRule, saveRule, useRules } from '@/state/rules';
 import { LeaveGuard } from '@/ui/editor/LeaveGuard';
@@ -39,16 +39,6 @@ function newDraft(app: App, params: RuleParams, units: Units): RuleDraft {
   };
 }
 
-function offerGoodHoursCard(app: App): void {
-  const cards = () => layoutStore(app).getState().cards;
-  if (cards().some(({ type, visible }) => type === 'goodHours' && visible)) return;
-  const show = () =>
-    saveLayout(app, {
-      cards: cards().map((card) => (card.type === 'goodHours' ? { ...card, visible: true } : card)),
-    });
-  showToast('Saved. Show Good hours on your forecast?', { action: { label: 'Show', onPress: show } });
-}
-
 export function RuleEditorScreen() {
   const [app, units, params] = [useApp(), useUnits(), useLocalSearchParams<RuleParams>()];
   const saved = useRules().rules.find(({ id }) => id === params.id);
@@ -68,7 +58,6 @@ export function RuleEditorScreen() {
   function save() {
     if (!isSound) return setStage('refused');
     if (!saveRule(app, rule)) return explainNoRoom(app);
-    if (!saved) offerGoodHoursCard(app);
     setStage('done');
   }
 

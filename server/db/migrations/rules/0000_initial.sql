@@ -1,8 +1,8 @@
 CREATE TABLE "told_windows" (
 	"device_id" uuid NOT NULL,
 	"subject" text NOT NULL,
-	"from_at" timestamp with time zone NOT NULL,
-	"to_at" timestamp with time zone NOT NULL,
+	"spans" json NOT NULL,
+	"written_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "told_windows_device_id_subject_pk" PRIMARY KEY("device_id","subject")
 );
 --> statement-breakpoint

@@ -25,11 +25,11 @@ export function listingOf<T>(
 }
 
 /** Most polls bring the same bytes again, which need no second reading. */
-export function skipRepeats<T>(read: (body: Buffer) => T): (body: Buffer) => T {
+export function skipRepeats<T>(read: (body: Buffer, earlier?: T) => T): (body: Buffer) => T {
   let last: { digest: string; result: T } | undefined;
   return (body) => {
     const digest = hash('sha1', body);
-    if (last?.digest !== digest) last = { digest, result: read(body) };
+    if (last?.digest !== digest) last = { digest, result: read(body, last?.result) };
     return last.result;
   };
 }

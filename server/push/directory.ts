@@ -4,6 +4,7 @@ import type { Registration } from '@/core/push/registration';
 import type { Database } from '@/server/db/connection';
 import type { Area } from '@/server/geometry/area';
 import { stripsOf } from '@/server/geometry/strips';
+import { FIRST_ID, positionsIn } from './positions';
 
 export interface Device extends Omit<Registration, 'deviceToken'> {
   id: string;
@@ -27,13 +28,10 @@ export interface Directory {
   noteZones(point: Coordinates, zones: string[]): Promise<void>;
 }
 
-type Position = Coordinates & { deviceId: string };
 /** Keeps the positions that matter. Neighbours come together. */
 export type PlacesTest = <T extends Coordinates>(positions: T[]) => T[] | Promise<T[]>;
 
 const BATCH = 500;
-const POSITIONS_A_PAGE = 5000;
-const FIRST_ID = '00000000-0000-0000-0000-000000000000';
 const COORDINATE_SLACK = 1e-4;
 const ZONES_BY_PLACE = `(select json_agg(json_build_array(place_id, zones)) from device_places
   where device_id = id and zones is not null)`;
@@ -60,23 +58,6 @@ export function createDirectory({ $client: pool }: Database): Directory {
   const devicesById = (ids: string[], withZones = true) =>
     select('id = any($1::uuid[])', [`{${ids.join()}}`], withZones);
 
-  /** Pages by key: a cursor's snapshot would keep the outbox's sent rows from being cleared. */
-  async function* positionsBetween(first: [number, number], last: [number, number], kinds: number) {
-    let after: unknown[] = [...first, FIRST_ID, -90];
-    for (;;) {
-      const { rows } = await pool.query<Position>(
-        `select device_id as "deviceId", lat, lon from device_places
-         where (band, lon, device_id, lat) > ($1, $2, $3, $4) and (band, lon) <= ($5, $6) and kinds & $7 = $7
-         order by band, lon, device_id, lat limit ${POSITIONS_A_PAGE}`,
-        [...after, ...last, kinds],
-      );
-      yield rows;
-      const end = rows[POSITIONS_A_PAGE - 1];
-      if (!end) return;
-      after = [Math.floor(end.lat), end.lon, end.deviceId, end.lat];
-    }
-  }
-
   async function* devicesOf(positions: { deviceId: string }[], seen: Set<string>, withZones = false) {
     const ids = positions.map(({ deviceId }) => deviceId).filter((id) => !seen.has(id) && seen.add(id));
     for (let from = 0; from < ids.length; from += BATCH)
@@ -100,13 +81,13 @@ export function createDirectory({ $client: pool }: Database): Directory {
       const seen = new Set<string>();
       if (zones.length > 0) {
         const { rows } = await pool.query<{ deviceId: string }>(
-          'select device_id as "deviceId" from device_places where zones && $1',
+          `select encode(uuid_send(device_id), 'hex') as "deviceId" from device_places where zones && $1`,
           [zones],
         );
         yield* devicesOf(rows, seen, true);
       }
-      for (const { band, west, east } of stripsOf(areas.flatMap((area) => area.boxes))) {
-        for await (const page of positionsBetween([band, west], [band, east], 0)) {
+      for (const strip of stripsOf(areas.flatMap((area) => area.boxes))) {
+        for await (const page of positionsIn(pool, strip)) {
           const inside = page.filter((position) => areas.some((area) => area.contains(position)));
           yield* devicesOf(inside, seen);
         }
@@ -115,7 +96,7 @@ export function createDirectory({ $client: pool }: Database): Directory {
 
     async *devicesWanting(kind, test) {
       const seen = new Set<string>();
-      for await (const page of positionsBetween([-90, -180], [90, 180], kindBits([kind]))) {
+      for await (const page of positionsIn(pool, null, kindBits([kind]))) {
         yield* devicesOf(await test(page), seen);
       }
     },

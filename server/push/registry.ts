@@ -37,7 +37,11 @@ export async function findOwnDevice(db: Database | Transaction, { id, secret }: 
 export function rowsFor({ id, secret }: Credentials, given: Registration, nowMs: number) {
   const { deviceToken, ...registration } = given;
   const { platform, places, live, entitlement } = registration;
-  const uses = FEATURES.filter((use) => (use === 'live' ? live.enabled : registration[use].length > 0));
+  // Leaving free devices out of the indexes spares the searches for rain most of their reading.
+  const hasPaid = entitlement.tier !== 'free';
+  const uses = FEATURES.filter((use) =>
+    use === 'live' ? live.enabled && hasPaid : registration[use].length > 0,
+  );
   return {
     device: {
       id,
@@ -49,8 +53,7 @@ export function rowsFor({ id, secret }: Credentials, given: Registration, nowMs:
       registeredAt: nowMs,
     },
     places: places.map(({ id: placeId, lat, lon, prefs }) => {
-      // Leaving free devices out here spares the search for rain most of its reading.
-      const kinds = prefs.kinds.filter((kind) => kind !== 'precipitation' || entitlement.tier !== 'free');
+      const kinds = prefs.kinds.filter((kind) => kind !== 'precipitation' || hasPaid);
       return { deviceId: id, placeId, band: Math.floor(lat), lat, lon, kinds: kindBits(kinds) };
     }),
   };

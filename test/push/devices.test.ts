@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { seedDevices } from '@/bench/alerts/seed';
 import { HOUR_MS } from '@/core/time';
 import { HOME, recordingSenders, registerDevice, registrationOf } from '@/test/support/devices';
 import { workersOnOneDatabase } from './workers';
@@ -89,4 +90,14 @@ it('a test notification arrives, and a phone is told when the server has no key 
   const reply = await ask('PUT', { payload: registrationOf({ platform: 'android' }) });
   expect(reply.json().pushEnabled).toBe(false);
   expect((await ask('POST', { path: '/test' })).statusCode).toBe(409);
+});
+
+it('a search finds each of thousands of devices once, even when they share one position', async () => {
+  const { platform, push } = await start();
+  await seedDevices(platform.db, Array(6000).fill({ lat: HOME.lat, lon: HOME.lon }));
+  const ids = [];
+  for await (const devices of push.devicesIn([{ boxes: [[-106, 39, -104, 41]], contains: () => true }])) {
+    ids.push(...devices.map(({ id }) => id));
+  }
+  expect([ids.length, new Set(ids).size]).toEqual([3001, 3001]);
 });

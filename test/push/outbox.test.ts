@@ -89,7 +89,7 @@ it('a dead token is dropped, unless the phone has registered since', async () =>
 
 it('a dead Live Activity token costs the phone nothing else', async () => {
   const live = { enabled: true, startToken: 'a'.repeat(64), activityToken: 'b'.repeat(64) };
-  const { send, push, phone } = await start({ live });
+  const { send, push, phone } = await start({ live, entitlement: LIFETIME });
   send.mockResolvedValueOnce({ outcome: 'dead-token', reason: 'ExpiredToken' });
   const message = { type: 'live-activity', token: live.activityToken, rawPayload: {}, urgent: false };
   await push.send([{ deviceId: phone.id, key: 'live', message, expiresAt: NOW + MINUTE_MS }]);

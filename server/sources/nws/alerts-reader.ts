@@ -116,9 +116,15 @@ function bulletinOf(feature: unknown): Bulletin | null {
 
 const readCollection = readJson(z.object({ features: z.array(z.unknown()), updated: time }));
 
-export function readNwsAlerts(body: Buffer): Listing {
+const identitySchema = z.object({ properties: z.object({ id: z.string() }) });
+
+/** A message never changes under its id, so those in the `earlier` list are not read again. */
+export function readNwsAlerts(body: Buffer, earlier?: Listing): Listing {
   const { features, updated } = readCollection(body);
-  const listing = listingOf(features, bulletinOf, null);
+  const known = new Map(earlier?.bulletins.map((bulletin) => [bulletin.id, bulletin]));
+  const read = (feature: unknown) =>
+    known.get(identitySchema.parse(feature).properties.id) ?? bulletinOf(feature);
+  const listing = listingOf(features, read, null);
   const newest = (at: number) => Math.max(at, ...listing.bulletins.map(({ sentAt }) => sentAt));
   return { ...listing, issuedAt: updated === null ? null : newest(updated) };
 }

@@ -71,6 +71,7 @@ export function useStationSearch(q: string, { lat, lon }: Coordinates) {
 }
 
 export interface Tides extends TideTable {
+  place: Place;
   points: TidePoint[];
   today: TideDay;
   week: TideDay[];
@@ -101,7 +102,7 @@ export function useTides(place: Place, enabled = true): TidesState {
 
   const week = table.data ? weekFrom(table.data, nowMs) : [];
   if (table.data && week[0])
-    return { status: 'ready', tides: { ...table.data, points, week, today: week[0] } };
+    return { status: 'ready', tides: { ...table.data, place, points, week, today: week[0] } };
   if (!station && nearby.data) return { status: 'no-station' };
   const awaited = station ? table : nearby;
   return awaited.isFetching ? { status: 'loading' } : { status: 'failed', retry: awaited.refetch };

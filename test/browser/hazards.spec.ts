@@ -124,7 +124,7 @@ test('a tracked storm notifies of a new category, and stays in the list once it 
 }) => {
   await openApp(page, { places: [MIAMI], premium: true, stored: withCards('tropical') });
   await button(page, 'Hurricane Marlowe').click();
-  await expect(page.getByRole('img', { name: /^Miami, \d+ kilometers/ })).toBeVisible();
+  await expect(page.getByRole('img', { name: /^Miami, [\d,]+ kilometers/ })).toBeVisible();
   await track(page);
   await expect(page.getByRole('radio', { name: '200 km' })).toBeChecked();
   await expectAccessible(page);

@@ -1,14 +1,19 @@
+import type { TimeSpan } from '@/core/cards/series';
+import type { ForecastSnapshot } from '@/core/forecast/snapshot';
 import { formatTime } from '@/core/format/time';
 import { lerp } from '@/core/numbers';
 import { waterAt, type TidePoint } from '@/core/tides/curve';
 import { nightsIn, spanOf, turnsWithin } from '@/core/tides/days';
 import type { TideDay } from '@/core/tides/prediction';
 import { turnName } from '@/core/tides/words';
+import { useForecast } from '@/state/forecast';
 import { useUnits } from '@/state/layout';
 import { useNow } from '@/state/now';
 import type { Tides } from '@/state/tides';
+import { useOutlook } from '@/ui/cards/outlook';
 import { TimeChart } from '@/ui/charts/TimeChart';
 import { useTheme } from '@/ui/primitives/theme';
+import { useRuleSpans } from '@/ui/rules/rule-spans';
 
 interface TideChartProps {
   tides: Tides;
@@ -26,8 +31,15 @@ function roomUnder(turns: TidePoint[]): number[] {
   return heights.length < 2 ? [] : [lerp(Math.min(...heights), Math.max(...heights), -0.22)];
 }
 
-/** A day's curve on the station's clock, over its night and daylight. */
-export function TideChart({ tides, day, inWeek, cursor = true, label, height }: TideChartProps) {
+function Curve({
+  highlights,
+  tides,
+  day,
+  inWeek,
+  cursor = true,
+  label,
+  height,
+}: TideChartProps & { highlights?: TimeSpan[] }) {
   const { points, station, days, curveEstimated } = tides;
   const { palette, isLargeText } = useTheme();
   const units = useUnits();
@@ -49,6 +61,7 @@ export function TideChart({ tides, day, inWeek, cursor = true, label, height }: 
       legend={cursor && !inWeek}
       timeZone={station.timeZone}
       nowMs={useNow()}
+      highlights={highlights}
       nights={nightsIn(days)}
       axisIncludes={inWeek ? heights.map(({ value }) => value) : roomUnder(turns)}
       series={[
@@ -69,4 +82,15 @@ export function TideChart({ tides, day, inWeek, cursor = true, label, height }: 
       noteAt={noteAt}
     />
   );
+}
+
+function CurveWithRules({ snapshot, ...props }: TideChartProps & { snapshot: ForecastSnapshot }) {
+  const highlights = useRuleSpans({ place: props.tides.place, outlook: useOutlook(snapshot) }, ['tideM']);
+  return <Curve {...props} highlights={highlights} />;
+}
+
+/** A day's curve on the station's clock, over its night and the hours that match the user's tide rules. */
+export function TideChart(props: TideChartProps) {
+  const { data: snapshot } = useForecast(props.tides.place);
+  return snapshot ? <CurveWithRules {...props} snapshot={snapshot} /> : <Curve {...props} />;
 }

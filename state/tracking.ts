@@ -3,9 +3,8 @@ import { fireSummarySchema } from '@/core/fires/fire';
 import { describeFire } from '@/core/fires/words';
 import { stormSummarySchema } from '@/core/storms/storm';
 import { describeRank } from '@/core/storms/strength';
-import { toIso } from '@/core/time';
 import {
-  DEFAULT_THRESHOLD_KM,
+  newTrackedItem,
   MOST_TRACKED,
   trackedItemSchema,
   type TrackedItem,
@@ -39,14 +38,7 @@ export function track(app: App, hazard: Hazard): boolean {
   const { items } = trackingStore(app).getState();
   if (items.some(({ id }) => id === hazard.id)) return true;
   if (items.length >= MOST_TRACKED) return false;
-  const standing = standingOf(hazard);
-  const item = {
-    id: hazard.id,
-    ...standing,
-    thresholdKm: DEFAULT_THRESHOLD_KM[standing.kind],
-    alertOn: true,
-    addedAt: toIso(app.services.clock.now()),
-  };
+  const item = newTrackedItem({ id: hazard.id, ...standingOf(hazard) }, app.services.clock.now());
   trackingStore(app).setState({ items: [...items, item] });
   noteSeen(app, hazard);
   return true;

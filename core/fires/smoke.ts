@@ -15,7 +15,6 @@ export const observedSmokeSchema = z.object({
   plumes: z.array(smokeSightingSchema.extend({ outline: polygonsSchema })),
   checkedAt: z.iso.datetime(),
 });
-export type ObservedSmoke = z.infer<typeof observedSmokeSchema>;
 
 /** From here up, smoke alone takes the air out of the EPA's "Good". */
 const NOTICEABLE_UG_M3 = 10;

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { toIso } from '@/core/time';
 
 export const MOST_TRACKED = 10;
 export const DEFAULT_THRESHOLD_KM = { hurricane: 200, fire: 25 };
@@ -14,6 +15,16 @@ export const trackedItemSchema = z.object({
 });
 export type TrackedItem = z.infer<typeof trackedItemSchema>;
 export type HazardKind = TrackedItem['kind'];
+
+export const newTrackedItem = (
+  hazard: Pick<TrackedItem, 'id' | 'kind' | 'name' | 'lastStatus'>,
+  nowMs: number,
+): TrackedItem => ({
+  ...hazard,
+  thresholdKm: DEFAULT_THRESHOLD_KM[hazard.kind],
+  alertOn: true,
+  addedAt: toIso(nowMs),
+});
 
 /** The app's screen for a storm or a fire. */
 export const pathOf = ({ kind, id }: Pick<TrackedItem, 'kind' | 'id'>) =>

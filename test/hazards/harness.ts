@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
-import { MINUTE_MS, toIso } from '@/core/time';
-import { DEFAULT_THRESHOLD_KM, type HazardKind } from '@/core/tracking/tracked-item';
+import { MINUTE_MS } from '@/core/time';
+import { newTrackedItem, type HazardKind } from '@/core/tracking/tracked-item';
 import { createFires } from '@/server/fires/fires';
 import { officialFireSources } from '@/server/fires/official';
 import { createPush } from '@/server/push/push';
@@ -72,13 +72,7 @@ export function hazardsOnMirror() {
       [...(await storms.search(text)), ...(await fires.search(text))].map(({ name }) => name),
     register: (fields = {}) => registerDevice(platform, { entitlement: LIFETIME, ...fields }),
     item: (kind: HazardKind, id: string, fields = {}) => ({
-      id,
-      kind,
-      name: id,
-      lastStatus: '',
-      thresholdKm: DEFAULT_THRESHOLD_KM[kind],
-      alertOn: true,
-      addedAt: toIso(clock.now()),
+      ...newTrackedItem({ id, kind, name: id, lastStatus: '' }, clock.now()),
       ...fields,
     }),
   };

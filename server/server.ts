@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@/core/time';
 import { errorCode } from './db/errors';
 import { serveHealth } from './http/health-route';
 import { serveMetrics } from './http/metrics';
@@ -36,18 +37,32 @@ export async function createServer({
 
 async function start(platform: Platform): Promise<string> {
   const { HOST, PORT, ROLE, METRICS_PORT } = platform.settings;
-  const address = await platform.api.listen({ host: HOST, port: PORT }).catch((error: unknown) => {
+  const explain = (setting: string, port: number) => (error: unknown) => {
     if (errorCode(error) !== 'EADDRINUSE') throw error;
-    throw new StartupError(`Port ${PORT} is in use. Set PORT to a free one.`);
-  });
-  if (METRICS_PORT) await serveMetrics(platform, METRICS_PORT);
+    throw new StartupError(`Port ${port} is in use. Set ${setting} to a free one.`);
+  };
+  if (METRICS_PORT) await serveMetrics(platform, METRICS_PORT).catch(explain('METRICS_PORT', METRICS_PORT));
+  const address = await platform.api.listen({ host: HOST, port: PORT }).catch(explain('PORT', PORT));
   if (ROLE !== 'api') await platform.jobs.start();
   return address;
 }
 
-/** Lets requests and jobs under way finish before the process ends. */
+/** Longer than any request or push may take, and shorter than Kubernetes waits. */
+const LONGEST_DRAIN_MS = 25 * SECOND_MS;
+
+/** Lets requests and jobs under way finish before the process ends. Another worker resumes what cannot. */
 export function drainOnSignal({ platform }: Server): void {
-  for (const signal of ['SIGTERM', 'SIGINT']) {
-    process.once(signal, () => void platform.stop().then(() => process.exit(0)));
+  const signals = ['SIGTERM', 'SIGINT'];
+  async function drain() {
+    // A second signal ends the process at once.
+    for (const signal of signals) process.off(signal, drain);
+    platform.log.info('draining');
+    setTimeout(() => {
+      platform.log.warn('some work was left unfinished');
+      process.exit(1);
+    }, LONGEST_DRAIN_MS);
+    await platform.stop();
+    process.exit(0);
   }
+  for (const signal of signals) process.on(signal, drain);
 }

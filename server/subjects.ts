@@ -26,20 +26,17 @@ export async function createSubjects(platform: Platform, sources: Sources, sende
   await createBasemap(platform);
   const grids = await createGrids(platform, { sources: sources.grids });
   const nowcast = await createNowcast(platform, { grids, source: sources.minutes });
-  await createMapLayers(platform, { ...{ grids, nowcast } });
-  const forecasts = await createForecasts(platform, {
-    ...{ places, grids, nowcast },
-    sources: sources.forecast,
-  });
+  await createMapLayers(platform, { grids });
+  const forecasts = await createForecasts(platform, { places, grids, nowcast, sources: sources.forecast });
   const push = await createPush(platform, { senders });
   const weather = { places, grids, nowcast, forecasts, push };
   const alerts = await createAlerts(platform, { ...weather, sources: sources.alerts });
   const storms = await createStorms(platform, { source: sources.storms });
   const fires = await createFires(platform, { ...weather, sources: sources.fires });
   const tides = await createTides(platform, { source: sources.tides });
-  await createTracking(platform, { ...weather, ...{ alerts }, storms, fires });
-  await createRules(platform, { ...weather, ...{ tides } });
-  await createLivePrecipitation(platform, weather);
+  await createTracking(platform, { push, storms, fires });
+  await createRules(platform, { push, forecasts, tides });
+  await createLivePrecipitation(platform, { nowcast, push });
   serveGlance(platform, { forecasts, alerts });
   serveSearch(platform.api, { places, storms, fires });
   return { ...weather, alerts, storms, fires, tides };

@@ -1,5 +1,5 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
-import { Pool } from 'pg';
+import { Pool, type ClientConfig } from 'pg';
 import { SECOND_MS } from '@/core/time';
 import type { Logger } from '@/server/platform/log';
 import { explainDatabaseError } from './errors';
@@ -7,19 +7,26 @@ import { explainDatabaseError } from './errors';
 export type Database = NodePgDatabase & { $client: Pool };
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 
-const QUERY_CONNECTIONS = 12;
+/** The probes find out a server that has vanished without closing its connections. */
+export const connectionTo = (url: string): ClientConfig => ({
+  connectionString: url,
+  fallback_application_name: `petrel ${process.pid}`,
+  connectionTimeoutMillis: 10 * SECOND_MS,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10 * SECOND_MS,
+});
 
 /** A pool that outlives a restart of PostgreSQL. */
 export function createPool(url: string, max: number, log: Logger): Pool {
-  const pool = new Pool({ connectionString: url, max, connectionTimeoutMillis: 10 * SECOND_MS });
+  const pool = new Pool({ ...connectionTo(url), max });
   const noteLoss = (err: Error) => log.debug({ err }, 'a database connection was lost');
   pool.on('error', noteLoss);
   pool.on('connect', (client) => client.on('error', noteLoss));
   return pool;
 }
 
-export async function connect(url: string, log: Logger): Promise<Database> {
-  const pool = createPool(url, QUERY_CONNECTIONS, log);
+export async function connect(url: string, connections: number, log: Logger): Promise<Database> {
+  const pool = createPool(url, connections, log);
   try {
     await pool.query('select 1');
   } catch (error) {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Client } from 'pg';
 import { SECOND_MS } from '@/core/time';
 import type { Logger } from '@/server/platform/log';
-import type { Database } from './connection';
+import { connectionTo, type Database } from './connection';
 
 /** Tells every process that something changed, so that it drops what it remembers. */
 export interface Signals {
@@ -38,7 +38,8 @@ export async function createSignals(url: string, db: Database, log: Logger): Pro
   }
 
   async function listen() {
-    client = new Client({ connectionString: url, keepAlive: true });
+    void client?.end();
+    client = new Client(connectionTo(url));
     client.on('error', listenAgainSoon);
     client.on('notification', ({ payload = '' }) => {
       if (!payload.startsWith(processId)) void deliver(payload.slice(processId.length));

@@ -1,7 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { eq, sql } from 'drizzle-orm';
-import { MINUTE_MS, SECOND_MS, toIso, type Clock } from '@/core/time';
-import type { Database } from '@/server/db/connection';
+import { Counter } from 'prom-client';
+import { MINUTE_MS, SECOND_MS, toIso } from '@/core/time';
+import type { Platform } from '@/server/platform/platform';
 import { feedBudgets } from '@/server/platform/tables';
 import { FeedError } from './feed-error';
 import type { FeedRequest } from './fetcher';
@@ -11,7 +12,20 @@ const DEFAULT_PAUSE_MS = 10 * SECOND_MS;
 const LONGEST_PAUSE_MS = 15 * MINUTE_MS;
 
 /** Sends requests within each agency's token bucket, which all processes share. */
-export function createBudget(db: Database, clock: Clock) {
+export function createBudget({ db, clock, metrics }: Platform) {
+  const spentUntil = new Map<string, number>();
+  const requests = new Counter({
+    name: 'petrel_agency_requests_total',
+    help: 'Requests sent to each agency, and those withheld because its budget was spent',
+    labelNames: ['agency', 'outcome'],
+    registers: [metrics],
+  });
+
+  function withhold({ agency }: FeedRequest): never {
+    requests.inc({ agency: agency.id, outcome: 'withheld' });
+    throw new FeedError({ kind: 'budget', message: `The request budget for ${agency.id} is spent` });
+  }
+
   async function takeToken({ agency, purpose }: FeedRequest): Promise<boolean> {
     const perSecond = agency.requestsPerMinute / 60;
     const burst = agency.burst ?? Math.ceil(perSecond);
@@ -36,12 +50,8 @@ export function createBudget(db: Database, clock: Clock) {
   async function waitForToken(request: FeedRequest) {
     const giveUpAt = performance.now() + (request.purpose === 'person' ? 0 : LONGEST_BUDGET_WAIT_MS);
     while (!(await takeToken(request))) {
-      if (performance.now() >= giveUpAt) {
-        throw new FeedError({
-          kind: 'budget',
-          message: `The request budget for ${request.agency.id} is spent`,
-        });
-      }
+      spentUntil.set(request.agency.id, clock.now() + SECOND_MS);
+      if (performance.now() >= giveUpAt) withhold(request);
       await sleep(100 + Math.random() * 200);
     }
   }
@@ -54,13 +64,22 @@ export function createBudget(db: Database, clock: Clock) {
     await db.update(feedBudgets).set({ pausedUntil }).where(eq(feedBudgets.agency, agency.id));
   }
 
-  return async function withinBudget<T>(request: FeedRequest, send: () => Promise<T>): Promise<T> {
-    await waitForToken(request);
-    try {
-      return await send();
-    } catch (error) {
-      await pauseIfThrottled(request, error);
-      throw error;
-    }
+  return {
+    /** In a crowd most people find the budget spent. This tells them so without a query. */
+    refuseIfJustSpent(request: FeedRequest): void {
+      if (request.purpose === 'person' && clock.now() < (spentUntil.get(request.agency.id) ?? 0))
+        withhold(request);
+    },
+
+    async spend<T>(request: FeedRequest, send: () => Promise<T>): Promise<T> {
+      await waitForToken(request);
+      requests.inc({ agency: request.agency.id, outcome: 'sent' });
+      try {
+        return await send();
+      } catch (error) {
+        await pauseIfThrottled(request, error);
+        throw error;
+      }
+    },
   };
 }

@@ -31,6 +31,8 @@ export interface FeedRequest {
   purpose: 'person' | 'schedule' | 'alerts';
   /** How long a reply stays fresh. By default, as long as the agency's headers say. */
   freshForMs?: number;
+  /** How long a 404 stands, where it is an answer and no fault. */
+  missingForMs?: number;
 }
 
 /** Throws when the body is not what the feed should send; such a reply is never cached. */

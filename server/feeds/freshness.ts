@@ -16,6 +16,7 @@ export function freshnessMs(headers: Headers, now: number): number {
 
 /** How long to leave a URL alone after it failed. */
 export function backoffMs(request: FeedRequest, failure: FeedFailure, earlierFailures: number): number {
+  if (failure.status === 404 && request.missingForMs) return request.missingForMs;
   const wanted = failure.retryAfterMs ?? FIRST_BACKOFF_MS * 2 ** earlierFailures;
   return Math.min(wanted, LONGEST_BACKOFF_MS[request.purpose]);
 }

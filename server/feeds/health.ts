@@ -1,7 +1,9 @@
 import { SECOND_MS, type Clock } from '@/core/time';
 import type { Database } from '@/server/db/connection';
+import { isDatabaseUnavailable } from '@/server/db/errors';
 import { describeError, type Logger } from '@/server/platform/log';
 import { feedHealth } from '@/server/platform/tables';
+import { FeedError } from './feed-error';
 
 export type FeedStatus = typeof feedHealth.$inferSelect;
 
@@ -13,6 +15,10 @@ export interface FeedHealth {
 
 /** A busy feed's unchanged outcome is written no more often than this. */
 const REWRITE_AFTER_MS = 5 * SECOND_MS;
+
+/** A spent budget and a lost database say nothing about the feed. */
+const isOurOwn = (error: unknown) =>
+  error instanceof FeedError ? error.failure.kind === 'budget' : isDatabaseUnavailable(error);
 
 export function createFeedHealth(db: Database, clock: Clock, log: Logger): FeedHealth {
   const written = new Map<string, { at: number; failed: boolean }>();
@@ -39,7 +45,7 @@ export function createFeedHealth(db: Database, clock: Clock, log: Logger): FeedH
         await record(feed);
         return result;
       } catch (error) {
-        await record(feed, describeError(error));
+        if (!isOurOwn(error)) await record(feed, describeError(error));
         throw error;
       }
     },

@@ -11,9 +11,15 @@ const CACHE_LIMIT_BYTES = 2 * 2 ** 30;
 
 /** Agencies' replies in PostgreSQL. A lease on a URL keeps other processes from asking for it too. */
 export function createReplyCache(db: Database) {
+  const byUrl = db
+    .select()
+    .from(feedReplies)
+    .where(eq(feedReplies.url, sql.placeholder('url')))
+    .prepare('find_feed_reply');
+
   return {
     async find(url: string): Promise<CachedReply | undefined> {
-      return (await db.select().from(feedReplies).where(eq(feedReplies.url, url)))[0];
+      return (await byUrl.execute({ url }))[0];
     },
 
     /** The row as it stands once leased, or nothing while another process holds it. */

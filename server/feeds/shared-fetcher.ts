@@ -17,9 +17,10 @@ const conditionsFor = ({ etag, lastModified }: CachedReply) => ({
 });
 
 /** The serving fetcher: cache, budgets and backoff are shared by all processes through PostgreSQL. */
-export function createSharedFetcher({ db, clock, jobs }: Platform, http: FeedHttp): Fetcher {
+export function createSharedFetcher(platform: Platform, http: FeedHttp): Fetcher {
+  const { db, clock, jobs } = platform;
   const cache = createReplyCache(db);
-  const withinBudget = createBudget(db, clock);
+  const budget = createBudget(platform);
   const underWay = new Map<string, Promise<Buffer>>();
   jobs.cron('trim-feed-replies', '*/10 * * * *', () => trimReplyCache(db));
 
@@ -47,7 +48,7 @@ export function createSharedFetcher({ db, clock, jobs }: Platform, http: FeedHtt
     try {
       const justStored = answerFrom(row);
       if (justStored) return justStored;
-      const answer = await withinBudget(request, () => askUpstream(request, row, check));
+      const answer = await budget.spend(request, () => askUpstream(request, row, check));
       changes = answer.changes;
       return answer.body;
     } catch (error) {
@@ -63,8 +64,10 @@ export function createSharedFetcher({ db, clock, jobs }: Platform, http: FeedHtt
 
   async function freshBody(request: FeedRequest, check: Check): Promise<Buffer> {
     for (;;) {
-      const cached = answerFrom(await cache.find(request.url));
+      const found = await cache.find(request.url);
+      const cached = answerFrom(found);
       if (cached) return cached;
+      if (!found?.leasedUntil) budget.refuseIfJustSpent(request);
       const row = await cache.lease(request.url, clock.now());
       if (row) return refresh(request, row, check);
       await sleep(LEASE_POLL_MS);
@@ -86,6 +89,6 @@ export function createSharedFetcher({ db, clock, jobs }: Platform, http: FeedHtt
       const row = await cache.find(url);
       return row?.body ? readOrFail(row.body, read) : null;
     },
-    download: (request, range) => withinBudget(request, () => http.download(request, range)),
+    download: (request, range) => budget.spend(request, () => http.download(request, range)),
   };
 }

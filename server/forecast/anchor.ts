@@ -24,6 +24,8 @@ export const STATION_METRICS = Object.keys(FADE_HOURS) as (keyof typeof FADE_HOU
 
 /** Stations report no further than 6 or 10 miles, so from here up a report means "at least". */
 const VISIBILITY_CAP_KM = 9.6;
+/** An automatic station sees no cloud above 12,000 feet, so its "clear" only caps the model's cloud. */
+const UNSEEN_CLOUD_PCT = 60;
 /** Routine reports come hourly, with special ones between when the weather changes. */
 const REPORTED_WEATHER_STANDS_MS = 70 * MINUTE_MS;
 
@@ -42,6 +44,7 @@ export function measuredValue(
   modelled: Readings,
 ) {
   const value = values[metric];
+  if (metric === 'cloud' && value === 0) return Math.min(modelled.cloud ?? 0, UNSEEN_CLOUD_PCT);
   const isCapped = metric === 'visKm' && value !== undefined && value >= VISIBILITY_CAP_KM;
   return isCapped && value < (modelled.visKm ?? 0) ? undefined : value;
 }

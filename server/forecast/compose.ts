@@ -74,7 +74,7 @@ export function composeSnapshot(parts: SnapshotParts): ForecastSnapshot {
   const now = momentAt(blend, nowMs, corrections);
   if (aqi) Object.assign(now.values, { aqi: aqi.index, pm25: aqi.pm25 });
   if (observations) followStation(now, observations.report);
-  followRadar(now, ahead, nextHour);
+  followRadar(now, ahead, nextHour, observations?.report);
 
   const past = pastMoments(blend, observations, nowMs);
   const earlierToday = past.filter(({ timeMs }) => timeMs >= weekStartMs);

@@ -4,11 +4,21 @@ import { HOUR_MS, MINUTE_MS } from '@/core/time';
 import { SNOW_RATIO } from './complete';
 import { conditionCode, dryCode, wetCode } from './condition';
 import type { Moment } from './moments';
+import type { StationReport } from './source';
 
 type KnownMinute = Pick<Minute, 'chancePct' | 'kind'> & { timeMs: number; mmHr: number };
 
 /** This many wet minutes make an hour's glyph wet. */
 const WET_MINUTES = 10;
+
+const WITNESS_STANDS_MS = 30 * MINUTE_MS;
+
+/** Drizzle, snow and ice often form beneath the radar's beam. */
+function seesBelowTheBeam(report: StationReport | undefined, nowMs: number): boolean {
+  if (!report || nowMs - report.observedAt > WITNESS_STANDS_MS) return false;
+  const { id, falls = 'rain' } = conditionOf(report.condCode) ?? {};
+  return id === 'drizzle' || falls !== 'rain';
+}
 
 const sumOf = (minutes: KnownMinute[], valueOf: (minute: KnownMinute) => number) =>
   minutes.reduce((sum, minute) => sum + valueOf(minute), 0);
@@ -40,7 +50,12 @@ function followInHour(hour: Moment, minutes: KnownMinute[], nowMs: number): void
 }
 
 /** Makes "now" and the first hours agree with the radar's minutes. Modelled minutes change nothing. */
-export function followRadar(now: Moment, hours: Moment[], { minutely, minutelyBasis }: NextHour): void {
+export function followRadar(
+  now: Moment,
+  hours: Moment[],
+  { minutely, minutelyBasis }: NextHour,
+  report?: StationReport,
+): void {
   if (minutelyBasis.source !== 'radar') return;
   const minutes = minutely.flatMap(({ time, intensityMmHr: mmHr, chancePct, kind }) => {
     const timeMs = Date.parse(time);
@@ -52,6 +67,7 @@ export function followRadar(now: Moment, hours: Moment[], { minutely, minutelyBa
   const [present] = minutes;
   if (!present || present.timeMs > now.timeMs + MINUTE_MS) return;
   const isWet = present.mmHr >= WET_MM_HR;
+  if (!isWet && seesBelowTheBeam(report, now.timeMs)) return;
   const kind = present.kind ?? 'rain';
   const reported = conditionOf(now.condCode);
   now.values.precipMm = isWet ? present.mmHr : 0;

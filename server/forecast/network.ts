@@ -1,6 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import { kmBetween, KM_PER_DEGREE, type Coordinates } from '@/core/geo';
 import { MINUTE_MS } from '@/core/time';
+import { FeedError } from '@/server/feeds/feed-error';
 import type { Platform } from '@/server/platform/platform';
 import type { SiteReading, SiteSource } from './source';
 import { siteReadings } from './tables';
@@ -52,8 +53,15 @@ export function followNetwork<Reading extends SiteReading>(
     return bands;
   }
 
+  async function readNetwork() {
+    const arrived = (await source.read()).filter(hasHappened);
+    if (arrived.length > 0 && !arrived.some(isFresh))
+      throw new FeedError({ kind: 'invalid', message: 'Every reading is out of date' });
+    return arrived;
+  }
+
   jobs.every(name, everyMs, async () => {
-    const arrived = (await feedHealth.watch(source.credit.id, () => source.read())).filter(hasHappened);
+    const arrived = await feedHealth.watch(source.credit.id, readNetwork);
     // A site that one file leaves out keeps its last reading while that is fresh.
     const oldestFirst = [...(await stored()), ...arrived]
       .filter(isFresh)

@@ -1,6 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 import { MINUTE_MS } from '@/core/time';
+import { isDatabaseUnavailable } from '@/server/db/errors';
 import type { Places } from '@/server/places/places';
 import type { Platform } from '@/server/platform/platform';
 import type { Scoring } from '@/server/scoring/scoring';
@@ -126,7 +127,12 @@ export function createOutlooks(
       const key = `${generation} ${asker} ${cell.key}`;
       const outlook = underWay.get(key) ?? refresh(cell, asker).finally(() => underWay.delete(key));
       underWay.set(key, outlook);
-      return outlook;
+      return outlook.catch((error: unknown) => {
+        // While the database is away, what this process remembers is served with its age.
+        if (kept && isDatabaseUnavailable(error) && hasForecast(kept.outlook.answers, clock.now()))
+          return kept.outlook;
+        throw error;
+      });
     },
 
     async expire() {

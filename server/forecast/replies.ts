@@ -2,10 +2,13 @@ import { LRUCache } from 'lru-cache';
 import type { ForecastSnapshot } from '@/core/forecast/snapshot';
 import { floorTo, MINUTE_MS, type Clock } from '@/core/time';
 import { preparedBytes, prepareJson, type PreparedJson } from '@/server/http/prepared-json';
+import { Problem } from '@/server/http/problem';
 import type { Cell } from './cell';
 import type { Asker } from './outlooks';
 
 const MEMORY_BYTES = 48 * 2 ** 20;
+/** A few seconds' work. A longer queue would hold up warnings, which share the database's connections. */
+const MOST_UNDER_WAY = 500;
 
 /** Each cell's snapshot as bytes ready to send, kept for the minute in which it was composed. */
 export function createReplies(
@@ -39,6 +42,8 @@ export function createReplies(
       const key = keyOf(cell, asker);
       const kept = ready.get(key);
       if (kept?.minuteMs === thisMinute()) return kept.json;
+      if (underWay.size >= MOST_UNDER_WAY && !underWay.has(key))
+        throw new Problem(503, 'The server is busy. Try again shortly.');
       return underWay.get(key) ?? prepare(key, compose(cell, asker));
     },
 

@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@/core/time';
+import { MINUTE_MS, SECOND_MS } from '@/core/time';
 import type { Platform } from '@/server/platform/platform';
 import { createThreadPool } from '@/server/platform/threads';
 import { buildSeries } from './build-series';
@@ -6,12 +6,13 @@ import type { Catalog, SharedCatalog } from './catalog';
 import { frameIdOf, nameRun } from './frame';
 import type { IngestTask } from './grid-ingest.worker';
 import { nextWork, type RunProgress, type Work } from './ingest-plan';
-import type { ProductId } from './products';
+import { isRadar, type ProductId } from './products';
 import type { GridSource, OfferedRun } from './source';
 import { queryingThreads } from './thread-database';
 
 /** One bad step is skipped, but a feed that keeps failing is left until its next turn. */
 const MOST_FAILURES = 4;
+const RADAR_OVERDUE_MS = 15 * MINUTE_MS;
 
 function progressOf(product: ProductId, offer: OfferedRun, catalog: Catalog): RunProgress {
   const { runAt, edition = '', times } = offer;
@@ -20,6 +21,23 @@ function progressOf(product: ProductId, offer: OfferedRun, catalog: Catalog): Ru
   const open = new Set(times.filter((time) => !stored.has(time)));
   const lacksSeries = !catalog.series.some(({ runId }) => runId === run.runId);
   return { offer, run, stored, open, lacksSeries, failures: 0 };
+}
+
+/** Thinning must count stored frames that a listing omits, or it would fetch what retention then drops. */
+function unlistedRadar(product: ProductId, offers: OfferedRun[], catalog: Catalog): OfferedRun[] {
+  return catalog
+    .frames(product)
+    .filter((frame) => isRadar(frame) && frame.edition === (offers[0]?.edition ?? ''))
+    .filter((frame) => !offers.some(({ runAt }) => runAt === frame.runAt))
+    .map(({ runAt, edition }) => ({ runAt, edition, times: [runAt] }));
+}
+
+/** A feed that answers, but has stopped publishing, is failing too. */
+function checkFreshness(product: ProductId, runs: RunProgress[], now: number) {
+  const newest = runs.find(({ stored }) => stored.size > 0);
+  if (!newest || (isRadar({ product }) && now - newest.run.runAt > RADAR_OVERDUE_MS)) {
+    throw new Error('No recent run has been published');
+  }
 }
 
 /** Brings the store up to date with a source. It keeps no state of its own, so any pass resumes the last. */
@@ -61,7 +79,9 @@ export function createIngest(platform: Platform, catalog: SharedCatalog) {
     const { product } = source;
     const offers = await source.listRuns();
     const known = await catalog.current();
-    const runs = offers.map((offer) => progressOf(product, offer, known));
+    const runs = [...offers, ...unlistedRadar(product, offers, known)].map((offer) =>
+      progressOf(product, offer, known),
+    );
     const failures: unknown[] = [];
 
     while (!stopping.aborted && failures.length < MOST_FAILURES) {
@@ -79,6 +99,6 @@ export function createIngest(platform: Platform, catalog: SharedCatalog) {
     }
     if (stopping.aborted) return;
     if (failures.length > 0) throw failures[0];
-    if (!runs.some(({ stored }) => stored.size > 0)) throw new Error('No recent run has been published');
+    checkFreshness(product, runs.slice(0, offers.length), clock.now());
   };
 }

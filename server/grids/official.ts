@@ -15,7 +15,7 @@ export function officialGridSources(fetcher: Fetcher, clock: Clock): GridSources
     { name: 'radar', everyMs: 30 * SECOND_MS, sources: radars },
     { name: 'hrrr', everyMs: 3 * MINUTE_MS, sources: [HRRR, HRRR_QUARTER_HOURS].map(sourceOf) },
     { name: 'gfs', everyMs: 10 * MINUTE_MS, sources: [sourceOf(GFS)] },
-    { name: 'air', everyMs: 20 * MINUTE_MS, sources: [sourceOf(GEFS_AEROSOLS), aqmSource(fetcher, clock)] },
+    { name: 'air', everyMs: 10 * MINUTE_MS, sources: [sourceOf(GEFS_AEROSOLS), aqmSource(fetcher, clock)] },
   ];
 }
 

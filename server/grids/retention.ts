@@ -11,6 +11,15 @@ import { mapWindow, RADAR_STEP_MS, thinRadar } from './windows';
 const GRACE_MS = 10 * MINUTE_MS;
 const UNTHINNED_RADAR_MS = (MOTION_STEPS + 1) * RADAR_STEP_MS;
 
+/** A step of the run that took this one's place. The catalog lists steps in the order of their storing. */
+function nextNowcast({ product, runId, runAt, sequence }: StoredStep, catalog: Catalog) {
+  for (const other of catalog.steps.values()) {
+    const isLater = other.sequence > sequence && other.runAt >= runAt;
+    if (isLater && other.product === product && other.runId !== runId) return other;
+  }
+  return undefined;
+}
+
 function isWantedOnMap(step: StoredStep, catalog: Catalog, now: number): boolean {
   const { product, validAt } = step;
   const { from, to } = mapWindow(product, now);
@@ -21,8 +30,9 @@ function isWantedOnMap(step: StoredStep, catalog: Catalog, now: number): boolean
     const times = frames.map((frame) => frame.validAt).filter((time) => time <= to);
     return Math.max(...times) - validAt <= UNTHINNED_RADAR_MS || thinRadar(times).includes(validAt);
   }
-  const best = role === 'nowcast' ? frames[0] : frames.find((frame) => frame.validAt === validAt);
-  return !best || best.runId === step.runId || Math.abs(now - best.storedAt) < GRACE_MS;
+  const successor =
+    role === 'nowcast' ? nextNowcast(step, catalog) : frames.find((frame) => frame.validAt === validAt);
+  return !successor || successor.runId === step.runId || Math.abs(now - successor.storedAt) < GRACE_MS;
 }
 
 /** The names of the shelves that something may still read. */

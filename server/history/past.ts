@@ -3,6 +3,7 @@ import { between, type MetricId } from '@/core/forecast/metrics';
 import type { Basis, ForecastSnapshot } from '@/core/forecast/snapshot';
 import type { Coordinates } from '@/core/geo';
 import { roundTo } from '@/core/numbers';
+import { WET_MM_HR } from '@/core/precipitation/minutes';
 import { floorTo, HOUR_MS } from '@/core/time';
 import { feelsByFormula, measuredValue, reportedCode, STATION_METRICS } from '@/server/forecast/anchor';
 import { momentAt, reconcile, type Moment } from '@/server/forecast/moments';
@@ -72,8 +73,10 @@ export function summarisePast(past: PastMoment[], nowMs: number): ForecastSnapsh
 
   const recorded = lastDay.filter(({ values }) => values.precipMm !== null);
   const gauged = recorded.filter(({ measured }) => measured.includes('precipMm'));
-  // A gauge that missed an hour or two still beats a total that is partly guessed.
-  const counted = gauged.length >= recorded.length - 2 && gauged.length > 0 ? gauged : recorded;
+  // A gauge that missed a dry hour or two still beats a total that is partly guessed.
+  const missed = recorded.filter((moment) => !gauged.includes(moment));
+  const missedLittle = missed.length <= 2 && missed.every(({ values }) => values.precipMm! < WET_MM_HR);
+  const counted = missedLittle && gauged.length > 0 ? gauged : recorded;
   const totalMm = counted.reduce((sum, { values }) => sum + (values.precipMm ?? 0), 0);
   return {
     yesterdayTempC: tempC === null ? null : { value: roundTo(tempC, 1), basis: basisOf(around, 'tempC') },

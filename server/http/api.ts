@@ -8,22 +8,25 @@ import {
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
+import type { Registry } from 'prom-client';
 import { MINUTE_MS, SECOND_MS } from '@/core/time';
 import type { ServerSettings } from '@/server/platform/settings';
-import { answerWithProblem } from './problem';
+import { createProblemHandler } from './problem';
 
 export type Api = Awaited<ReturnType<typeof createApi>>;
 
 const LARGEST_BODY_BYTES = 64 * 1024;
 /** A map that plays radar asks for far more than any other screen. */
 const TILE_ALLOWANCE = 40;
+const HANG_UP_EVERY_MS = 100;
 
 /** The route option for tiles and other small parts of the map. */
 export const tileRateLimit = (settings: ServerSettings) => ({
   rateLimit: { max: settings.REQUESTS_PER_MINUTE * TILE_ALLOWANCE, timeWindow: MINUTE_MS },
 });
 
-export async function createApi(settings: ServerSettings, log: FastifyBaseLogger) {
+export async function createApi(settings: ServerSettings, log: FastifyBaseLogger, metrics: Registry) {
+  const answerWithProblem = createProblemHandler(metrics);
   const api = fastify({
     loggerInstance: log,
     // Addresses hold coordinates, so requests are not logged.
@@ -39,6 +42,12 @@ export async function createApi(settings: ServerSettings, log: FastifyBaseLogger
   api.setValidatorCompiler(validatorCompiler);
   api.setSerializerCompiler(serializerCompiler);
   api.setErrorHandler(answerWithProblem);
+  // A connection that is busy when closing begins would otherwise be kept alive after its answer.
+  api.addHook('preClose', async () => {
+    if (!api.server.listening) return;
+    const hangingUp = setInterval(() => api.server.closeIdleConnections(), HANG_UP_EVERY_MS).unref();
+    api.server.once('close', () => clearInterval(hangingUp));
+  });
   await api.register(rateLimit, {
     max: settings.REQUESTS_PER_MINUTE,
     timeWindow: MINUTE_MS,

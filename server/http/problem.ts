@@ -1,5 +1,6 @@
 import { STATUS_CODES } from 'node:http';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { Counter, type Registry } from 'prom-client';
 import { isDatabaseUnavailable } from '@/server/db/errors';
 
 const RETRY_AFTER_SECONDS = 5;
@@ -29,19 +30,26 @@ function asProblem(error: FastifyError | Problem): Problem | undefined {
   return undefined;
 }
 
-/** Answers any error as `application/problem+json`. */
-export function answerWithProblem(
-  error: FastifyError | Problem,
-  request: FastifyRequest,
-  reply: FastifyReply,
-) {
-  const known = asProblem(error);
-  if (!known) request.log.error({ err: error, route: request.routeOptions.url }, 'a request failed');
-  const { statusCode: status, message: detail } = known ?? new Problem(500, 'The server could not answer.');
-  if (status === 503) reply.header('retry-after', RETRY_AFTER_SECONDS);
-  return reply
-    .code(status)
-    .header('cache-control', 'no-store')
-    .type('application/problem+json')
-    .send(JSON.stringify({ title: STATUS_CODES[status], status, detail }));
+/** Answers any error as `application/problem+json`, and counts it. */
+export function createProblemHandler(metrics: Registry) {
+  const problems = new Counter({
+    name: 'petrel_problems_total',
+    help: 'Requests answered with an error',
+    labelNames: ['route', 'status'],
+    registers: [metrics],
+  });
+
+  return (error: FastifyError | Problem, request: FastifyRequest, reply: FastifyReply) => {
+    const route = request.routeOptions.url ?? 'unknown';
+    const known = asProblem(error);
+    if (!known) request.log.error({ err: error, route }, 'a request failed');
+    const { statusCode: status, message: detail } = known ?? new Problem(500, 'The server could not answer.');
+    problems.inc({ route, status });
+    if (status === 503) reply.header('retry-after', RETRY_AFTER_SECONDS);
+    return reply
+      .code(status)
+      .header('cache-control', 'no-store')
+      .type('application/problem+json')
+      .send(JSON.stringify({ title: STATUS_CODES[status], status, detail }));
+  };
 }

@@ -6,11 +6,13 @@ import {
   type CronItem,
   type Runner,
 } from 'graphile-worker';
-import { createPool, type Database } from '@/server/db/connection';
+import { Counter, type Registry } from 'prom-client';
+import type { Database } from '@/server/db/connection';
+import { isDatabaseUnavailable } from '@/server/db/errors';
 import type { Locks } from '@/server/db/locks';
 import { FeedError } from '@/server/feeds/feed-error';
 import type { Logger } from '@/server/platform/log';
-import { repeatAcrossProcesses } from './repeat';
+import { repeatAcrossProcesses, type RepeatedJob } from './repeat';
 
 /** Long work checks the signal between steps, so that shutdown is prompt. */
 export type Job = (stopping: AbortSignal) => Promise<unknown>;
@@ -32,30 +34,37 @@ export interface Jobs {
 
 interface JobsOptions {
   db: Database;
-  databaseUrl: string;
+  metrics: Registry;
   locks: Locks;
   log: Logger;
 }
 
 const WOKEN_AT_ONCE = 4;
 
-export async function createJobs({ db, databaseUrl, locks, log }: JobsOptions): Promise<Jobs> {
+export async function createJobs({ db, locks, log, metrics }: JobsOptions): Promise<Jobs> {
   const stopping = new AbortController();
   const tasks: Record<string, () => Promise<void>> = {};
   const cronItems: CronItem[] = [];
-  const loopStarters: (() => Promise<void>)[] = [];
-  const pgPool = createPool(databaseUrl, WOKEN_AT_ONCE, log);
+  const repeated: RepeatedJob[] = [];
+  const pgPool = db.$client;
   const logger = new QueueLogger(() => (_level, message) => log.debug(message));
-  let loops: Promise<void>[] = [];
+  const runs = new Counter({
+    name: 'petrel_job_runs_total',
+    help: 'Runs of each repeated job that this process began',
+    labelNames: ['name'],
+    registers: [metrics],
+  });
+  let repeating: Promise<void> | undefined;
   let runner: Runner | undefined;
 
   await locks.waitFor('migrate', () => runMigrations({ pgPool, logger }));
 
-  const logFailure = (name: string) => (err: unknown) => {
+  function onError(job: string, err: unknown) {
     // A feed's failure is already in its health record and the log.
-    if (!stopping.signal.aborted && !(err instanceof FeedError))
-      log.error({ err, job: name }, 'a job failed');
-  };
+    if (stopping.signal.aborted || err instanceof FeedError) return;
+    if (isDatabaseUnavailable(err)) log.warn({ job }, 'a job waits for the database');
+    else log.error({ err, job }, 'a job failed');
+  }
   const onWake = (name: string, job: Job) => {
     tasks[name] = async () => void (await job(stopping.signal));
   };
@@ -64,8 +73,11 @@ export async function createJobs({ db, databaseUrl, locks, log }: JobsOptions): 
     onWake,
     every(name, intervalMs, job) {
       onWake(name, (signal) => locks.waitFor(name, () => job(signal)));
-      const loop = { name, intervalMs, job, stopping: stopping.signal, onError: logFailure(name) };
-      loopStarters.push(() => repeatAcrossProcesses(db, locks, loop));
+      const counted: Job = (signal) => {
+        runs.inc({ name });
+        return job(signal);
+      };
+      repeated.push({ name, intervalMs, job: counted });
     },
     cron(name, pattern, job) {
       onWake(name, job);
@@ -78,7 +90,7 @@ export async function createJobs({ db, databaseUrl, locks, log }: JobsOptions): 
     async start() {
       const taskList = Object.entries(tasks).map(([name, task]) => [
         name,
-        () => task().catch(logFailure(name)),
+        () => task().catch((error: unknown) => onError(name, error)),
       ]);
       runner = await run({
         pgPool,
@@ -88,13 +100,12 @@ export async function createJobs({ db, databaseUrl, locks, log }: JobsOptions): 
         taskList: Object.fromEntries(taskList),
         parsedCronItems: parseCronItems(cronItems),
       });
-      loops = loopStarters.map((startLoop) => startLoop());
+      repeating = repeatAcrossProcesses(db, locks, { jobs: repeated, stopping: stopping.signal, onError });
     },
     async stop() {
       if (stopping.signal.aborted) return;
       stopping.abort();
-      await Promise.allSettled([runner?.stop(), ...loops]);
-      await pgPool.end();
+      await Promise.allSettled([runner?.stop(), repeating]);
     },
   };
 }

@@ -27,7 +27,7 @@ export type BodyOf<Task extends MapTask> = Task extends TileRequest ? Uint8Array
 /** A reply's body, or why there is none. An error would lose its class on the way out of the thread. */
 export type MapOutcome = BodyOf<MapTask> | 'run-gone' | 'database-unavailable';
 
-const BLOCK_CACHE_BYTES = 64 * 2 ** 20;
+const BLOCK_CACHE_BYTES = 40 * 2 ** 20;
 const VECTOR_PAINTERS = { arrows: drawArrows, isobars: drawIsobars };
 
 const db = openThreadDatabase(2);

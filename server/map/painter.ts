@@ -20,6 +20,8 @@ export function createPainter(platform: Platform): Paint {
     ...queryingThreads(platform.settings),
     maxThreads: clamp(availableParallelism() - 1, 1, 3),
     concurrentTasksPerWorker: 4,
+    // Pixels lie outside the heap, and are freed only as often as its young part fills.
+    resourceLimits: { maxYoungGenerationSizeMb: 8 },
     idleTimeout: 10 * MINUTE_MS,
   });
   platform.onStop(() => threads.destroy());

@@ -41,8 +41,8 @@ export interface Platform extends PlatformOptions {
 export async function createPlatform(options: PlatformOptions): Promise<Platform> {
   const settings = readSettings(serverSettings, options.environment);
   const log = createLog(settings.LOG_LEVEL, options.logTo);
-  const db = await connect(settings.DATABASE_URL, log);
-  const locks = createLocks(settings.DATABASE_URL, log);
+  const db = await connect(settings.DATABASE_URL, settings.DATABASE_CONNECTIONS, log);
+  const locks = createLocks(settings.DATABASE_URL);
   const migrate = (subject: string) => locks.waitFor('migrate', () => migrateSubject(db, subject));
   const releases: (() => unknown)[] = [locks.close, () => db.$client.end()];
   const releaseAll = async () => {
@@ -59,8 +59,9 @@ export async function createPlatform(options: PlatformOptions): Promise<Platform
 
   const signals = await createSignals(settings.DATABASE_URL, db, log);
   releases.unshift(signals.close);
-  const jobs = await createJobs({ db, locks, log, databaseUrl: settings.DATABASE_URL });
-  const api = await createApi(settings, log);
+  const metrics = new Registry();
+  const jobs = await createJobs({ db, locks, log, metrics });
+  const api = await createApi(settings, log, metrics);
 
   return {
     ...options,
@@ -72,12 +73,11 @@ export async function createPlatform(options: PlatformOptions): Promise<Platform
     jobs,
     api,
     feedHealth: createFeedHealth(db, options.clock, log),
-    metrics: new Registry(),
+    metrics,
     migrate,
     onStop: (release) => void releases.unshift(release),
     async stop() {
-      await api.close();
-      await jobs.stop();
+      await Promise.all([api.close(), jobs.stop()]);
       await releaseAll();
     },
   };

@@ -8,6 +8,7 @@ export const serverSettings = z.object({
   DATABASE_URL: z
     .string({ error: 'is required: the PostgreSQL address, such as postgres://petrel@localhost/petrel' })
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+  DATABASE_CONNECTIONS: z.coerce.number().int().min(4).default(8),
   PORT: z.coerce.number().int().min(0).max(65535).default(8080),
   HOST: z.string().default('127.0.0.1'),
   ROLE: z.enum(['all', 'api', 'worker']).default('all'),

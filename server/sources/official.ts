@@ -12,11 +12,11 @@ import { officialStormSource, stormFeedChecks } from '@/server/storms/official';
 import { officialTideSource, tideFeedChecks } from '@/server/tides/official';
 import type { Sources } from './sources';
 
-export function createOfficialSources(platform: Platform): Sources {
-  const fetcher = createSharedFetcher(
-    platform,
-    createFeedHttp(readSettings(feedSettings, platform.environment)),
-  );
+export function createOfficialSources(
+  platform: Platform,
+  http = createFeedHttp(readSettings(feedSettings, platform.environment)),
+): Sources {
+  const fetcher = createSharedFetcher(platform, http);
   const { clock } = platform;
   return {
     forecast: officialForecastSources(fetcher, clock),

@@ -1,11 +1,11 @@
 import type { FireChange } from '@/core/fires/status';
 import { describeFire, EVACUATION_ADVICE, fireTitle } from '@/core/fires/words';
 import { formatQuantity } from '@/core/format/quantity';
-import type { RegisteredPlace } from '@/core/push/registration';
+import { namePlaces, type RegisteredPlace } from '@/core/push/registration';
 import { describeReach } from '@/core/tracking/words';
 import type { Units } from '@/core/units/units';
 import { kmToBox, type ActiveFire } from '@/server/fires/active-fires';
-import { namePlaces, type Hazard } from './hazard';
+import type { Hazard } from './hazard';
 
 function wordReach(fire: ActiveFire, place: RegisteredPlace | undefined, units: Units): string {
   if (!place) return '';

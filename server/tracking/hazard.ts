@@ -24,14 +24,6 @@ export interface Hazard {
   } | null;
 }
 
-const MOST_NAMED = 2;
-
-/** "Home", "Home and Cabin", "Home and 3 more places" */
-export function namePlaces(places: RegisteredPlace[]): string {
-  const names = places.map(({ name }) => name);
-  return names.length > MOST_NAMED ? `${names[0]} and ${names.length - 1} more places` : names.join(' and ');
-}
-
 export const nearestFirst = (places: RegisteredPlace[], kmFrom: Hazard['kmFrom']): RegisteredPlace[] =>
   places.length < 2
     ? places

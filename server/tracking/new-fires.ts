@@ -1,12 +1,15 @@
+import { isLocated } from '@/core/fires/fire';
 import { fireTitle } from '@/core/fires/words';
 import { KM_PER_DEGREE, kmBetween, toRadians } from '@/core/geo';
+import { namePlaces } from '@/core/push/registration';
 import { DAY_MS } from '@/core/time';
 import type { ActiveFire } from '@/server/fires/active-fires';
+import type { FireRecord } from '@/server/fires/tables';
 import type { Area } from '@/server/geometry/area';
 import type { Device } from '@/server/push/directory';
 import type { Notice } from '@/server/push/notice';
 import { wordNearness } from './fire-hazard';
-import { namePlaces, nearestFirst } from './hazard';
+import { nearestFirst } from './hazard';
 import { messageAbout } from './review';
 
 const NEW_FOR_MS = DAY_MS;
@@ -17,6 +20,7 @@ const SMALL_NEAR_KM = 10;
 /** One fire can briefly have two ids. */
 const SAME_FIRE_KM = 1;
 const SAME_NAME_KM = 10;
+const SAME_FIRE_WITHIN_MS = 2 * DAY_MS;
 
 export interface NewFire extends Area {
   fire: ActiveFire;
@@ -28,15 +32,23 @@ export interface NewFire extends Area {
 const beganMs = ({ incident, firstSeenAt }: ActiveFire) =>
   Math.min(firstSeenAt, incident.discoveredAt ? Date.parse(incident.discoveredAt) : Infinity);
 
-const isSameFire = ({ incident: one }: ActiveFire, { incident: other }: ActiveFire) =>
-  kmBetween(one, other) <= (one.name === other.name ? SAME_NAME_KM : SAME_FIRE_KM);
+/** Its twin may have left the list by now, so all kept records are looked through. */
+function firstIdOf(fire: ActiveFire, kept: FireRecord[]): string {
+  const twins = kept.filter(
+    ({ incident, firstSeenAt }) =>
+      fire.firstSeenAt - firstSeenAt <= SAME_FIRE_WITHIN_MS &&
+      isLocated(incident) &&
+      kmBetween(incident, fire.incident) <=
+        (incident.name === fire.incident.name ? SAME_NAME_KM : SAME_FIRE_KM),
+  );
+  return (twins.sort((a, b) => a.firstSeenAt - b.firstSeenAt || a.id.localeCompare(b.id))[0] ?? fire).id;
+}
 
 /** The wildfires discovered in the last day, each with the area that should hear of it. */
-export function newFiresAmong(fires: ActiveFire[], nowMs: number): NewFire[] {
+export function newFiresAmong(fires: ActiveFire[], kept: FireRecord[], nowMs: number): NewFire[] {
   const recent = fires
     .filter(({ incident }) => incident.kind === 'wildfire' && incident.containedPct !== 100)
-    .filter((fire) => nowMs - beganMs(fire) < NEW_FOR_MS)
-    .sort((a, b) => a.firstSeenAt - b.firstSeenAt || a.id.localeCompare(b.id));
+    .filter((fire) => nowMs - beganMs(fire) < NEW_FOR_MS);
 
   return recent.map((fire) => {
     const withinKm = (fire.incident.acres ?? 0) < SMALL_ACRES ? SMALL_NEAR_KM : NEAR_KM;
@@ -45,7 +57,7 @@ export function newFiresAmong(fires: ActiveFire[], nowMs: number): NewFire[] {
     const lonMargin = latMargin / Math.cos(toRadians(Math.abs(north) + latMargin));
     return {
       fire,
-      firstId: (recent.find((other) => isSameFire(fire, other)) ?? fire).id,
+      firstId: firstIdOf(fire, kept),
       expiresAt: beganMs(fire) + NEW_FOR_MS,
       boxes: [[west - lonMargin, south - latMargin, east + lonMargin, north + latMargin]],
       contains: (place) => fire.reachFrom(place).distanceKm <= withinKm,

@@ -1,12 +1,12 @@
 import { formatQuantity } from '@/core/format/quantity';
-import type { RegisteredPlace } from '@/core/push/registration';
+import { namePlaces, type RegisteredPlace } from '@/core/push/registration';
 import { describeRank, stormTitle, type Rank } from '@/core/storms/strength';
 import { closestApproach } from '@/core/storms/track';
 import { formatTrackTime } from '@/core/storms/words';
 import type { Device } from '@/server/push/directory';
 import { minutesEastIn, zoneLetters } from '@/server/push/phone-zone';
 import type { StormRecord } from '@/server/storms/tables';
-import { namePlaces, type Hazard } from './hazard';
+import type { Hazard } from './hazard';
 
 const inSentence = (rank: Rank) => (rank.category ? describeRank(rank) : describeRank(rank).toLowerCase());
 

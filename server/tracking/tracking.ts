@@ -18,6 +18,9 @@ export const TRACKING_JOB = 'tracking';
 /** A check follows each change at once; this one makes up for a worker that died in the middle. */
 const SWEEP_EVERY_MS = 5 * MINUTE_MS;
 
+/** Held for one batch at a time, so that a phone's review never waits for a whole sweep. */
+const CROSSINGS_LOCK = 'tracking-crossings';
+
 const amongDevices = (ids: string[]) => sql`${trackingCrossings.deviceId} = any(${sql.param(ids)})`;
 
 export async function createTracking(
@@ -27,19 +30,19 @@ export async function createTracking(
   const { clock, db, jobs, locks } = platform;
   await platform.migrate('tracking');
 
-  async function beginPass(): Promise<Pass & { newFires: NewFire[] }> {
+  async function beginPass(): Promise<Pass> {
     const [activeStorms, activeFires] = await Promise.all([storms.active(), fires.active()]);
     const hazards = [...activeStorms.map(stormHazard), ...activeFires.map(fireHazard)];
     return {
       hazards: new Map(hazards.map((hazard) => [hazard.id, hazard])),
       nowMs: clock.now(),
       ticket: randomBytes(6).toString('base64url'),
-      newFires: newFiresAmong(activeFires, clock.now()),
     };
   }
 
   /** Crossings are stored before they are told, so a crash between the two is made good by the next pass. */
-  async function checkTracked(devices: Device[], pass: Pass) {
+  async function checkTracked(devices: Device[]) {
+    const pass = await beginPass();
     const rows = await db
       .select()
       .from(trackingCrossings)
@@ -68,24 +71,28 @@ export async function createTracking(
   const announce = (devices: Device[], newFires: NewFire[]) =>
     push.notify(devices.flatMap((device) => newFireNotices(device, newFires)));
 
+  const findNewFires = async () => newFiresAmong(await fires.active(), await fires.kept(), clock.now());
+
   jobs.every(TRACKING_JOB, SWEEP_EVERY_MS, async (stopping) => {
-    const pass = await beginPass();
-    for await (const devices of push.devicesIn(pass.newFires)) await announce(devices, pass.newFires);
-    if (pass.hazards.size === 0) return;
-    for await (const devices of push.devicesUsing('trackedItems')) {
-      if (stopping.aborted) return;
-      await checkTracked(devices, pass);
+    const newFires = await findNewFires();
+    for await (const devices of push.devicesIn(newFires)) await announce(devices, newFires);
+
+    const batches = push.devicesUsing('trackedItems');
+    // A batch is read under the lock too, or an older registration could undo a review's crossings.
+    async function checkNextBatch() {
+      const { done, value } = await batches.next();
+      if (!done) await checkTracked(value);
+      return !done;
     }
+    let more = true;
+    while (more && !stopping.aborted) more = await locks.waitFor(CROSSINGS_LOCK, checkNextBatch);
   });
   for (const feed of [storms, fires]) feed.onChange(() => jobs.runNow(TRACKING_JOB));
 
-  push.onReview((devices) =>
-    locks.waitFor(TRACKING_JOB, async () => {
-      const pass = await beginPass();
-      await announce(devices, pass.newFires);
-      await checkTracked(devices, pass);
-    }),
-  );
+  push.onReview(async (devices) => {
+    await announce(devices, await findNewFires());
+    await locks.waitFor(CROSSINGS_LOCK, () => checkTracked(devices));
+  });
 
   jobs.cron('tracking-forget', '23 * * * *', () =>
     db

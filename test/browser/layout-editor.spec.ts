@@ -50,12 +50,15 @@ test('acceptance 4: offline, 20 °C becomes 68° on the header, card, chart, tab
   await context.setOffline(true);
   await button(page, 'Edit').click();
   await choose(page, '°F');
+  await choose(page, 'inHg');
   await expect(page.getByTestId('preview').getByTestId('hour').first()).toContainText('68°');
   await button(page, 'Save').click();
 
   await expect(conditions(page)).toHaveAccessibleName(/^Now 68 degrees/);
   await expect(page.getByTestId('hour').nth(1)).toContainText('68°');
   await expect(page.getByTestId('hour').nth(1)).toHaveAccessibleName(/Temperature 68 degrees/);
+  await expect(page.getByTestId('card-pressure')).toContainText(/\d\d\.\d\d inHg/);
+  await expect(page.getByTestId('card-pressure')).toHaveAccessibleName(/\d\d\.\d\d inches of mercury/);
   await conditions(page).click();
   await page.getByRole('slider', { name: 'Temperature chart' }).press('ArrowRight');
   await expect(page.getByTestId('chart-reading')).toContainText('68°');

@@ -1,6 +1,6 @@
 import { OFFICIAL_DATA_SET } from '@/core/data-set';
 import { replayForecasts } from '@/test/forecast/replay';
-import { createThrowawayDatabase } from '@/test/support/database';
+import { createWeatherlessDatabase } from '@/test/support/database';
 import { startFeedMirror } from '@/test/support/feed-mirror';
 import { hasRecordings } from '@/test/support/recordings';
 import { startServerProcess } from '@/test/support/server-process';
@@ -11,7 +11,7 @@ const test = onSampleWeather.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads this pattern
   async server({}, provide) {
     const [database, mirror] = await Promise.all([
-      createThrowawayDatabase(),
+      createWeatherlessDatabase(),
       startFeedMirror(replayForecasts()),
     ]);
     const server = await startServerProcess('production', {

@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import { snapshotSchema } from '@/core/forecast/snapshot';
-import { createThrowawayDatabase } from '@/test/support/database';
+import { createWeatherlessDatabase } from '@/test/support/database';
 import { startFeedMirror } from '@/test/support/feed-mirror';
 import { hasRecordings, readRecording } from '@/test/support/recordings';
 import { startSampleServer } from '@/test/support/sample-server';
@@ -62,7 +62,7 @@ describe.skipIf(!hasRecordings)('the production server, on recorded replies', ()
   let database, mirror, server;
   beforeAll(async () => {
     [database, mirror] = await Promise.all([
-      createThrowawayDatabase(),
+      createWeatherlessDatabase(),
       startFeedMirror(replayForecasts(startedAt)),
     ]);
     server = await startServerProcess('production', { DATABASE_URL: database.url, FEED_MIRROR: mirror.url });

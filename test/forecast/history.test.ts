@@ -38,7 +38,7 @@ describe('the station that anchors a place', () => {
     ['plainly broken', () => ({ values: { tempC: -40 } })],
     ['without a thermometer', () => ({ values: { windKph: 5 } })],
   ])('is not one that is %s', async (_, details) => {
-    await receive(report(details()));
+    await receive(report(details()), report({ id: 'ELSEWHERE', lat: DENVER.lat + 5 }));
     expect(await current()).toMatchObject({ tempC: 10, basis: 'modelled', station: null });
   });
 

@@ -210,6 +210,22 @@ describe('ingesting radar', () => {
     await ingestAt(at(12, 53));
     expect(fetched).toEqual([]);
   });
+
+  it('does not replace a stored frame that has left the listing', async () => {
+    publishRadar(at(11), at(12));
+    await ingestAt(at(12));
+    published.shift();
+    await ingestAt(at(12, 1));
+    expect(fetched).toEqual([]);
+  });
+
+  it('reports a radar whose newest frame is overdue', async () => {
+    publishRadar(at(12), at(12));
+    await ingestAt(at(12, 30));
+    expect(await platform.feedHealth.list()).toContainEqual(
+      expect.objectContaining({ feed: 'radar-conus', lastErrorAt: clock.now() }),
+    );
+  });
 });
 
 describe('publishing a nowcast', () => {
@@ -228,5 +244,14 @@ describe('publishing a nowcast', () => {
     const frames = await grids.frames('nowcast-conus');
     expect(frames.map(({ validAt }) => validAt)).toEqual([at(12, 12), at(12, 22)]);
     expect(unpackPlane(await grids.readPlane(frames[0], 'precipMmHr'), geometry)[4]).toBe(8);
+  });
+
+  it('drops each run ten minutes after the next, however often they come', async () => {
+    for (const runAt of countFrom(at(12), at(12, 30), 2 * MINUTE_MS)) {
+      clock.set(runAt);
+      const frame = packFrame(runAt + 2 * HOUR_MS, geometry, { precipMmHr: new Uint8Array(9) });
+      await grids.publish({ product: 'nowcast-conus', runAt, edition: '' }, [frame]);
+    }
+    expect(await listShelves(platform.db)).toHaveLength(6);
   });
 });

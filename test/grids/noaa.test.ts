@@ -225,7 +225,7 @@ describe("fetching a model's step", () => {
     await expect(fetching({ ...others, 'GUST:surface': gust.subarray(0, 500) })).rejects.toThrow('cut short');
   });
 
-  it("picks an hour out of AQM's files, with or without bias correction", async () => {
+  it("picks an hour out of AQM's files, bias-corrected or not, once both are out", async () => {
     const hours = (first: number) => () => ({
       ...[0, 1, 2].map((leadHours) =>
         writeGrib({ geometry: coarseGlobe, values: paint(coarseGlobe, first + leadHours), leadHours }),
@@ -237,6 +237,7 @@ describe("fetching a model's step", () => {
       validAt,
     );
     expect([step?.fields?.pm25?.[0], step?.fields?.ozonePpb?.[0]]).toEqual([12, 52]);
+    expect((await stepFrom([modelFiles('aqm-pm25', hours(10))], 'aqm', validAt)).step).toBeNull();
   });
 
   it("takes GEFS-Aerosols' total of fine particles, and not its dust", async () => {
@@ -276,7 +277,7 @@ describe('MRMS', () => {
     ]);
   });
 
-  it("lists recent frames across midnight, from the bucket or from the agency's page", async () => {
+  it("lists recent frames across midnight, from the agency's page if the bucket fails or stalls", async () => {
     const midnight = Date.parse('2027-01-08T00:00Z');
     const times = [2, 0, -2].map((minute) => midnight + minute * MINUTE_MS);
     const page = ['20270107-120000', '20270107-235800', '20270108-000000', '20270108-000200']
@@ -284,12 +285,31 @@ describe('MRMS', () => {
       .join('');
     const server: Replay = ({ url }) =>
       url.href === 'https://mrms.ncep.noaa.gov/2D/PrecipRate/' ? { body: page } : { status: 500 };
-    for (const replay of [radarBucket(() => [...times, RUN_AT].map(frameAt)), server]) {
-      const runs = await withMirror([replay], ({ fetcher }) =>
+    const stalled = radarBucket(() => [frameAt(RUN_AT)]);
+    for (const replays of [
+      [radarBucket(() => [...times, RUN_AT].map(frameAt))],
+      [server],
+      [stalled, server],
+    ]) {
+      const runs = await withMirror(replays, ({ fetcher }) =>
         officialGridSources(fetcher, stoppedClock(midnight + 5 * MINUTE_MS))[0].sources[0].listRuns(),
       );
       expect(runs.map(({ runAt }) => runAt)).toEqual(times);
     }
+  });
+
+  it("waits a few minutes for a frame's late flags, but not for ever", async () => {
+    const time = RUN_AT + 2 * MINUTE_MS;
+    const now = stoppedClock(time + 3 * MINUTE_MS);
+    const frames = [frameAt(RUN_AT), { ...frameAt(time), flag: undefined }];
+    await withMirror([radarBucket(() => frames)], async ({ fetcher }) => {
+      const [radar] = officialGridSources(fetcher, now)[0].sources;
+      const fetchAt = (runAt: number) => radar.fetchStep({ runAt, times: [runAt] }, runAt);
+      await fetchAt(RUN_AT);
+      expect(await fetchAt(time)).toBeNull();
+      now.advance(3 * MINUTE_MS);
+      expect(await fetchAt(time)).toMatchObject({ format: 'radar' });
+    });
   });
 
   it('has a line in check-feeds, like every other product', async () => {

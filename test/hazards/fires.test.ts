@@ -103,6 +103,17 @@ describe('the fire list', () => {
     });
   });
 
+  it('does not take a list that is suddenly empty for a quiet season', async () => {
+    incidents(...Array.from({ length: 30 }, (_, index) => incidentFeature(`f${index}`, HOME)));
+    await server.poll('fires');
+    const before = await server.get('/v1/fires');
+    incidents();
+    await server.poll('fires');
+    server.clock.advance(HOUR_MS);
+    await server.poll('fires');
+    expect(await server.get('/v1/fires')).toEqual(before);
+  });
+
   it('keeps the last state of a fire that is no longer listed', async () => {
     incidents(incidentFeature('a', HOME));
     await server.poll('fires');

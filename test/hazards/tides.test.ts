@@ -112,6 +112,7 @@ describe('a tide table', () => {
     predictionsReply = NO_PREDICTIONS;
     clock.advance(8 * DAY_MS);
     expect(await get('TEC9999?date=2026-10-24')).toEqual(week);
+    expect(turnsOf(await get('TEC9999?date=2026-11-01'))).toHaveLength(14);
     expect(await platform.feedHealth.list()).toContainEqual(
       expect.objectContaining({
         feed: 'coops',

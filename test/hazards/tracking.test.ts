@@ -173,12 +173,15 @@ describe('a new wildfire', () => {
       ...fields,
     });
 
-  it('is announced once, for free, even under a second id', async () => {
+  it('is announced once, for free, even when a second id outlives the first', async () => {
     await server.register({ entitlement: FREE_ENTITLEMENT });
     expect(await listFires(newFire('n', 18))).toMatchObject([
       { title: 'New wildfire near Home: Dry Gulch Fire', path: '/fire/n' },
     ]);
     expect(await listFires(newFire('n', 18), newFire('double', 19))).toEqual([]);
+    await listFires(newFire('double', 19));
+    server.clock.advance(HOUR_MS);
+    expect(await listFires(newFire('double', 19))).toEqual([]);
   });
 
   it('must be closer while it is small or unsized', async () => {

@@ -7,7 +7,7 @@ import { MINUTE_MS, toIso } from '@/core/time';
 import { createLocator } from '@/server/grids/geometry';
 import { LADDERS } from '@/server/grids/variables';
 import { decodeNoaaStep } from '@/server/sources/noaa-grids/decode';
-import { createThrowawayDatabase } from '@/test/support/database';
+import { createWeatherlessDatabase } from '@/test/support/database';
 import { startFeedMirror } from '@/test/support/feed-mirror';
 import { recordedRadar } from '@/test/support/recorded-grids';
 import { hasRecordings, readRecording } from '@/test/support/recordings';
@@ -56,7 +56,10 @@ describe.skipIf(!hasRecordings)('the production server on the recorded radar run
   beforeAll(() => void (starts = observedStarts()));
 
   beforeAll(async () => {
-    const [mirror, database] = await Promise.all([startFeedMirror(radar.replay), createThrowawayDatabase()]);
+    const [mirror, database] = await Promise.all([
+      startFeedMirror(radar.replay),
+      createWeatherlessDatabase(),
+    ]);
     cleanUp.push(mirror.close, database.drop);
     const server = await startServerProcess('production', {
       DATABASE_URL: database.url,

@@ -1,3 +1,4 @@
+import { Registry } from 'prom-client';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import * as z from 'zod';
 import { readJson } from '@/server/feeds/fetcher';
@@ -92,9 +93,8 @@ describe('the shared fetcher', () => {
 
   it('gives up on a feed that hangs', async () => {
     answer = () => ({ fault: 'hang' });
-    expect((await failureOf(mirrorFetcher(platforms[0], mirror.url, 50).get(request, read))).kind).toBe(
-      'timeout',
-    );
+    const hasty = mirrorFetcher({ ...platforms[0], metrics: new Registry() }, mirror.url, 50);
+    expect((await failureOf(hasty.get(request, read))).kind).toBe('timeout');
   });
 
   it('waits twice as long after each failure', async () => {

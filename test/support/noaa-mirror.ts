@@ -19,7 +19,7 @@ export function radarBucket(frames: () => RadarFrame[], folder = 'CONUS'): Repla
   return ({ url }) => {
     if (url.host !== 'noaa-mrms-pds.s3.amazonaws.com') return undefined;
     const prefix = url.searchParams.get('prefix');
-    if (prefix?.startsWith(folder)) {
+    if (prefix) {
       const contents = frames()
         .map(({ time }) => keyOf('PrecipRate', time))
         .filter((key) => key.startsWith(prefix) && key > (url.searchParams.get('start-after') ?? ''))

@@ -1,11 +1,10 @@
-import { loadEnvironment } from '@/server/platform/settings';
 import { createThrowawayDatabase } from './database';
 import { bundleServerPrograms, startServerProcess } from './server-process';
 
 /** Once a run: bundles the servers, and fills one database for the tests to copy. */
 export default async function prepareTemplate() {
   await bundleServerPrograms();
-  const template = await createThrowawayDatabase(loadEnvironment().TEMPLATE_DATABASE);
+  const template = await createThrowawayDatabase();
   const server = await startServerProcess('sample', { DATABASE_URL: template.url, ROLE: 'api' });
   await server.stop('SIGTERM');
   process.env.TEMPLATE_DATABASE = template.name;

@@ -12,8 +12,12 @@ const programs = { sample: 'sample-process.js', production: 'main.js' };
 export const bundleServerPrograms = () =>
   bundleServer(['server/main.ts', 'test/support/sample-process.ts', 'dev/**/*.worker.ts'], BUNDLES);
 
-/** Starts a bundled server in a process of its own, and waits until it listens. */
-export async function startServerProcess(program: keyof typeof programs, environment: Environment) {
+/** Starts a bundled server in a process of its own, and waits until it listens. Unless `quiet`, its errors are shown. */
+export async function startServerProcess(
+  program: keyof typeof programs,
+  environment: Environment,
+  { quiet = false } = {},
+) {
   if (program === 'production' && !environment.FEED_MIRROR)
     throw new Error('Tests reach no agency: set FEED_MIRROR.');
   const child = spawn(process.execPath, [programs[program]], {
@@ -33,7 +37,7 @@ export async function startServerProcess(program: keyof typeof programs, environ
   const address = await new Promise<string>((resolve, reject) => {
     createInterface(child.stdout).on('line', (line) => {
       log.push(line);
-      if (line.includes(PINO_ERROR_LEVEL)) console.error(line);
+      if (!quiet && line.includes(PINO_ERROR_LEVEL)) console.error(line);
       const listening = /listening at (http:[^"]+)/.exec(line)?.[1];
       if (listening) resolve(listening);
     });

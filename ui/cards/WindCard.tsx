@@ -19,7 +19,8 @@ const BETWEEN_LETTERS = EVERY_SIX_DEGREES.filter((angle) => (angle + 6) % 90 > 1
 function Compass({ outlook: { current } }: { outlook: Outlook }) {
   const { palette } = useTheme();
   const { windKph, windDeg } = current ?? {};
-  const isBlowing = windKph != null && windDeg != null && windKph >= CALM_KPH;
+  const isCalm = windKph != null && windKph < CALM_KPH;
+  const isBlowing = windKph != null && windDeg != null && !isCalm;
   return (
     <Svg {...DIAL}>
       <Path
@@ -44,15 +45,14 @@ function Compass({ outlook: { current } }: { outlook: Outlook }) {
         );
       })}
       <Circle r={38} fill={isBlowing ? colorAt(SCALES.wind, windKph) : palette.faint} opacity={0.2} />
-      {isBlowing ? (
+      {isBlowing && (
         <G transform={`rotate(${windDeg})`} stroke={palette.heading} strokeWidth={2.5} strokeLinejoin="round">
           <Path d="M0-26V22" />
           <Path d="M0 33 6.5 18 0 21.5-6.5 18Z" fill={palette.heading} strokeWidth={2} />
           <Circle cy={-29} r={4} fill={palette.card} />
         </G>
-      ) : (
-        <Circle r={6} fill="none" stroke={palette.outline} strokeWidth={2} />
       )}
+      {isCalm && <Circle r={6} fill="none" stroke={palette.outline} strokeWidth={2} />}
     </Svg>
   );
 }

@@ -14,7 +14,7 @@ const RANGE_HOURS = 21 * 24;
 
 type Station = Pick<ListedStation, 'id' | 'noaa'>;
 
-function predictionsUrl(station: Station, { fromMs }: Span, interval: 'hilo' | '6'): string {
+function predictionsUrl(station: Station, fromMs: number, interval: 'hilo' | '6'): string {
   const query = new URLSearchParams({
     product: 'predictions',
     station: station.id,
@@ -37,11 +37,12 @@ async function predictWith(
   read: (url: string) => Promise<TidePoint[] | null>,
   station: Station,
   span: Span,
+  askedFromMs = span.fromMs,
 ): Promise<Predicted | null> {
   const [turns, curve] = await Promise.all([
-    read(predictionsUrl(station, span, 'hilo')),
+    read(predictionsUrl(station, askedFromMs, 'hilo')),
     // Without it the curve is estimated, which is better than losing NOAA's highs and lows.
-    station.noaa === 'curve' ? read(predictionsUrl(station, span, '6')).catch(() => null) : null,
+    station.noaa === 'curve' ? read(predictionsUrl(station, askedFromMs, '6')).catch(() => null) : null,
   ]);
   if (!spans(turns, span)) return null;
   return {
@@ -55,6 +56,7 @@ async function predictWith(
 export function createCoopsProvider(fetcher: Fetcher) {
   const ask = (url: string) =>
     fetcher.get({ agency: COOPS, url, purpose: 'person', freshForMs: BLOCK_MS }, readPredictions);
+  const peek = (url: string) => fetcher.peek(url, readPredictions);
   const stationsUrl = `${ORIGIN}/mdapi/prod/webapi/stations.json?type=tidepredictions`;
 
   return {
@@ -67,6 +69,7 @@ export function createCoopsProvider(fetcher: Fetcher) {
         throw new FeedError({ kind: 'invalid', message: 'The predictions miss the days asked for' });
       return predicted;
     },
-    recall: (station, span) => predictWith((url) => fetcher.peek(url, readPredictions), station, span),
+    recall: async (station, span) =>
+      (await predictWith(peek, station, span)) ?? predictWith(peek, station, span, span.fromMs - BLOCK_MS),
   } satisfies TideProvider;
 }

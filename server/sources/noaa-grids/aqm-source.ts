@@ -13,6 +13,8 @@ const SCHEDULE: Schedule = {
   lookBackMs: 42 * HOUR_MS,
 };
 const HOURS = 72;
+/** Once a run is this old, its particles no longer wait for its ozone. */
+const OZONE_AWAITED_FOR_MS = 8 * HOUR_MS;
 
 /** The bias-corrected file is preferred wherever it can be had. */
 function copiesOf(runAt: number, pollutant: string) {
@@ -56,6 +58,7 @@ export function aqmSource(fetcher: Fetcher, clock: Clock): GridSource {
       const pm25 = await fetchHour(runAt, 'pm25', validAt);
       if (!pm25) return null;
       const ozonePpb = await fetchHour(runAt, 'o3', validAt);
+      if (!ozonePpb && clock.now() - runAt < OZONE_AWAITED_FOR_MS) return null;
       return { format: 'model', messages: { pm25, ...(ozonePpb && { ozonePpb }) } };
     },
   };

@@ -1,6 +1,6 @@
-import { DAY_MS, floorTo, HOUR_MS, toIso, type Clock } from '@/core/time';
+import { DAY_MS, floorTo, HOUR_MS, MINUTE_MS, toIso, type Clock } from '@/core/time';
 import { readOrFail } from '@/server/feeds/feed-error';
-import type { Fetcher } from '@/server/feeds/fetcher';
+import type { FeedRequest, Fetcher } from '@/server/feeds/fetcher';
 import type { RadarRegion } from '@/server/grids/products';
 import type { GridSource } from '@/server/grids/source';
 import { bucket, fileAt, fromAnyCopy, MRMS_SERVER } from './hosts';
@@ -8,6 +8,9 @@ import { countFrom, dayStamp } from './stamps';
 
 const MRMS_BUCKET = bucket('noaa-mrms-pds');
 const LOOK_BACK_MS = 2.5 * HOUR_MS;
+const BUCKET_LATE_MS = 8 * MINUTE_MS;
+/** Without its flags a frame shows snow as rain, so it waits a little for them. */
+const FLAG_AWAITED_FOR_MS = 6 * MINUTE_MS;
 
 /** Each region's folder in the bucket, and on the agency's server. */
 const FOLDERS: Record<RadarRegion, { inBucket: string; onServer: string }> = {
@@ -37,16 +40,28 @@ export function radarSource(region: RadarRegion, fetcher: Fetcher, clock: Clock)
   const { inBucket, onServer } = FOLDERS[region];
   const bucketFolder = (mosaic: Mosaic, time: number) => `${inBucket}${mosaic}_00.00/${dayStamp(time)}/`;
 
-  function listDay(day: number, since: number) {
-    const prefix = bucketFolder('PrecipRate', day);
-    const query = new URLSearchParams({
-      'list-type': '2',
-      prefix,
-      'start-after': prefix + fileName('PrecipRate', since),
+  let lastFrameHadFlag = false;
+
+  const list = async (request: FeedRequest) =>
+    readOrFail(await fetcher.download(request), (body) => parseListing(body.toString()));
+
+  async function listBucket(since: number, now: number) {
+    const listings = countFrom(floorTo(since, DAY_MS), floorTo(now, DAY_MS), DAY_MS).map((day) => {
+      const prefix = bucketFolder('PrecipRate', day);
+      const query = { 'list-type': '2', prefix, 'start-after': prefix + fileName('PrecipRate', since) };
+      return list(fileAt(MRMS_BUCKET, `?${new URLSearchParams(query)}`));
     });
-    const copies = [fileAt(MRMS_BUCKET, `?${query}`), fileAt(MRMS_SERVER, `${onServer}PrecipRate/`)];
-    return fromAnyCopy(copies, async (copy) =>
-      readOrFail(await fetcher.download(copy), (body) => parseListing(body.toString())),
+    return (await Promise.all(listings)).flat();
+  }
+
+  /** The agency's server is asked too when the bucket fails or falls behind. */
+  async function listTimes(since: number, now: number) {
+    const fromBucket = listBucket(since, now);
+    const times = await fromBucket.catch(() => []);
+    if (times.some((time) => now - time <= BUCKET_LATE_MS)) return times;
+    return list(fileAt(MRMS_SERVER, `${onServer}PrecipRate/`)).then(
+      (more) => [...times, ...more],
+      () => fromBucket,
     );
   }
 
@@ -64,9 +79,7 @@ export function radarSource(region: RadarRegion, fetcher: Fetcher, clock: Clock)
     async listRuns() {
       const now = clock.now();
       const since = now - LOOK_BACK_MS;
-      const days = countFrom(floorTo(since, DAY_MS), floorTo(now, DAY_MS), DAY_MS);
-      const listings = await Promise.all(days.map((day) => listDay(day, since)));
-      const times = new Set(listings.flatMap((listing) => listing ?? []).filter((time) => time >= since));
+      const times = new Set((await listTimes(since, now)).filter((time) => time >= since));
       return [...times].sort((a, b) => b - a).map((time) => ({ runAt: time, times: [time] }));
     },
     async fetchStep(_run, validAt) {
@@ -74,7 +87,9 @@ export function radarSource(region: RadarRegion, fetcher: Fetcher, clock: Clock)
         download('PrecipRate', validAt),
         download('PrecipFlag', validAt),
       ]);
-      return rate && { format: 'radar', messages: { rate, ...(flag && { flag }) } };
+      if (!rate || (!flag && lastFrameHadFlag && clock.now() - validAt < FLAG_AWAITED_FOR_MS)) return null;
+      lastFrameHadFlag = flag !== null;
+      return { format: 'radar', messages: { rate, ...(flag && { flag }) } };
     },
   };
 }

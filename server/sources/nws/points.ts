@@ -31,7 +31,8 @@ export async function lookUpPoint(
 ): Promise<NwsPoint | null> {
   if (!mayBeInNwsArea(point)) return null;
   try {
-    return await fetcher.get({ ...nwsRequest(pointUrl(point), purpose), freshForMs: DAY_MS }, readPoint);
+    const request = { ...nwsRequest(pointUrl(point), purpose), freshForMs: DAY_MS, missingForMs: DAY_MS };
+    return await fetcher.get(request, readPoint);
   } catch (error) {
     if (hasStatus(error, 404)) return null;
     // Cells and zones are seldom redrawn, so an old answer serves while the look-up is down.

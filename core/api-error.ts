@@ -10,3 +10,5 @@ export class ApiError extends Error {
     this.name = 'ApiError';
   }
 }
+
+export const isNotFound = (error: unknown): boolean => error instanceof ApiError && error.status === 404;

@@ -5,7 +5,7 @@ import { stormSummarySchema } from './storms/storm';
 
 export const LONGEST_SEARCH = 100;
 
-export const foundPlaceSchema = coordinatesSchema.extend({
+const foundPlaceSchema = coordinatesSchema.extend({
   name: z.string(),
   /** The state or province. */
   region: z.string().nullable(),

@@ -5,25 +5,25 @@ import type { Services } from '@/services/services';
 import type { App } from '@/state/app';
 import { refreshInBackground } from '@/state/background-refresh';
 import { applyLivePush } from '@/state/live-driver';
-import { currentWidgetPayload } from '@/state/widgets';
+import { currentWidgetContent } from '@/state/widgets';
 
-const REFRESH_TASK = 'petrel-refresh';
+const BACKGROUND_JOB = 'petrel-refresh';
 const PUSH_TASK = 'petrel-silent-push';
 const REFRESH_EVERY_MINUTES = 30;
 
 /** Called while the entry module loads, as the system requires of tasks. */
 export function defineBackgroundTasks(openApp: () => Promise<App>, { widgets }: Services): void {
-  defineTask(REFRESH_TASK, async () =>
+  defineTask(BACKGROUND_JOB, async () =>
     (await refreshInBackground(await openApp())) ? BackgroundTaskResult.Success : BackgroundTaskResult.Failed,
   );
   defineTask<NotificationTaskPayload>(PUSH_TASK, async ({ data: push }) => {
     if ('data' in push) await applyLivePush(await openApp(), push.data);
   });
-  widgets.serve(async () => currentWidgetPayload(await openApp()));
+  widgets.serve(async () => currentWidgetContent(await openApp()));
 
   // Either is refused where the user has turned background activity off.
   void Promise.allSettled([
-    registerTaskAsync(REFRESH_TASK, { minimumInterval: REFRESH_EVERY_MINUTES }),
+    registerTaskAsync(BACKGROUND_JOB, { minimumInterval: REFRESH_EVERY_MINUTES }),
     registerPushTask(PUSH_TASK),
   ]);
 }

@@ -1,8 +1,8 @@
 import { SECOND_MS } from '@/core/time';
-import { errorCode } from './db/errors';
 import { serveHealth } from './http/health-route';
 import { serveMetrics } from './http/metrics';
 import { serveWebApp } from './http/web-app';
+import { errorCode } from './platform/error-code';
 import { createPlatform, type Platform, type PlatformOptions } from './platform/platform';
 import { StartupError } from './platform/startup-error';
 import type { PushSenders } from './push/sender';

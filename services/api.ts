@@ -2,11 +2,11 @@ import * as z from 'zod';
 import { ApiError } from '@/core/api-error';
 import { SECOND_MS } from '@/core/time';
 
-export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
+const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 
 type Query = Record<string, string | number | boolean | undefined>;
 
-export interface ApiRequest<T> {
+interface ApiRequest<T> {
   /** Checks the reply. Without one, the reply's body is ignored. */
   schema?: z.ZodType<T>;
   query?: Query;

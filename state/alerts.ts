@@ -46,7 +46,7 @@ export function useAlert(id: string, point: Coordinates | null) {
       app.services.api.get(`/v1/alerts/${encodeURIComponent(id)}`, { query, schema: alertDetailSchema }),
   });
   const listed = point ? keptAlerts(app, point)?.alerts.find((alert) => alert.id === id) : undefined;
-  return { alert: data ?? listed, coversPoint: data?.coversPoint ?? null, error, refetch, isFetching };
+  return { alert: data ?? listed, appliesHere: data?.appliesHere ?? null, error, refetch, isFetching };
 }
 
 export function useAlertShapes() {

@@ -2,14 +2,14 @@ import type { App } from './app';
 import { refreshForecasts } from './forecast';
 import { refreshLive } from './live-driver';
 import { verifyEntitlement } from './premium';
-import { syncRegistration } from './push';
+import { updateRegistration } from './push';
 import { refreshWidgets } from './widgets';
 
 /** Needs no screen and reads no position. Resolves to whether every forecast is fresh. */
 export async function refreshInBackground(app: App): Promise<boolean> {
   const [areFresh] = await Promise.all([refreshForecasts(app), verifyEntitlement(app)]);
   await refreshWidgets(app);
-  await Promise.allSettled([syncRegistration(app), app.services.live.isShowing() && refreshLive(app)]);
+  await Promise.allSettled([updateRegistration(app), app.services.live.isShowing() && refreshLive(app)]);
   await app.storage.settled();
   return areFresh;
 }

@@ -2,7 +2,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import type { App } from './app';
 import { defineStore, useAppStore } from './store';
 
-export const connectionStore = defineStore(() => ({ online: true }));
+const connectionStore = defineStore(() => ({ online: true }));
 
 /** Stale queries are fetched again when the app returns to the foreground or the network comes back. */
 export function watchConnection(app: App): void {

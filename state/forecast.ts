@@ -48,13 +48,6 @@ export async function refreshForecasts(
   return results.every(({ status }) => status === 'fulfilled');
 }
 
-/** Calls back whenever a place's snapshot arrives. Returns how to stop. */
-export const onForecastArrival = (app: App, listener: () => void): (() => void) =>
-  app.queries.getQueryCache().subscribe((event) => {
-    if (event.type === 'updated' && event.action.type === 'success' && event.query.queryKey[0] === SUBJECT)
-      listener();
-  });
-
 /** While the app stays open, each minute renews the forecasts on screen that have aged or failed. */
 export function keepForecastsFresh(app: App): void {
   nowStore(app).subscribe(() => {

@@ -11,7 +11,7 @@ import { deletePlace, newPlace, placesStore } from './places';
 import { defineStore, useAppStore } from './store';
 
 /** Fixed, so that its alert preferences outlast a spell with location turned off. */
-export const CURRENT_LOCATION_ID = '00000000-0000-4000-8000-000000000000';
+const CURRENT_LOCATION_ID = '00000000-0000-4000-8000-000000000000';
 
 const RELOCATE_EVERY_MS = 5 * MINUTE_MS;
 /** About 10 metres. */

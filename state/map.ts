@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { FIELD_LAYERS, fieldLayerIdSchema, type FieldLayerId } from '@/core/map/layers';
+import { MAP_FIELDS, fieldLayerIdSchema, type FieldId } from '@/core/map/layers';
 import type { App } from './app';
 import { useCanUse } from './premium';
 import { definePersistedStore, useAppStore } from './store';
@@ -26,7 +26,7 @@ const mapStore = definePersistedStore({
   initial: () => ({ field: 'precipitation' as const, overlays: OVERLAY_IDS, speed: SPEEDS[0] }),
 });
 
-export const chooseField = (app: App, field: FieldLayerId): void => mapStore(app).setState({ field });
+export const chooseField = (app: App, field: FieldId): void => mapStore(app).setState({ field });
 
 export const showOverlay = (app: App, id: OverlayId, shown: boolean): void =>
   mapStore(app).setState(({ overlays }) => ({
@@ -39,11 +39,11 @@ export const cycleSpeed = (app: App): void =>
 export const useLoopSpeed = (): number => useAppStore(mapStore, ({ speed }) => speed);
 
 /** The user's choice, less what is locked. A plan that lapses and returns finds the choice as it was. */
-export function useMapLayers(): { field: FieldLayerId; overlays: OverlayId[] } {
+export function useMapLayers(): { field: FieldId; overlays: OverlayId[] } {
   const unlocked = useCanUse('map-layers');
   const { field, overlays } = useAppStore(mapStore, (choice) => choice);
   return {
-    field: unlocked || !FIELD_LAYERS[field].premium ? field : 'precipitation',
+    field: unlocked || !MAP_FIELDS[field].premium ? field : 'precipitation',
     overlays: overlays.filter((id) => unlocked || !OVERLAYS[id].premium),
   };
 }

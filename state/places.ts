@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { placeSchema, type Locality, type Place } from '@/core/places/place';
-import { refusalToSave, withoutPlace, withPlace, type Refusal } from '@/core/places/place-list';
+import { placeOrFirst, refusalToSave, withoutPlace, withPlace, type Refusal } from '@/core/places/place-list';
 import { toIso } from '@/core/time';
 import type { App } from './app';
 import { definePersistedStore, useAppStore } from './store';
@@ -21,7 +21,7 @@ export const placesStore = definePersistedStore({
 });
 
 export const activePlaceIn = ({ places, activeId }: PlacesState): Place | null =>
-  places.find(({ id }) => id === activeId) ?? places[0] ?? null;
+  placeOrFirst(places, activeId) ?? null;
 
 export const selectPlace = (app: App, id: string): void => placesStore(app).setState({ activeId: id });
 

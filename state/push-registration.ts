@@ -26,7 +26,7 @@ export function onRegistrationChange(app: App, listener: () => void): void {
   for (const store of SOURCES) store(app).subscribe(listener);
 }
 
-export interface RegistrationParts {
+interface RegistrationParts {
   places: RegisteredPlace[];
   profile: PushProfile;
 }

@@ -87,7 +87,7 @@ async function reconcile(app: App): Promise<PushStatus> {
 }
 
 /** Brings the server's copy in line with the phone. Never rejects: a failure shows in `pushStore`. */
-export function syncRegistration(app: App): Promise<void> {
+export function updateRegistration(app: App): Promise<void> {
   const sync = syncOf(app);
   sync.queue = sync.queue.then(async () => {
     try {
@@ -107,7 +107,7 @@ export function startPush(app: App): void {
   function syncNow() {
     clearTimeout(settling);
     settling = undefined;
-    void syncRegistration(app);
+    void updateRegistration(app);
   }
 
   onEachOpening(app, syncNow);
@@ -122,18 +122,18 @@ export function startPush(app: App): void {
 export async function askForNotifications(app: App): Promise<void> {
   alertSettingsStore(app).setState({ consent: true });
   await app.services.push.requestPermission().catch(console.warn);
-  void syncRegistration(app);
+  void updateRegistration(app);
 }
 
 /** Deletes the server's copy now or, failing that, as soon as the server can be reached. */
 export function withdrawConsent(app: App): Promise<void> {
   alertSettingsStore(app).setState({ consent: false });
-  return syncRegistration(app);
+  return updateRegistration(app);
 }
 
 export async function sendTestNotification(app: App): Promise<void> {
   syncOf(app).sent = undefined;
-  await syncRegistration(app);
+  await updateRegistration(app);
   await app.services.push.sendTest();
 }
 

@@ -1,6 +1,7 @@
 import * as z from 'zod';
+import { placeOrFirst } from '@/core/places/place-list';
 import { allowanceOf } from '@/core/premium/features';
-import { needsTides, placeOfRule, ruleSchema, type Rule } from '@/core/rules/rule';
+import { needsTides, ruleSchema, type Rule } from '@/core/rules/rule';
 import type { App } from './app';
 import { layoutStore, saveLayout } from './layout';
 import { placesStore } from './places';
@@ -53,7 +54,9 @@ export function rulesToRegister(app: App): Rule[] {
   return rulesStore(app)
     .getState()
     .rules.map((rule) => {
-      const place = needsTides(rule) ? placeOfRule(rule, placesStore(app).getState().places) : undefined;
+      const place = needsTides(rule)
+        ? placeOrFirst(placesStore(app).getState().places, rule.placeId)
+        : undefined;
       return { ...rule, tideStationId: place && chosenStation(tidesStore(app).getState(), place)?.id };
     });
 }

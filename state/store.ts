@@ -6,7 +6,7 @@ import { definePerApp, useApp, type App } from './app';
 import { parseJson } from './storage';
 
 /** Gives an app's zustand store. Stores hold data only; actions are functions that take the app. */
-export type AppStore<State> = (app: App) => StoreApi<State>;
+type AppStore<State> = (app: App) => StoreApi<State>;
 
 /** A store that starts afresh at each launch. */
 export const defineStore = <State extends object>(initial: (app: App) => State): AppStore<State> =>

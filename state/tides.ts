@@ -77,7 +77,7 @@ export interface Tides extends TideTable {
   week: TideDay[];
 }
 
-export type TidesState =
+type TidesState =
   | { status: 'loading' | 'no-station' }
   | { status: 'failed'; retry(): unknown }
   | { status: 'ready'; tides: Tides };

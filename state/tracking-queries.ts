@@ -1,5 +1,5 @@
 import type * as z from 'zod';
-import { ApiError } from '@/core/api-error';
+import { isNotFound } from '@/core/api-error';
 import { MINUTE_MS } from '@/core/time';
 import type { App } from './app';
 import { cachedQuery } from './cached-query';
@@ -7,8 +7,6 @@ import { noteGone, noteSeen, type Hazard } from './tracking';
 
 /** The agencies' own feeds change no faster. */
 export const HAZARDS_FRESH_MS = 5 * MINUTE_MS;
-
-export const isUnknownId = (error: unknown): boolean => error instanceof ApiError && error.status === 404;
 
 /** Kept for offline, renewed while on screen, and asked for again whenever a screen shows it. */
 export const hazardQuery = <Data>(
@@ -31,7 +29,7 @@ export const detailQuery = <Detail extends Hazard>(
       noteSeen(app, detail);
       return detail;
     } catch (error) {
-      if (isUnknownId(error)) noteGone(app, id);
+      if (isNotFound(error)) noteGone(app, id);
       throw error;
     }
   });

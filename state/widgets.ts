@@ -1,7 +1,8 @@
 import * as z from 'zod';
 import { OFFICIAL_DATA_SET } from '@/core/data-set';
 import type { Place } from '@/core/places/place';
-import { WIDGET_KINDS, type WidgetPayload } from '@/core/widgets/payload';
+import { placeOrFirst } from '@/core/places/place-list';
+import { WIDGET_KINDS, type WidgetContent } from '@/core/widgets/payload';
 import { widgetPayload } from '@/core/widgets/timeline';
 import type { WidgetWeather } from '@/core/widgets/weather-view';
 import { alertsQuery, keptAlerts } from './alerts';
@@ -31,13 +32,10 @@ const choicesStore = definePersistedStore({
   initial: () => ({ placeId: null, freeKind: 'small' as const }),
 });
 
-const publishedStore = defineStore<{ payload: WidgetPayload | null }>(() => ({ payload: null }));
-
-export const widgetPlaceIn = (places: Place[], placeId: string | null): Place | undefined =>
-  places.find(({ id }) => id === placeId) ?? places[0];
+const publishedStore = defineStore<{ payload: WidgetContent | null }>(() => ({ payload: null }));
 
 const widgetPlace = (app: App) =>
-  widgetPlaceIn(placesStore(app).getState().places, choicesStore(app).getState().placeId);
+  placeOrFirst(placesStore(app).getState().places, choicesStore(app).getState().placeId);
 
 function keptWeather(app: App): WidgetWeather | null {
   const place = widgetPlace(app);
@@ -54,13 +52,13 @@ function keptWeather(app: App): WidgetWeather | null {
 }
 
 /** From what the phone already holds, with no request. */
-export function currentWidgetPayload(app: App): WidgetPayload {
+export function currentWidgetContent(app: App): WidgetContent {
   const unlocked = canUseNow(app, 'all-widgets') ? WIDGET_KINDS : [choicesStore(app).getState().freeKind];
   return widgetPayload(keptWeather(app), unlocked, app.services.clock.now());
 }
 
 async function publishWidgets(app: App): Promise<void> {
-  const payload = currentWidgetPayload(app);
+  const payload = currentWidgetContent(app);
   publishedStore(app).setState({ payload });
   await app.services.widgets.publish(payload);
 }
@@ -112,5 +110,5 @@ export const chooseForWidgets = (app: App, choice: Partial<WidgetChoices>): void
 export const useWidgetChoices = (): WidgetChoices => useAppStore(choicesStore, (choices) => choices);
 
 /** What the widgets were last given. */
-export const useWidgetPayload = (): WidgetPayload | null =>
+export const useWidgetContent = (): WidgetContent | null =>
   useAppStore(publishedStore, ({ payload }) => payload);

@@ -1,6 +1,7 @@
 import type { ColorScale } from '@/core/scales/scale';
 import type { CoastalWarningKind } from '@/core/storms/storm';
-import { CATEGORY_FLOORS_KT, KPH_PER_KNOT, TROPICAL_STORM_FLOOR_KT, type Rank } from '@/core/storms/strength';
+import { CATEGORY_FLOORS_KT, TROPICAL_STORM_FLOOR_KT, type Rank } from '@/core/storms/strength';
+import { KPH_PER_KNOT } from '@/core/units/factors';
 
 const [DARK_INK, LIGHT_INK] = ['#0C2547', '#FFFFFF'];
 

@@ -51,7 +51,7 @@ const BUBBLE_INKS = { onLight: '#000000', onDark: '#FFFFFF' };
 const INK_TURNS_AT = 0.179;
 
 /** The ink for a figure on a bubble of this colour, by WCAG's relative luminance. */
-export function inkOn(fill: string): string {
+export function readableOn(fill: string): string {
   const [red = 0, green = 0, blue = 0] = parseHex(fill).map(
     (channel) => ((channel / 255 + 0.055) / 1.055) ** 2.4,
   );

@@ -1,4 +1,4 @@
-export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const radius = { small: 8, field: 14, card: 24, pill: 999 } as const;
 
 export const GUTTER = 16;

@@ -9,7 +9,7 @@ export const AQI_CATEGORIES = [
   { usEpa: 5, low: 201, high: 300, name: 'Very Unhealthy' },
   { usEpa: 6, low: 301, high: 500, name: 'Hazardous' },
 ] as const;
-export type AqiCategory = (typeof AQI_CATEGORIES)[number];
+type AqiCategory = (typeof AQI_CATEGORIES)[number];
 
 export const aqiCategory = (index: number): AqiCategory =>
   AQI_CATEGORIES.find(({ high }) => Math.round(index) <= high) ?? AQI_CATEGORIES[5];

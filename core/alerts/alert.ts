@@ -4,10 +4,9 @@ import { alertKindSchema } from './preferences';
 import { levelSchema, severitySchema } from './severity';
 
 const changeSchema = z.enum(['issued', 'updated', 'upgraded', 'ended']);
-export type Change = z.infer<typeof changeSchema>;
 
 /** An event as it stands at one place. Its id stays the same through the agency's updates. */
-export const alertSchema = z.object({
+const alertSchema = z.object({
   id: z.string(),
   source: z.enum(['weather', 'tropical', 'fire']),
   /** The switch that it follows, besides its severity's. */
@@ -34,7 +33,7 @@ export type Alert = z.infer<typeof alertSchema>;
 
 export const alertDetailSchema = alertSchema.extend({
   /** Whether it is in force at the point that was asked about. Null when that is not known. */
-  coversPoint: z.boolean().nullable(),
+  appliesHere: z.boolean().nullable(),
 });
 
 export const placeAlertsSchema = z.object({

@@ -1,7 +1,7 @@
 import { floorTo, MINUTE_MS } from '@/core/time';
 import type { AlertPrefs } from './preferences';
 
-export const MINUTES_A_DAY = 24 * 60;
+const MINUTES_A_DAY = 24 * 60;
 
 type QuietHours = Pick<AlertPrefs, 'quietStart' | 'quietEnd'>;
 

@@ -1,7 +1,7 @@
 import { capitalize } from '@/core/format/words';
 import type { Alert } from './alert';
 
-export interface Paragraph {
+interface Paragraph {
   /** "What", from the NWS's "* WHAT...". */
   label: string | null;
   text: string;

@@ -5,7 +5,7 @@ import { SCALES } from '@/core/scales/scales';
 import type { Quantity } from '@/core/units/quantities';
 import type { Units } from '@/core/units/units';
 
-export interface MetricDisplay {
+interface MetricDisplay {
   /** Short enough for a column or a pill. */
   label: string;
   quantity: Quantity;

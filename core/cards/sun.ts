@@ -21,7 +21,7 @@ export function sunSentence({ daily: [today, tomorrow] }: Outlook): string {
   return `${length}, and ${change} tomorrow.`;
 }
 
-export interface SunEvent {
+interface SunEvent {
   name: 'Sunrise' | 'Sunset';
   timeMs: number;
 }

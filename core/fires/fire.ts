@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { latitudeSchema, longitudeSchema, type Coordinates } from '@/core/geo';
 import { polygonsSchema } from '@/core/shapes';
+import { provenance } from '@/core/tracking/provenance';
 import { smokeSightingSchema } from './smoke';
 
 export const fireSummarySchema = z.object({
@@ -27,14 +28,14 @@ export const isLocated = <Fire extends Pick<FireSummary, 'lat' | 'lon'>>(
   fire: Fire,
 ): fire is Fire & Coordinates => fire.lat !== null && fire.lon !== null;
 
-export const perimeterSchema = z.object({
+const perimeterSchema = z.object({
   geometry: polygonsSchema,
   mappedAt: z.iso.datetime().nullable(),
   mappedAcres: z.number().nullable(),
 });
 export type Perimeter = z.infer<typeof perimeterSchema>;
 
-export const growthPointSchema = z.object({
+const growthPointSchema = z.object({
   time: z.iso.datetime(),
   acres: z.number(),
   containedPct: z.number().nullable(),
@@ -42,16 +43,13 @@ export const growthPointSchema = z.object({
 export type GrowthPoint = z.infer<typeof growthPointSchema>;
 
 /** How a fire lies from a place. */
-export const fireReachSchema = z.object({
+const fireReachSchema = z.object({
   /** 0 inside the perimeter. */
   distanceKm: z.number(),
   bearingDeg: z.number(),
   measuredFrom: z.enum(['perimeter', 'origin']),
 });
 export type FireReach = z.infer<typeof fireReachSchema>;
-
-/** `checkedAt` is the feed's last good reading. */
-const provenance = { checkedAt: z.iso.datetime(), credit: z.string() };
 
 export const fireListSchema = z.object({ fires: z.array(fireSummarySchema), ...provenance });
 

@@ -5,7 +5,7 @@ type Dated = Pick<ForecastSnapshot, 'fetchedAt' | 'issuedAt'>;
 
 export const OUTDATED_AFTER_MS = 3 * HOUR_MS;
 /** Global models run every six hours and arrive up to eight late, so a younger issue can be the newest. */
-export const ISSUE_OUTDATED_AFTER_MS = 18 * HOUR_MS;
+const ISSUE_OUTDATED_AFTER_MS = 18 * HOUR_MS;
 
 /** Whether to say "Data may be outdated": it was fetched long ago, or was already old when fetched. */
 export const isOutdated = ({ fetchedAt, issuedAt }: Dated, nowMs: number): boolean =>

@@ -29,7 +29,7 @@ const weatherGlanceSchema = z.object({
   ...daySchema.pick({ maxC: true, minC: true }).shape,
   timing: timingSchema,
 });
-export type WeatherGlance = z.infer<typeof weatherGlanceSchema>;
+type WeatherGlance = z.infer<typeof weatherGlanceSchema>;
 
 export const glanceRequestSchema = z.object({ places: z.array(coordinatesSchema).max(MOST_PLACES) });
 

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { wrapDegrees, wrapLongitude } from '@/core/geo';
 import { clamp, lerp, roundTo } from '@/core/numbers';
 
-export interface Metric {
+interface Metric {
   name: string;
   /** The unit that it is stored and sent in. */
   unit: string;

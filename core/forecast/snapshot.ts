@@ -8,7 +8,7 @@ const time = z.iso.datetime();
 const reading = z.number().nullable();
 const lowAndHigh = z.tuple([z.number(), z.number()]).nullable();
 
-export const basisSchema = z.enum(['measured', 'modelled']);
+const basisSchema = z.enum(['measured', 'modelled']);
 export type Basis = z.infer<typeof basisSchema>;
 
 /** Amounts and the chance cover the hour that starts at `time`; the rest are read at `time`. */
@@ -22,7 +22,7 @@ export type Hour = z.infer<typeof hourSchema>;
 
 export const stationSchema = z.object({ id: z.string(), name: z.string(), distanceKm: z.number() });
 
-export const currentSchema = hourSchema.extend({
+const currentSchema = hourSchema.extend({
   /** The change over the last three hours, or the next three where the past is unknown. */
   pressureTrendMb: reading,
   basis: basisSchema,
@@ -104,7 +104,7 @@ export type Day = z.infer<typeof daySchema>;
 const column = z.array(reading);
 
 /** Hours as columns, a fifth of their size as objects. A column stops at its last known value. */
-export const hourColumnsSchema = z.object({
+const hourColumnsSchema = z.object({
   startsAt: time,
   ...byMetric(() => column),
   condCode: column,
@@ -122,10 +122,10 @@ export const creditSchema = z.object({
 });
 export type Credit = z.infer<typeof creditSchema>;
 
-export const snapshotPartSchema = z.enum(['current', 'hourly', 'daily', 'aqi', 'minutely']);
+const snapshotPartSchema = z.enum(['current', 'hourly', 'daily', 'aqi', 'minutely']);
 export type SnapshotPart = z.infer<typeof snapshotPartSchema>;
 
-export const sourceUseSchema = creditSchema.extend({
+const sourceUseSchema = creditSchema.extend({
   issuedAt: time,
   parts: z.array(snapshotPartSchema),
   metrics: z.array(metricIdSchema),

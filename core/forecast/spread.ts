@@ -22,7 +22,7 @@ export interface SpreadPoint {
 }
 
 /** The band between the lowest and the highest source, for the hours that two or more cover. */
-export function spreadOf({ startsAt, sources }: SourceSeries, metric: MetricId): SpreadPoint[] {
+export function sourceRange({ startsAt, sources }: SourceSeries, metric: MetricId): SpreadPoint[] {
   const columns = sources.map(({ values }) => values[metric] ?? []);
   const length = Math.max(0, ...columns.map((column) => column.length));
   const startMs = Date.parse(startsAt);
@@ -35,7 +35,7 @@ export function spreadOf({ startsAt, sources }: SourceSeries, metric: MetricId):
 
 export type SpreadFigure = keyof Day['spread'];
 
-export interface Disagreement {
+interface Disagreement {
   day: Day;
   figure: SpreadFigure;
   low: number;

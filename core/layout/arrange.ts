@@ -1,6 +1,6 @@
 import type { LayoutCard } from './layout';
 
-export interface Slot {
+interface Slot {
   card: LayoutCard;
   /** Whether it shares its row with a neighbour. */
   paired: boolean;
@@ -20,7 +20,7 @@ function toRows(cards: LayoutCard[], canPair: boolean): LayoutCard[][] {
   return rows;
 }
 
-export interface Room {
+interface Room {
   columnCount: number;
   /** False where half a column is too narrow for the user's text size. */
   canPair: boolean;

@@ -8,7 +8,7 @@ import {
   type LayoutCard,
 } from './layout';
 
-export interface Preset {
+interface Preset {
   name: string;
   /** The visible cards, in order. */
   shows: Partial<Record<CardType, DetailLevel>>;
@@ -87,7 +87,7 @@ export const PRESETS: Preset[] = [
 ];
 
 /** The preset's cards, and after them every other card, hidden. */
-export function cardsOf({ shows, options }: Preset): LayoutCard[] {
+export function presetCards({ shows, options }: Preset): LayoutCard[] {
   const types = [...(Object.keys(shows) as CardType[]), ...CARD_TYPES.filter((type) => !shows[type])];
   const optionsOf: Preset['options'] = { ...DEFAULT_OPTIONS, ...options };
   return numbered(
@@ -100,4 +100,4 @@ export function cardsOf({ shows, options }: Preset): LayoutCard[] {
   );
 }
 
-export const DEFAULT_CARDS = cardsOf(EVERYDAY);
+export const DEFAULT_CARDS = presetCards(EVERYDAY);

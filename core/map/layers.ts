@@ -16,7 +16,7 @@ export const MAX_TILE_ZOOM = 14;
 export const VECTOR_KINDS = { arrows: { maxZoom: MAX_TILE_ZOOM }, isobars: { maxZoom: 6 } };
 export type VectorKind = keyof typeof VECTOR_KINDS;
 
-export interface FieldLayer {
+interface FieldDefinition {
   title: string;
   premium: boolean;
   /** Precipitation has one for each kind. */
@@ -33,11 +33,11 @@ const LAYERS = {
   humidity: { title: 'Humidity', premium: true, scales: ['humidity'] },
   pressure: { title: 'Pressure', premium: true, scales: ['pressure'], vectors: 'isobars' },
   clouds: { title: 'Clouds', premium: true, scales: ['clouds'] },
-} satisfies Record<string, FieldLayer>;
+} satisfies Record<string, FieldDefinition>;
 
-export type FieldLayerId = keyof typeof LAYERS;
+export type FieldId = keyof typeof LAYERS;
 
 /** The weather fields that the map shows one at a time, in the picker's order. */
-export const FIELD_LAYERS: Record<FieldLayerId, FieldLayer> = LAYERS;
-export const FIELD_LAYER_IDS = Object.keys(LAYERS) as FieldLayerId[];
+export const MAP_FIELDS: Record<FieldId, FieldDefinition> = LAYERS;
+export const FIELD_LAYER_IDS = Object.keys(LAYERS) as FieldId[];
 export const fieldLayerIdSchema = z.enum(FIELD_LAYER_IDS);

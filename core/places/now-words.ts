@@ -21,6 +21,15 @@ export function compareWithYesterday(
   return `${change.text} ${changeC > 0 ? 'warmer' : 'colder'} than ${then}`;
 }
 
+export function describeMeasurement(
+  site: { name: string; distanceKm: number; observedAt: string },
+  nowMs: number,
+  units: Units,
+): string {
+  const distance = formatQuantity('distance', site.distanceKm, units).text;
+  return `Measured ${formatAge(Date.parse(site.observedAt), nowMs)} at ${site.name}, ${distance} away`;
+}
+
 /** Whether "now" was measured or modelled, where, and how long ago. */
 export function describeBasis(
   { station }: Pick<Current, 'station'>,
@@ -29,6 +38,5 @@ export function describeBasis(
   units: Units,
 ): string {
   if (!station) return `Modelled for this spot, issued ${formatAge(Date.parse(issuedAt), nowMs)}`;
-  const distance = formatQuantity('distance', station.distanceKm, units).text;
-  return `Measured ${formatAge(Date.parse(station.observedAt), nowMs)} at ${station.name}, ${distance} away`;
+  return describeMeasurement(station, nowMs, units);
 }

@@ -8,6 +8,12 @@ const MOVED_FROM_KM = 0.25;
 
 export const hasMoved = (from: Coordinates, to: Coordinates): boolean => kmBetween(from, to) >= MOVED_FROM_KM;
 
+/** The chosen place, or the first once that has been deleted. */
+export const placeOrFirst = <T extends { id: string }>(
+  places: readonly T[],
+  id: string | null,
+): T | undefined => places.find((place) => place.id === id) ?? places[0];
+
 /** Why a position cannot be saved. The current location moves on, so it neither counts nor blocks. */
 export function refusalToSave(places: readonly Place[], position: Coordinates): Refusal | null {
   const saved = places.filter((place) => !place.isCurrentLocation);

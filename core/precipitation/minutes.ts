@@ -12,7 +12,7 @@ export const MINUTES_REFRESH_MS = 5 * MINUTE_MS;
 export const precipitationKindSchema = z.enum(['rain', 'snow', 'mixed']);
 export type PrecipitationKind = z.infer<typeof precipitationKindSchema>;
 
-export const minuteSchema = z.object({
+const minuteSchema = z.object({
   time: z.iso.datetime(),
   intensityMmHr: z.number().nonnegative().nullable().describe('As liquid water; null when unknown'),
   chancePct: z.number().min(0).max(100).nullable(),
@@ -21,7 +21,7 @@ export const minuteSchema = z.object({
 export type Minute = z.infer<typeof minuteSchema>;
 export type MinuteReading = Omit<Minute, 'time'>;
 
-export const minuteBasisSchema = z.object({
+const minuteBasisSchema = z.object({
   source: z.enum(['radar', 'model', 'none']).describe('Only radar is timed to the minute'),
   issuedAt: z.iso.datetime().nullable().describe('When the radar scanned, or the model ran'),
   radarGap: z.enum(['uncovered', 'stale']).nullable().describe('Why radar was not used'),
@@ -60,7 +60,7 @@ export const firstMinuteOf = ({ minutely: [first] }: NextHour): number =>
 export const minutesLeft = (minutely: Minute[], nowMs: number): Minute[] =>
   minutely.filter(({ time }) => Date.parse(time) + MINUTE_MS > nowMs);
 
-export type Strength = 'light' | 'moderate' | 'heavy';
+type Strength = 'light' | 'moderate' | 'heavy';
 
 /** Where each word begins, in mm/h of water, as the American Meteorological Society defines them for rain. */
 export const STRENGTH_FROM_MM_HR: Record<Strength, number> = { light: WET_MM_HR, moderate: 2.5, heavy: 7.6 };

@@ -18,7 +18,7 @@ export const coversTheHour = ({ knownUntil }: PrecipitationTiming, nowMs: number
   minutesUntil(knownUntil, nowMs) >= WHOLE_HOUR_MINUTES;
 
 /** A sentence in two parts, for surfaces that count down by themselves. */
-export interface TimingPhrase {
+interface TimingPhrase {
   /** "Rain starts in", or the whole sentence when there is no countdown. */
   words: string;
   countdownTo: number | null;

@@ -4,12 +4,12 @@ import { minutesLeft, WET_MM_HR, type NextHour, type PrecipitationKind } from '.
 const DRY_MINUTES_TO_STOP = 10;
 const EASED_SHARE_OF_PEAK = 0.5;
 
-export type Outlook = 'unknown' | 'dry' | 'starts' | 'stops' | 'eases' | 'continues';
+type Trend = 'unknown' | 'dry' | 'starts' | 'stops' | 'eases' | 'continues';
 
 /** The next spell of rain or snow. Instants are milliseconds since 1970. */
 export interface PrecipitationTiming {
   /** The one thing most worth saying. `stops`, `eases` and `continues` mean that it is wet now. */
-  outlook: Outlook;
+  outlook: Trend;
   /** What the sentence counts down to; null when it has no countdown. */
   changesAt: number | null;
   /** The first wet minute, which is the present one when it is wet now. */
@@ -93,7 +93,7 @@ function firstSpell(rates: number[]): Spell | undefined {
   return spell;
 }
 
-function headlineOf({ start, ease, stop }: Spell): [Outlook, number?] {
+function headlineOf({ start, ease, stop }: Spell): [Trend, number?] {
   if (start > 0) return ['starts', start];
   if (stop !== undefined) return ['stops', stop];
   return ease === undefined ? ['continues'] : ['eases', ease];

@@ -19,7 +19,7 @@ export const FREE_ENTITLEMENT: Entitlement = {
 };
 
 /** How long a renewal that was due is taken on trust while the store cannot be asked. */
-export const UNCONFIRMED_RENEWAL_MS = 30 * DAY_MS;
+const UNCONFIRMED_RENEWAL_MS = 30 * DAY_MS;
 
 export function isPremium({ tier, expiresAt, willRenew }: Entitlement, nowMs: number): boolean {
   if (tier === 'free') return false;

@@ -3,7 +3,6 @@ import { isPremium, type Entitlement } from './entitlement';
 /** What is free in part. */
 export const ALLOWANCES = {
   radarHoursAhead: { free: 2, premium: 24 },
-  widgetKinds: { free: 1, premium: Infinity },
   rules: { free: 1, premium: 20 },
 } as const;
 

@@ -3,7 +3,7 @@ import { localDate, type Zone } from '@/core/format/zone';
 import { isPremium, type Entitlement } from './entitlement';
 import type { Product, ProductId } from './product';
 
-export const PLANS: Record<ProductId, { name: string; period: 'month' | 'year' | null }> = {
+const PLANS: Record<ProductId, { name: string; period: 'month' | 'year' | null }> = {
   monthly: { name: 'Monthly', period: 'month' },
   yearly: { name: 'Yearly', period: 'year' },
   lifetime: { name: 'Lifetime', period: null },

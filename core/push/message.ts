@@ -12,7 +12,7 @@ export interface AlertMessage {
 }
 
 /** Starts, updates or ends a Live Activity. iOS only. */
-export interface LiveActivityMessage {
+interface LiveActivityMessage {
   type: 'live-activity';
   /** The push-to-start token or the activity's own. */
   token: string;
@@ -23,7 +23,7 @@ export interface LiveActivityMessage {
 }
 
 /** Wakes the app without showing anything. */
-export interface DataMessage {
+interface DataMessage {
   type: 'data';
   data: Record<string, string>;
   /** High priority on Android, which is only for a message that leads to a visible notification. */

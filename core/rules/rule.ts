@@ -47,9 +47,3 @@ export type RuleTerms = Omit<Rule, 'id' | 'name' | 'noticeHours' | 'placeId' | '
 
 export const needsTides = ({ conditions }: RuleTerms): boolean =>
   conditions.some(({ metric }) => metric === 'tideM');
-
-/** The place that a rule notifies for: the first, once its own has been deleted. */
-export const placeOfRule = <Place extends { id: string }>(
-  { placeId }: Pick<Rule, 'placeId'>,
-  places: Place[],
-): Place | undefined => places.find(({ id }) => id === placeId) ?? places[0];

@@ -2,7 +2,7 @@ import type { Units } from '@/core/units/units';
 import { EVERY_DAY, WEEKDAYS, type Rule, type RuleCondition } from './rule';
 import { roundThreshold } from './threshold';
 
-export type RuleTemplate = Omit<Rule, 'id' | 'placeId'>;
+type RuleTemplate = Omit<Rule, 'id' | 'placeId'>;
 
 const atMost = (metric: RuleCondition['metric'], value: number): RuleCondition => ({
   metric,

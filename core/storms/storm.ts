@@ -1,9 +1,10 @@
 import * as z from 'zod';
 import { coordinatesSchema } from '@/core/geo';
 import { pathSchema, polygonsSchema } from '@/core/shapes';
+import { provenance } from '@/core/tracking/provenance';
 import { strengthSchema } from './strength';
 
-export const trackPointSchema = z.object({
+const trackPointSchema = z.object({
   time: z.iso.datetime(),
   ...coordinatesSchema.shape,
   ...strengthSchema.shape,
@@ -36,7 +37,7 @@ export const COASTAL_WARNING_NAMES = {
 export type CoastalWarningKind = keyof typeof COASTAL_WARNING_NAMES;
 export const COASTAL_WARNING_KINDS = Object.keys(COASTAL_WARNING_NAMES) as CoastalWarningKind[];
 
-export const stormSchema = stormSummarySchema.extend({
+const stormSchema = stormSummarySchema.extend({
   pastTrack: z.array(trackPointSchema),
   /** Positions after `updatedAt`. Empty until the first forecast is published. */
   forecastTrack: z.array(trackPointSchema),
@@ -50,9 +51,6 @@ export const stormSchema = stormSummarySchema.extend({
   windRadiusKm: z.number().nullable(),
 });
 export type Storm = z.infer<typeof stormSchema>;
-
-/** `checkedAt` is the feed's last good reading. */
-const provenance = { checkedAt: z.iso.datetime(), credit: z.string() };
 
 export const stormListSchema = z.object({ storms: z.array(stormSchema), ...provenance });
 export type StormList = z.infer<typeof stormListSchema>;

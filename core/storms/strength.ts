@@ -1,7 +1,6 @@
 import * as z from 'zod';
 import { roundTo } from '@/core/numbers';
-
-export const KPH_PER_KNOT = 1.852;
+import { KPH_PER_KNOT } from '@/core/units/factors';
 
 /** Where Saffir-Simpson categories 1 to 5 begin. The scale is defined in knots, so no other unit decides it. */
 export const CATEGORY_FLOORS_KT = [64, 83, 96, 113, 137] as const;

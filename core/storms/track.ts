@@ -32,7 +32,7 @@ type Leg = ReturnType<typeof legBetween>;
 const legsOf = (track: TrackPoint[]) =>
   track.map((from, index) => legBetween(from, track[index + 1] ?? from));
 
-export interface StormPosition extends Coordinates, Strength {
+interface StormPosition extends Coordinates, Strength {
   timeMs: number;
 }
 
@@ -63,7 +63,7 @@ export function positionAt(track: TrackPoint[], timeMs: number): StormPosition |
   return leg ? along(leg, (timeMs - leg.fromMs) / (leg.toMs - leg.fromMs || 1)) : null;
 }
 
-export interface Approach extends StormPosition {
+interface Approach extends StormPosition {
   distanceKm: number;
 }
 

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { skySchema } from '@/core/forecast/snapshot';
 import { tideStationSchema } from './station';
 
-export const tidePredictionSchema = z.object({
+const tidePredictionSchema = z.object({
   time: z.iso.datetime(),
   /** Above the table's datum. */
   heightM: z.number(),
@@ -12,7 +12,7 @@ export const tidePredictionSchema = z.object({
 export type TidePrediction = z.infer<typeof tidePredictionSchema>;
 
 /** A calendar day at the station. */
-export const tideDaySchema = skySchema.extend({
+const tideDaySchema = skySchema.extend({
   date: z.iso.date(),
   startsAt: z.iso.datetime(),
   endsAt: z.iso.datetime(),

@@ -4,7 +4,7 @@ import { SCALES } from '@/core/scales/scales';
 import { fromDisplay, toDisplay } from '@/core/units/quantities';
 import type { Units } from '@/core/units/units';
 
-export interface LegendTick {
+interface LegendTick {
   /** From 0 at the foot of the strip to 1 at its head. */
   share: number;
   /** In the user's units. */
@@ -23,7 +23,7 @@ function valueAlong({ stops }: LegendRamp, share: number): number {
   return lerp(stops[below]!.value, stops[below + 1]!.value, position - below);
 }
 
-export function shareAlong({ stops }: { stops: readonly { value: number }[] }, value: number): number {
+function shareAlong({ stops }: { stops: readonly { value: number }[] }, value: number): number {
   const below = clamp(stops.filter((stop) => stop.value <= value).length - 1, 0, stops.length - 2);
   const [low, high] = [stops[below]!.value, stops[below + 1]!.value];
   return clamp((below + (value - low) / (high - low)) / (stops.length - 1), 0, 1);

@@ -1,6 +1,6 @@
 import { compassPoint, compassWord } from '@/core/format/compass';
 import { DASH, formatQuantity } from '@/core/format/quantity';
-import { FIELD_LAYERS, type FieldLayerId } from '@/core/map/layers';
+import { MAP_FIELDS, type FieldId } from '@/core/map/layers';
 import type { LayerReading } from '@/core/map/point-series';
 import { colorAt, labelAt, type ColorScale } from '@/core/scales/scale';
 import { SCALES } from '@/core/scales/scales';
@@ -12,7 +12,7 @@ export interface TimedReading extends LayerReading {
   timeMs: number;
 }
 
-export interface DescribedReading {
+interface DescribedReading {
   /** For a bubble: "12 mph", "Dry". */
   figure: string;
   /** "12 mph from NW", "Light snow, 0.4 mm/h". */
@@ -30,11 +30,11 @@ export function readingAt(readings: readonly TimedReading[], timeMs: number): Ti
   return nearest && Math.abs(nearest.timeMs - timeMs) <= SAME_MOMENT_MS ? nearest : undefined;
 }
 
-export const scaleOf = (field: FieldLayerId, reading?: LayerReading): ColorScale =>
-  SCALES[reading?.kind ?? FIELD_LAYERS[field].scales[0]];
+export const scaleOf = (field: FieldId, reading?: LayerReading): ColorScale =>
+  SCALES[reading?.kind ?? MAP_FIELDS[field].scales[0]];
 
 export function describeReading(
-  field: FieldLayerId,
+  field: FieldId,
   reading: LayerReading | undefined,
   units: Units,
 ): DescribedReading {

@@ -1,3 +1,4 @@
+import { KPH_PER_KNOT, MM_PER_INCH } from './factors';
 import type { Units } from './units';
 
 /** How a quantity is shown in one unit: `shown = base × factor + offset`. */
@@ -34,7 +35,7 @@ function unit(label: string, spoken: string, details: Partial<DisplayUnit> = {})
 }
 
 const MILES_PER_KM = 0.6214;
-const INCHES_PER_MM = 1 / 25.4;
+const INCHES_PER_MM = 1 / MM_PER_INCH;
 
 const TEMPERATURE = {
   C: unit('°C', 'degree(s)', { suffix: '°' }),
@@ -44,7 +45,7 @@ const WIND = {
   kph: unit('km/h', 'kilometer(s) per hour'),
   mph: unit('mph', 'mile(s) per hour', { factor: MILES_PER_KM }),
   ms: unit('m/s', 'meter(s) per second', { factor: 1 / 3.6 }),
-  kn: unit('kn', 'knot(s)', { factor: 1 / 1.852 }),
+  kn: unit('kn', 'knot(s)', { factor: 1 / KPH_PER_KNOT }),
 };
 const PRESSURE = {
   mb: unit('mb', 'millibar(s)', { ungrouped: true }),

@@ -18,7 +18,7 @@ export interface Sky {
   isDay: boolean;
 }
 
-export interface WidgetHour extends Sky {
+export interface HourSlot extends Sky {
   label: string;
   temperature: string;
   /** Empty when it is too small to mention. */
@@ -38,7 +38,7 @@ export interface WeatherView extends Sky {
   alert: string;
   /** The data's age once it matters, or empty. */
   note: string;
-  hours: WidgetHour[];
+  hours: HourSlot[];
   spoken: string;
 }
 
@@ -57,12 +57,12 @@ export interface WidgetEntry {
   view: WidgetView;
 }
 
-export interface WidgetPayload {
+export interface WidgetContent {
   version: 1;
   timelines: Record<WidgetKind, [WidgetEntry, ...WidgetEntry[]]>;
 }
 
-export function viewAt(payload: WidgetPayload, kind: WidgetKind, nowMs: number): WidgetView {
+export function viewAt(payload: WidgetContent, kind: WidgetKind, nowMs: number): WidgetView {
   const timeline = payload.timelines[kind];
   return (timeline.filter(({ from }) => from <= nowMs).at(-1) ?? timeline[0]).view;
 }

@@ -1,14 +1,14 @@
 import { hoursFrom } from '@/core/forecast/timeline';
 import { appLink } from '@/core/links';
 import { HOUR_MS } from '@/core/time';
-import type { MessageView, WidgetEntry, WidgetKind, WidgetPayload } from './payload';
+import type { MessageView, WidgetEntry, WidgetKind, WidgetContent } from './payload';
 import { precipitationChanges } from './precipitation-line';
 import { weatherViewAt, type WidgetWeather } from './weather-view';
 
 /** Past this age a forecast is no longer shown as the weather now. */
 const SHOWN_FOR_HOURS = 48;
 
-export const OPEN_PETREL: MessageView = {
+const OPEN_PETREL: MessageView = {
   shows: 'message',
   url: appLink('/'),
   title: 'Open Petrel',
@@ -44,7 +44,7 @@ export function widgetPayload(
   weather: WidgetWeather | null,
   unlocked: readonly WidgetKind[],
   nowMs: number,
-): WidgetPayload {
+): WidgetContent {
   const lasting = (view: MessageView): [WidgetEntry] => [{ from: nowMs, view }];
   const timeline = weather ? timelineOf(weather, nowMs) : lasting(OPEN_PETREL);
   const of = (kind: WidgetKind) => (unlocked.includes(kind) ? timeline : lasting(LOCKED));

@@ -1,5 +1,6 @@
 import { KM_PER_DEGREE, toRadians, wrapLongitude, type Coordinates } from '@/core/geo';
 import { lerp } from '@/core/numbers';
+import { KPH_PER_KNOT } from '@/core/units/factors';
 import { bell, noise, ramp } from './noise';
 import type { Scenario } from './scenario';
 import type { Flow } from './wind';
@@ -11,7 +12,7 @@ export interface Hurricane extends Coordinates {
 }
 
 /** What the hurricane adds to the air over a point. */
-export interface Vortex {
+interface Vortex {
   /** From the eye. */
   eastKm: number;
   northKm: number;
@@ -23,7 +24,6 @@ export interface Vortex {
   rainMmHr: number;
 }
 
-const KPH_PER_KNOT = 1.852;
 const LOOP_HOURS = 14 * 24;
 const TURN_HOURS = 14;
 const EYEWALL_KM = 38;

@@ -23,7 +23,7 @@ export interface Low {
 }
 
 /** What the fronts do to the air over a point. */
-export interface Fronts {
+interface Fronts {
   /** Broad, gentle ascent, which gives steady rain: 0 to about 1. */
   lift: number;
   /** Readiness for showers and thunderstorms: 0 to about 1. */

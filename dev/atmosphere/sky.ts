@@ -40,7 +40,7 @@ export interface Conditions {
 }
 
 /** The part of the weather that changes little over 25 km, so that a grid may interpolate it. */
-export interface AirMass {
+interface AirMass {
   lift: number;
   unrest: number;
   tempC: number;

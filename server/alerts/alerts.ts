@@ -16,7 +16,7 @@ import { reviewAlerts } from './review';
 import { serveAlerts } from './routes';
 import type { AlertSource } from './source';
 
-export interface WorstAlert extends Omit<PlaceAlerts, 'alerts'> {
+interface WorstAlert extends Omit<PlaceAlerts, 'alerts'> {
   /** Null means calm only while `available` is true. */
   worst: AlertSummary | null;
   count: number;

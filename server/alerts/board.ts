@@ -4,7 +4,7 @@ import type { AlertEvent } from './event';
 import { shapeOf, Situation, type Shape } from './situation';
 import { alertEvents, alertPolls, zoneOutlines } from './tables';
 
-export interface Reading {
+interface Reading {
   /** The same object for as long as no event or outline changes. */
   situation: Situation;
   /** Each source's last good poll. */

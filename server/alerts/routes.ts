@@ -52,7 +52,7 @@ export function serveAlerts(
       const isSurelyOutside = point !== undefined && pieces.every(({ shape }) => shape !== null);
       return {
         ...alertOf(piece),
-        coversPoint: here ? true : isSurelyOutside ? false : null,
+        appliesHere: here ? true : isSurelyOutside ? false : null,
         areaPolygon: areaOf(pieces.filter(({ part }) => part.id === piece.part.id)),
       };
     },

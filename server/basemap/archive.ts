@@ -12,7 +12,7 @@ export const RECIPE = 1;
 
 /** `tiles` starts with an offset and a length for every tile, 32 bits each, and goes on with gzipped tiles. */
 export const FILES = { stamp: 'stamp.json', tiles: 'tiles.bin', glyphs: 'glyphs' };
-export const ENTRY_BYTES = 8;
+const ENTRY_BYTES = 8;
 
 const tilesAbove = (zoom: number) => (4 ** zoom - 1) / 3;
 export const INDEX_BYTES = tilesAbove(BASEMAP_MAX_ZOOM + 1) * ENTRY_BYTES;

@@ -1,4 +1,5 @@
 import { Client } from 'pg';
+import { errorCode } from '@/server/platform/error-code';
 import { StartupError } from '@/server/platform/startup-error';
 
 const UNREACHABLE = [
@@ -14,9 +15,6 @@ const UNREACHABLE = [
 const UNAVAILABLE_STATE = /^(08|57P|53300)/;
 const LOST_CONNECTION =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered)/;
-
-export const errorCode = (error: unknown): string =>
-  error instanceof Error && 'code' in error ? String(error.code) : '';
 
 /** Whether PostgreSQL is away, so that trying again shortly may work. */
 export function isDatabaseUnavailable(error: unknown): boolean {

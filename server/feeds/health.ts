@@ -5,7 +5,7 @@ import { describeError, type Logger } from '@/server/platform/log';
 import { feedHealth } from '@/server/platform/tables';
 import { FeedError } from './feed-error';
 
-export type FeedStatus = typeof feedHealth.$inferSelect;
+type FeedStatus = typeof feedHealth.$inferSelect;
 
 export interface FeedHealth {
   /** Runs a call to a source and records how it went. The outcome passes through. */

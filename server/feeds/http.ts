@@ -1,6 +1,6 @@
 import { Agent, fetch, type Headers, type Response } from 'undici';
 import { MINUTE_MS, SECOND_MS } from '@/core/time';
-import { errorCode } from '@/server/db/errors';
+import { errorCode } from '@/server/platform/error-code';
 import { FeedError } from './feed-error';
 import type { FeedRequest, FeedSettings, Fetcher } from './fetcher';
 
@@ -8,7 +8,7 @@ export const FEED_TIMEOUT_MS = 10 * SECOND_MS;
 const DOWNLOAD_LIMIT_MS = 5 * MINUTE_MS;
 const LARGEST_REPLY_BYTES = 256 * 2 ** 20;
 
-export interface HttpReply {
+interface HttpReply {
   status: number;
   headers: Headers;
   body: Buffer;

@@ -1,6 +1,7 @@
 import { conditionOf } from '@/core/forecast/conditions';
 import { METRIC_IDS } from '@/core/forecast/metrics';
 import { toDegrees, toRadians, wrapDegrees, type Coordinates } from '@/core/geo';
+import { clamp } from '@/core/numbers';
 import { HOUR_MS } from '@/core/time';
 import { estimateChance } from './complete';
 import {
@@ -15,7 +16,7 @@ import {
 import type { ForecastSource } from './source';
 
 /** What a source's record says of it, for each whole hour ahead. */
-export interface Adjustment {
+interface Adjustment {
   bias: Float32Array;
   weight: Float32Array;
 }
@@ -76,7 +77,7 @@ function vote(
       let weight = (weights[hour] ?? 0) * factor * fade * fade * fade;
       let value = column[own] ?? NaN;
       if (adjustment) {
-        const ahead = Math.min(adjustment.bias.length - 1, Math.max(0, hour - nowHour));
+        const ahead = clamp(hour - nowHour, 0, adjustment.bias.length - 1);
         weight *= adjustment.weight[ahead] ?? 1;
         value -= adjustment.bias[ahead] ?? 0;
       }

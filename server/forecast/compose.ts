@@ -16,7 +16,7 @@ import { changeBetween, FORECAST_DAYS, type Outlook } from './outlook';
 import { forecastSourceUses, sourceUse } from './source-uses';
 import { asColumns, asHour } from './wire';
 
-export interface SnapshotParts {
+interface SnapshotParts {
   point: Coordinates;
   nowMs: number;
   outlook: Outlook;

@@ -8,7 +8,8 @@ import { PRODUCTS, type SeriesProductId } from '@/server/grids/products';
 import { ESTIMATED_CHANCE_WEIGHT } from './blend';
 import { estimateChance } from './complete';
 import { wetCode } from './condition';
-import { emptySeries, hold, indexAt, shareOut, trace, type HourlySeries } from './series';
+import { hold, shareOut, trace } from './fill-series';
+import { emptySeries, indexAt, type HourlySeries } from './series';
 import type { ForecastSource, ForecastSources } from './source';
 
 const WEIGHTS: Record<SeriesProductId, ForecastSource['weight']> = {

@@ -55,7 +55,7 @@ function keepPast(blend: HourlySeries, earlier: Outlook, nowMs: number): void {
   }
 }
 
-export interface OutlookParts {
+interface OutlookParts {
   point: Coordinates;
   nowMs: number;
   sources: ForecastSource[];

@@ -21,7 +21,7 @@ const RETRY_FAILED_AFTER_MS = MINUTE_MS;
 const TOWN_HEIGHT_SERVES_KM = 2;
 const MEMORY_BYTES = 96 * 2 ** 20;
 
-export interface Outlooks {
+interface Outlooks {
   /** Null when no source has anything for the cell. */
   of(cell: Cell, asker: Asker): Promise<Outlook | null>;
   expire(): Promise<void>;

@@ -15,7 +15,7 @@ export interface GridGeometry {
 }
 
 /** `east` exceeds 180 where the area crosses the date line. */
-export interface Bounds {
+interface Bounds {
   west: number;
   east: number;
   south: number;

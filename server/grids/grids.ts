@@ -26,8 +26,6 @@ export interface Grids {
   readPlane(frame: Frame, variable: MapVariable): Promise<Pack>;
   /** Stores a run made here, all at once. It takes the place of the product's earlier runs. */
   publish(run: { product: ProductId; runAt: number; edition: string }, frames: PackedFrame[]): Promise<void>;
-  /** Calls the listener in the process that ingested new frames, once for each batch of them. */
-  onIngested(listener: (product: ProductId) => unknown): void;
   /** Reads every source now, in this process. */
   ingest(): Promise<void>;
   /** A place through time. A product is absent where it has no data. */
@@ -51,7 +49,6 @@ export async function createGrids(platform: Platform, { sources }: { sources: Gr
   const ingest = createIngest(platform, catalog);
   const read: ReadParts = (addresses) => readParts(db, addresses);
   const readAreas = createPlaneReader(read, BLOCK_CACHE_BYTES);
-  const listeners: ((product: ProductId) => unknown)[] = [];
 
   async function tidy() {
     if (await prune(platform, GRID_DISK_GB * 1e9)) await catalog.announceChange();
@@ -63,9 +60,7 @@ export async function createGrids(platform: Platform, { sources }: { sources: Gr
     await feedHealth
       .watch(source.product, () => ingest(source, stopping, () => (hasNews = true)))
       .catch(() => undefined);
-    if (!hasNews || stopping.aborted) return;
-    await tidy();
-    for (const listener of listeners) await listener(source.product);
+    if (hasNews && !stopping.aborted) await tidy();
   }
 
   /** A run may be dropped a moment before this process hears of it. */
@@ -98,7 +93,6 @@ export async function createGrids(platform: Platform, { sources }: { sources: Gr
       await catalog.announceChange();
       await tidy();
     },
-    onIngested: (listener) => void listeners.push(listener),
     ingest: async () => void (await Promise.all(jobNames.map(jobs.runNow))),
     seriesAt: (point, products) =>
       withCatalog(({ series }) => {

@@ -1,7 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@/core/time';
 import type { Platform } from '@/server/platform/platform';
 import { createThreadPool } from '@/server/platform/threads';
-import { buildSeries } from './build-series';
+import { layOutSeries } from './lay-out-series';
 import type { Catalog, SharedCatalog } from './catalog';
 import { frameIdOf, nameRun } from './frame';
 import type { IngestTask } from './grid-ingest.worker';
@@ -59,7 +59,7 @@ export function createIngest(platform: Platform, catalog: SharedCatalog) {
     };
     if (work.kind === 'series') {
       work.progress.lacksSeries = false;
-      await buildSeries(db, await catalog.current(), run, inThread);
+      await layOutSeries(db, await catalog.current(), run, inThread);
       return true;
     }
     const { validAt, onMap } = work;

@@ -9,7 +9,7 @@ import type { PlaneName } from './variables';
 /** As much of a frame as reading it takes. */
 export type FrameRef = Pick<Frame, 'id' | 'runId' | 'product' | 'geometry' | 'planes'>;
 
-export interface AreaRequest {
+interface AreaRequest {
   frame: FrameRef;
   plane: PlaneName;
   depth: number;

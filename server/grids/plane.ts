@@ -64,7 +64,7 @@ export function packPlane(levels: Uint8Array, extent: Extent, merge = meanLevel)
 }
 
 /** A block's number in its pack, and the cells that it covers. */
-export interface BlockPlace extends Area {
+interface BlockPlace extends Area {
   part: number;
 }
 

@@ -7,13 +7,13 @@ import type { FrameRef, ReadAreas } from './plane-reader';
 import { PRODUCTS } from './products';
 import { KINDS_BY_CODE, LADDERS, type MapVariable, type PlaneName } from './variables';
 
-export interface PointQuery<Source extends FrameRef> {
+interface PointQuery<Source extends FrameRef> {
   /** Finest first. */
   stack: Source[];
   variable: MapVariable;
 }
 
-export interface PointValue<Source extends FrameRef> {
+interface PointValue<Source extends FrameRef> {
   /** The finest frame that knows the point. */
   frame: Source;
   value: number;

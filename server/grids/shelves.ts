@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { escapeIdentifier } from 'pg';
 import type { Database, Transaction } from '@/server/db/connection';
-import { errorCode } from '@/server/db/errors';
+import { errorCode } from '@/server/platform/error-code';
 import type { Pack } from './pack';
 import { gridRuns } from './tables';
 

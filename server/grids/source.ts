@@ -36,7 +36,7 @@ export interface GridSource {
 }
 
 /** Sources that one job reads in turn. Feeds run side by side, so that radar never waits for a model. */
-export interface GridFeed {
+interface GridFeed {
   name: string;
   everyMs: number;
   sources: GridSource[];

@@ -57,7 +57,7 @@ export type SeriesVariable = keyof typeof SERIES_UNITS;
 export const SERIES_VARIABLES = Object.keys(SERIES_UNITS) as SeriesVariable[];
 
 /** The same at every step, so a run need give them only once. `land` is 1 on land and 0 at sea. */
-export type GroundVariable = 'terrainM' | 'land';
+type GroundVariable = 'terrainM' | 'land';
 
 export type Variable = MapVariable | SeriesVariable | GroundVariable;
 

@@ -11,7 +11,7 @@ import { orNull, type HourlySeries } from '@/server/forecast/series';
 import { asHour } from '@/server/forecast/wire';
 import { describeStation, type HourReport, type Observations } from './stations';
 
-export interface PastMoment extends Moment {
+interface PastMoment extends Moment {
   measured: MetricId[];
 }
 

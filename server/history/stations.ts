@@ -25,7 +25,7 @@ const BYTES_PER_REPORT = 400;
 
 export type HourReport = (typeof stationHours.$inferSelect)['report'];
 
-export interface CloseStation {
+interface CloseStation {
   report: StationReport;
   distanceKm: number;
   /** How well it stands for the place, from 0.5 to 1. */

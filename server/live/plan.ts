@@ -5,7 +5,7 @@ import { HOUR_MS, MINUTE_MS } from '@/core/time';
 import type { Device } from '@/server/push/directory';
 import type { liveActivities } from './tables';
 
-export type Activity = typeof liveActivities.$inferSelect;
+type Activity = typeof liveActivities.$inferSelect;
 export type LiveEvent = 'start' | 'update' | 'end';
 
 export const CHECK_EVERY_MS = MINUTE_MS;

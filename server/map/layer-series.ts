@@ -1,5 +1,5 @@
 import type { Coordinates } from '@/core/geo';
-import type { FieldLayerId } from '@/core/map/layers';
+import type { FieldId } from '@/core/map/layers';
 import type { LayerSeries } from '@/core/map/point-series';
 import { toIso } from '@/core/time';
 import type { ReadAreas } from '@/server/grids/plane-reader';
@@ -13,7 +13,7 @@ import type { Scene } from './timeline';
 
 export interface SeriesRequest {
   dataSet: string;
-  layer: FieldLayerId;
+  layer: FieldId;
   scenes: Scene[];
   point: Coordinates;
 }

@@ -1,8 +1,8 @@
-import type { FieldLayerId } from '@/core/map/layers';
+import type { FieldId } from '@/core/map/layers';
 import type { MapVariable } from '@/server/grids/variables';
 
 /** The stored variable that colours each layer. */
-export const LAYER_VARIABLES: Record<FieldLayerId, MapVariable> = {
+export const LAYER_VARIABLES: Record<FieldId, MapVariable> = {
   precipitation: 'precipMmHr',
   wind: 'windKph',
   temperature: 'tempC',

@@ -1,5 +1,5 @@
 import { OFFICIAL_DATA_SET } from '@/core/data-set';
-import { FIELD_LAYER_IDS, FIELD_LAYERS, type FieldLayerId } from '@/core/map/layers';
+import { FIELD_LAYER_IDS, MAP_FIELDS, type FieldId } from '@/core/map/layers';
 import type { LayerManifest, MapFrame, MapManifest } from '@/core/map/manifest';
 import { SCALES } from '@/core/scales/scales';
 import { toIso } from '@/core/time';
@@ -18,10 +18,10 @@ export const originOf = (dataSet: string, product: ProductId) =>
 export const basisOf = (frame: { product: ProductId } | undefined): MapFrame['basis'] =>
   frame && isRadar(frame) ? 'observed' : 'forecast';
 
-function describeScene(dataSet: string, layer: FieldLayerId, { time, stack }: Scene): MapFrame {
+function describeScene(dataSet: string, layer: FieldId, { time, stack }: Scene): MapFrame {
   const id = nameScene(layer, stack);
   const path = `/v1/map/tiles/${dataSet}/${layer}/${id}`;
-  const { vectors } = FIELD_LAYERS[layer];
+  const { vectors } = MAP_FIELDS[layer];
   return {
     id,
     time: toIso(time),
@@ -33,7 +33,7 @@ function describeScene(dataSet: string, layer: FieldLayerId, { time, stack }: Sc
   };
 }
 
-function describeLayer(dataSet: string, id: FieldLayerId, scenes: Scene[]): LayerManifest {
+function describeLayer(dataSet: string, id: FieldId, scenes: Scene[]): LayerManifest {
   const credits = scenes.flatMap(({ stack }) =>
     stack.map(({ product }) => originOf(dataSet, product).credit),
   );
@@ -41,7 +41,7 @@ function describeLayer(dataSet: string, id: FieldLayerId, scenes: Scene[]): Laye
     id,
     frames: scenes.map((scene) => describeScene(dataSet, id, scene)),
     legend: {
-      ramps: FIELD_LAYERS[id].scales.map((scale) => ({
+      ramps: MAP_FIELDS[id].scales.map((scale) => ({
         scale,
         stepped: SCALES[scale].stepped,
         stops: [...SCALES[scale].stops],

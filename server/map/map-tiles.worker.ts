@@ -1,4 +1,4 @@
-import type { FieldLayerId, VectorKind } from '@/core/map/layers';
+import type { FieldId, VectorKind } from '@/core/map/layers';
 import type { LayerSeries } from '@/core/map/point-series';
 import { isDatabaseUnavailable } from '@/server/db/errors';
 import { createPlaneReader, type FrameRef } from '@/server/grids/plane-reader';
@@ -13,7 +13,7 @@ import { drawRasterTile } from './raster-tile';
 import { tileView, type TileAddress } from './view';
 
 export interface TileRequest {
-  layer: FieldLayerId;
+  layer: FieldId;
   stack: FrameRef[];
   tile: TileAddress;
   /** A PNG's size in pixels, or the kind of vector tile. */

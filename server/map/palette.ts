@@ -1,4 +1,4 @@
-import { FIELD_LAYERS, type FieldLayerId } from '@/core/map/layers';
+import { MAP_FIELDS, type FieldId } from '@/core/map/layers';
 import { WET_MM_HR } from '@/core/precipitation/minutes';
 import { parseHex, rgbaAt, type ColorScale, type Rgba } from '@/core/scales/scale';
 import { SCALES } from '@/core/scales/scales';
@@ -47,15 +47,15 @@ function precipitationRamp(scale: ColorScale) {
   };
 }
 
-function layerPalette(layer: FieldLayerId): Palette {
+function layerPalette(layer: FieldId): Palette {
   const { values } = LADDERS[LAYER_VARIABLES[layer]];
   const ramps =
     layer === 'precipitation'
       ? KINDS_BY_CODE.map((kind) => precipitationRamp(SCALES[kind]))
-      : [(level: number) => rgbaAt(SCALES[FIELD_LAYERS[layer].scales[0]], values[level]!)];
+      : [(level: number) => rgbaAt(SCALES[MAP_FIELDS[layer].scales[0]], values[level]!)];
   return createPalette(ramps, parseHex(NO_DATA_HATCH));
 }
 
-const palettes: Partial<Record<FieldLayerId, Palette>> = {};
+const palettes: Partial<Record<FieldId, Palette>> = {};
 
-export const paletteOf = (layer: FieldLayerId): Palette => (palettes[layer] ??= layerPalette(layer));
+export const paletteOf = (layer: FieldId): Palette => (palettes[layer] ??= layerPalette(layer));

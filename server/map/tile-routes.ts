@@ -1,7 +1,7 @@
 import type { FastifyReply } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import * as z from 'zod';
-import { FIELD_LAYERS, fieldLayerIdSchema } from '@/core/map/layers';
+import { MAP_FIELDS, fieldLayerIdSchema } from '@/core/map/layers';
 import type { Grids } from '@/server/grids/grids';
 import { tileRateLimit } from '@/server/http/api';
 import { Problem } from '@/server/http/problem';
@@ -59,7 +59,7 @@ export function serveTiles(platform: Platform, { catalog }: Grids, paint: Paint)
     `${SCENE_PATH}/vectors/:z/:x/:y.mvt`,
     { ...options, schema: { summary: "A frame's wind arrows or isobars", params: tileParams } },
     ({ params }, reply) => {
-      const { vectors } = FIELD_LAYERS[params.layer];
+      const { vectors } = MAP_FIELDS[params.layer];
       if (!vectors) throw new Problem(404, `The ${params.layer} layer has no vector tiles.`);
       return sendTile(reply, params, vectors);
     },

@@ -1,4 +1,4 @@
-import { MAP_FUTURE_MS, MAP_PAST_MS, type FieldLayerId } from '@/core/map/layers';
+import { MAP_FUTURE_MS, MAP_PAST_MS, type FieldId } from '@/core/map/layers';
 import { floorTo, HOUR_MS, MINUTE_MS } from '@/core/time';
 import type { Catalog } from '@/server/grids/catalog';
 import type { Frame } from '@/server/grids/frame';
@@ -45,7 +45,7 @@ function precipitationScenes(catalog: Catalog, modelScenes: Scene[], now: number
 }
 
 /** A layer's pictures, from the last one two hours ago or more to the first one a whole day ahead. */
-export function scenesOf(catalog: Catalog, layer: FieldLayerId, now: number): Scene[] {
+export function scenesOf(catalog: Catalog, layer: FieldId, now: number): Scene[] {
   const models = framesByProduct(catalog, 'model', LAYER_VARIABLES[layer]);
   const times = timesOf(models).filter(
     (time) => time % HOUR_MS === 0 || time <= now + QUARTER_HOURS_UNTIL_MS,

@@ -1,7 +1,7 @@
 import type { Coordinates } from '@/core/geo';
 import { roundTo } from '@/core/numbers';
 
-export type TypedPosition = { position: Coordinates } | { fault: string };
+type TypedPosition = { position: Coordinates } | { fault: string };
 
 const NUMBER = String.raw`\d{1,3}(?:\.\d+)?`;
 const SIZE = String.raw`([+-]?${NUMBER})\s*(?:°\s*(?:(${NUMBER})\s*'\s*(?:(${NUMBER})\s*")?)?)?`;

@@ -13,7 +13,7 @@ export interface Device extends Omit<Registration, 'deviceToken'> {
 }
 
 export const FEATURES = ['trackedItems', 'rules', 'live'] as const;
-export type Feature = (typeof FEATURES)[number];
+type Feature = (typeof FEATURES)[number];
 
 /** Reads registrations a batch at a time. Devices that cannot be reached are left out. */
 export interface Directory {
@@ -29,7 +29,7 @@ export interface Directory {
 }
 
 /** Keeps the positions that matter. Neighbours come together. */
-export type PlacesTest = <T extends Coordinates>(positions: T[]) => T[] | Promise<T[]>;
+type PlacesTest = <T extends Coordinates>(positions: T[]) => T[] | Promise<T[]>;
 
 const BATCH = 500;
 const COORDINATE_SLACK = 1e-4;

@@ -1,6 +1,7 @@
+import { placeOrFirst } from '@/core/places/place-list';
 import { ALLOWANCES } from '@/core/premium/features';
 import { hasPremium, type RegisteredPlace } from '@/core/push/registration';
-import { placeOfRule, type Rule } from '@/core/rules/rule';
+import type { Rule } from '@/core/rules/rule';
 import { forecastCell } from '@/server/forecast/cell';
 import type { Device, Directory } from '@/server/push/directory';
 
@@ -17,7 +18,7 @@ const DEVICES_A_BATCH = 1000;
 export function watchesOf(device: Device, nowMs: number): Watch[] {
   const allowed = device.rules.slice(0, ALLOWANCES.rules[hasPremium(device, nowMs) ? 'premium' : 'free']);
   return allowed.flatMap((rule) => {
-    const place = placeOfRule(rule, device.places);
+    const place = placeOrFirst(device.places, rule.placeId);
     return place && rule.noticeHours > 0 ? { device, rule, place, cell: forecastCell(place).key } : [];
   });
 }

@@ -25,7 +25,7 @@ const toFound = (rows: (TideStation & { noaa: string | null })[], from: Coordina
     }));
 
 /** Those within reach of a point, nearest first. */
-export async function stationsNear(db: Database, point: Coordinates): Promise<FoundStation[]> {
+export async function reachableStations(db: Database, point: Coordinates): Promise<FoundStation[]> {
   const reachDeg = STATION_REACH_KM / KM_PER_DEGREE;
   const rows = await db
     .select(listedColumns)

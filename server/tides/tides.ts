@@ -12,7 +12,7 @@ import { daysAt } from './days';
 import { createPredictor, pointsWithin } from './predict';
 import type { Span, TideSource } from './source';
 import { keepStationLists } from './station-lists';
-import { searchStations, stationById, stationsNear } from './stations';
+import { searchStations, stationById, reachableStations } from './stations';
 
 export interface Tides {
   /** Null when none is within 100 km. */
@@ -53,7 +53,7 @@ export async function createTides(platform: Platform, { source }: { source: Tide
     const point = lat === undefined || lon === undefined ? null : { lat, lon };
     await stationsReady();
     if (q) return { stations: await searchStations(db, q, point) };
-    if (point) return { stations: await stationsNear(db, point) };
+    if (point) return { stations: await reachableStations(db, point) };
     throw new Problem(400, 'Give lat and lon, or q.');
   });
 
@@ -76,7 +76,7 @@ export async function createTides(platform: Platform, { source }: { source: Tide
   return {
     async nearestStation(point) {
       await stationsReady();
-      return (await stationsNear(db, point))[0] ?? null;
+      return (await reachableStations(db, point))[0] ?? null;
     },
     async heights(stationId, span) {
       await stationsReady();

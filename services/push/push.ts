@@ -5,7 +5,7 @@ export type NotificationPermission = 'granted' | 'denied' | 'undetermined' | 'un
 /** What a registration holds besides its token and places. */
 export type PushProfile = Omit<Registration, 'platform' | 'deviceToken' | 'places'>;
 
-export interface ReceivedNotification {
+interface ReceivedNotification {
   /** The screen that it is about. */
   path: string;
   /** False when it has only arrived, while the app is open. */

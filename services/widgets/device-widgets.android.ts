@@ -1,11 +1,11 @@
 import { registerWidgetTaskHandler, requestWidgetUpdate } from 'react-native-android-widget';
-import { viewAt, WIDGET_NAMES, type WidgetKind, type WidgetPayload } from '@/core/widgets/payload';
+import { viewAt, WIDGET_NAMES, type WidgetKind, type WidgetContent } from '@/core/widgets/payload';
 import { androidWidget } from '@/targets/android/AndroidWidget';
 import type { WidgetService } from './widgets';
 
 const KINDS = ['small', 'medium'] as const;
 
-const draw = (payload: WidgetPayload, kind: WidgetKind) =>
+const draw = (payload: WidgetContent, kind: WidgetKind) =>
   androidWidget(viewAt(payload, kind, Date.now()), kind);
 
 export const createDeviceWidgets = (): WidgetService => ({

@@ -1,12 +1,12 @@
 import type { ImageProps } from '@expo/ui/swift-ui';
 import { conditionOf, type ConditionId } from '@/core/forecast/conditions';
 import type { LiveContent } from '@/core/live/content';
-import type { MessageView, Sky, WeatherView, WidgetHour, WidgetView } from '@/core/widgets/payload';
+import type { MessageView, Sky, WeatherView, HourSlot, WidgetView } from '@/core/widgets/payload';
 import { widgetColors, type WidgetColors } from '@/theme/widget-colors';
 
 type SymbolName = NonNullable<ImageProps['systemName']>;
 
-export interface Glyph {
+interface Glyph {
   symbol: SymbolName;
   tint: keyof WidgetColors;
 }
@@ -41,7 +41,7 @@ function glyphOf({ condCode, isDay }: Sky): Glyph {
 }
 
 type Colored = { colors: typeof widgetColors };
-type DrawnWeather = Omit<WeatherView, 'hours'> & Glyph & { hours: (WidgetHour & Glyph)[] };
+type DrawnWeather = Omit<WeatherView, 'hours'> & Glyph & { hours: (HourSlot & Glyph)[] };
 
 /** The widget gallery draws a widget with no props at all. */
 export type WidgetProps = ((DrawnWeather | MessageView) & Colored) | { shows?: undefined };

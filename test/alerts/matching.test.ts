@@ -40,7 +40,7 @@ describe('where an alert applies', () => {
     await rig.poll(storm({ code: 'CON.KBOU.SV.W.0001', at: START + MINUTE_MS, geometry: square(EAST) }));
     expect(namesIn(rig)).toEqual(['Home', 'Farm']);
     const [{ id }] = (await rig.at(EAST)).alerts;
-    expect((await rig.get(`/v1/alerts/${id}`, HOME)).coversPoint).toBe(false);
+    expect((await rig.get(`/v1/alerts/${id}`, HOME)).appliesHere).toBe(false);
   });
 
   it('a zone alert is matched and drawn by the outline of the right type', async () => {

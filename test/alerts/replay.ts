@@ -4,7 +4,7 @@ import { SEVERITIES } from '@/core/alerts/severity';
 import { readRecording } from '@/test/support/recordings';
 import { square } from './nws-samples';
 
-export const EVERYTHING = { ...DEFAULT_ALERT_PREFS, severities: SEVERITIES };
+const EVERYTHING = { ...DEFAULT_ALERT_PREFS, severities: SEVERITIES };
 
 export function recorded(name) {
   const bytes = readRecording(`nws/${name}`);
@@ -15,7 +15,7 @@ const sentAt = ({ properties }) => Date.parse(properties.sent);
 const zonesOf = ({ properties }) => properties.affectedZones.map((link) => link.split('/zones/')[1]);
 
 /** What the feed would have listed just after each message: cancellations show only by their effect. */
-export function momentsOf(features) {
+function momentsOf(features) {
   return [...new Set(features.map(sentAt))]
     .sort((a, b) => a - b)
     .map((at) => {

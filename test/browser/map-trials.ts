@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Page } from '@playwright/test';
-import type { FieldLayerId } from '@/core/map/layers';
+import type { FieldId } from '@/core/map/layers';
 import { mapManifestSchema, type MapFrame } from '@/core/map/manifest';
 import { projectPath } from '@/server/platform/paths';
 import { chooseLayer, mapIsDrawn, timelineOf } from './map-steps';
@@ -36,17 +36,14 @@ export const baseIsDrawn = (page: Page) =>
     { polling: 100 },
   );
 
-export function watchTileRequests(page: Page): string[] {
+function watchTileRequests(page: Page): string[] {
   const urls: string[] = [];
   page.on('request', (request) => WEATHER_TILES.test(request.url()) && urls.push(request.url()));
   return urls;
 }
 
 /** Holds the manifest still, with only some of each layer's frames. */
-export async function offerFrames(
-  page: Page,
-  choose: (frames: MapFrame[], layer: FieldLayerId) => MapFrame[],
-) {
+export async function offerFrames(page: Page, choose: (frames: MapFrame[], layer: FieldId) => MapFrame[]) {
   const manifest = mapManifestSchema.parse(await (await page.request.get('/v1/map/layers')).json());
   const layers = manifest.layers.map((layer) => ({ ...layer, frames: choose(layer.frames, layer.id) }));
   await page.route('**/v1/map/layers', (route) => route.fulfill({ json: { ...manifest, layers } }));

@@ -51,7 +51,7 @@ test('the compact Next hour card learns of a new shower within five minutes, unt
   await openApp(page, { premium: true, stored: atLevel('compact') });
   await expect(card(page)).toContainText('Dry for the next hour');
 
-  await control('nowcast/rain', { kind: 'snow', startsInMin: 20 });
+  await control('nowcast/rain', { kind: 'snow', firstWetMinute: 20 });
   await page.clock.fastForward(5 * MINUTE_MS);
   await expect(card(page)).toContainText('Snow starts in');
 });
@@ -60,7 +60,7 @@ test('the Next hour detail gives figures, a cursor and its limits, and leads to 
   page,
   control,
 }) => {
-  await control('nowcast/rain', { startsInMin: 1 });
+  await control('nowcast/rain', { firstWetMinute: 1 });
   await openApp(page, { premium: true, stored: atLevel('expanded') });
   await expect(card(page).getByRole('img', { name: /^Moving from the west, 38/ })).toBeVisible();
   await page.getByRole('button', { name: 'Next hour details' }).click();

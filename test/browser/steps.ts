@@ -18,19 +18,11 @@ const town = (
 export const DENVER = town('Denver', 'Colorado', 'United States', 39.7392, -104.9847, 'America/Denver');
 export const NEW_YORK = town('New York', 'New York', 'United States', 40.7143, -74.006, 'America/New_York');
 export const MIAMI = town('Miami', 'Florida', 'United States', 25.7743, -80.1937, 'America/New_York');
-export const SEATTLE = town(
-  'Seattle',
-  'Washington',
-  'United States',
-  47.6062,
-  -122.3321,
-  'America/Los_Angeles',
-);
 export const OSLO = town('Oslo', 'Oslo', 'Norway', 59.9127, 10.7461, 'Europe/Oslo');
 
 export const storageKey = (key: string, dataSet = SAMPLE_DATA_SET) => storagePrefix(dataSet) + key;
 
-export interface Install {
+interface Install {
   places?: Partial<Place>[];
   premium?: boolean;
   /** Other stores, by their key. */

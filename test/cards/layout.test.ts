@@ -9,7 +9,7 @@ import {
   moveCard,
   toggleMetric,
 } from '@/core/layout/layout';
-import { cardsOf, DEFAULT_CARDS, PRESETS } from '@/core/layout/presets';
+import { presetCards, DEFAULT_CARDS, PRESETS } from '@/core/layout/presets';
 import { restoreLayout } from '@/core/layout/restore';
 import { METRIC_UNITS, US_UNITS } from '@/core/units/units';
 import { layoutStore, saveLayout } from '@/state/layout';
@@ -133,7 +133,7 @@ describe('arranging', () => {
   });
 
   it.each(PRESETS)('pairs every compact card of $name, unless there is no room', (preset) => {
-    const cards = cardsOf(preset);
+    const cards = presetCards(preset);
     const pairedIn = (canPair) => arrangeCards(cards, { ...room, canPair })[0].filter(({ paired }) => paired);
     expect(typesOf(cards).sort()).toEqual([...CARD_TYPES].sort());
     expect(pairedIn(true).map(({ card }) => card)).toEqual(

@@ -12,7 +12,7 @@ export const DENVER = { lat: 39.74, lon: -104.98 };
 /** Noon in Denver. */
 export const NOON = Date.parse('2026-07-01T18:00:00Z');
 
-export const creditOf = (id) => ({ id, name: id, credit: `From ${id}.`, url: null });
+const creditOf = (id) => ({ id, name: id, credit: `From ${id}.`, url: null });
 
 /** Each value is a constant, or a function of the hour's index and time that may give null. */
 export function seriesOf(values, { from = NOON, hours = 200, issuedAt = from, elevationM = null } = {}) {
@@ -53,7 +53,7 @@ export const observationsOf = (report, hours = []) => ({
   hours: new Map(hours.map(([timeMs, values]) => [timeMs, { values, condCode: null }])),
 });
 
-export function outlookOf(allSeries, { point = DENVER, nowMs = NOON, weights = [], ...parts } = {}) {
+function outlookOf(allSeries, { point = DENVER, nowMs = NOON, weights = [], ...parts } = {}) {
   const sources = allSeries.map((_, index) =>
     sourceOf(`source-${index}`, null, { weight: () => weights[index] ?? 1 }),
   );

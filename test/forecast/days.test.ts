@@ -8,7 +8,7 @@ import { isSunUp } from '@/core/forecast/sun';
 import { hoursOfDay, weatherAt } from '@/core/forecast/timeline';
 import { localTime } from '@/core/format/zone';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, toIso } from '@/core/time';
-import { shareOut } from '@/server/forecast/series';
+import { shareOut } from '@/server/forecast/fill-series';
 import { DENVER, NOON, observationsOf, reportOf, seriesOf, snapshotOf } from './builders';
 
 function forecastAt(time, point = DENVER, values = { tempC: 10 }) {

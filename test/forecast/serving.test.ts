@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { isOutdated } from '@/core/forecast/freshness';
-import { spreadOf } from '@/core/forecast/spread';
+import { sourceRange } from '@/core/forecast/spread';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toIso } from '@/core/time';
 import { serveGlance } from '@/server/forecast/glance';
 import { createOutlookStore } from '@/server/forecast/outlook-store';
@@ -139,8 +139,8 @@ describe('GET /v1/forecast', () => {
       ['cool', 10],
       ['warm', 20],
     ]);
-    expect(spreadOf(alone, 'tempC')[1]).toEqual({ timeMs: NOON + HOUR_MS, low: 10, high: 20 });
-    expect(spreadOf(alone, 'uv')).toEqual([]);
+    expect(sourceRange(alone, 'tempC')[1]).toEqual({ timeMs: NOON + HOUR_MS, low: 10, high: 20 });
+    expect(sourceRange(alone, 'uv')).toEqual([]);
   });
 });
 

@@ -2,7 +2,7 @@ import { VectorTile } from '@mapbox/vector-tile';
 import { PbfReader } from 'pbf';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { kmBetween, toRadians, wrapLongitude, type Coordinates } from '@/core/geo';
-import { FIELD_LAYER_IDS, type FieldLayerId } from '@/core/map/layers';
+import { FIELD_LAYER_IDS, type FieldId } from '@/core/map/layers';
 import { mapManifestSchema, type MapManifest } from '@/core/map/manifest';
 import { layerSeriesSchema } from '@/core/map/point-series';
 import { rgbaAt } from '@/core/scales/scale';
@@ -70,15 +70,15 @@ let platform: Platform;
 let manifest: MapManifest;
 
 const get = (url: string) => platform.api.inject(url);
-const layerOf = (id: FieldLayerId) => manifest.layers.find((layer) => layer.id === id)!;
-const frameOf = (id: FieldLayerId, minutes = 0) =>
+const layerOf = (id: FieldId) => manifest.layers.find((layer) => layer.id === id)!;
+const frameOf = (id: FieldId, minutes = 0) =>
   layerOf(id).frames.find(({ time }) => time === toIso(after(minutes)))!;
 const tileAt = async (template: string, place: Coordinates, zoom: number) =>
   (await get(tileOver(template, place, zoom))).rawPayload;
-const look = async (id: FieldLayerId, place: Coordinates, zoom = 6, minutes = 0) =>
+const look = async (id: FieldId, place: Coordinates, zoom = 6, minutes = 0) =>
   lookAt(await tileAt(frameOf(id, minutes).tiles, place, zoom), place, zoom);
 
-async function readingAt(id: FieldLayerId, { lat, lon }: Coordinates) {
+async function readingAt(id: FieldId, { lat, lon }: Coordinates) {
   const { readings } = layerSeriesSchema.parse(
     (await get(`/v1/map/layers/${id}/point?lat=${lat}&lon=${lon}`)).json(),
   );
@@ -87,12 +87,12 @@ async function readingAt(id: FieldLayerId, { lat, lon }: Coordinates) {
 }
 
 /** The colours along the line of a tile that runs through a place. */
-async function lineThrough(id: FieldLayerId, place: Coordinates, zoom: number) {
+async function lineThrough(id: FieldId, place: Coordinates, zoom: number) {
   const { size, at } = readPixels(await tileAt(frameOf(id).tiles, place, zoom));
   return Array.from({ length: size }, (_, x) => at(x, Math.floor((tilePosition(place, zoom).y % 1) * size)));
 }
 
-async function featuresAt(id: FieldLayerId, sourceLayer: string, place: Coordinates, zoom: number) {
+async function featuresAt(id: FieldId, sourceLayer: string, place: Coordinates, zoom: number) {
   const layer = new VectorTile(new PbfReader(await tileAt(frameOf(id).vectorTiles!, place, zoom))).layers[
     sourceLayer
   ];

@@ -33,7 +33,7 @@ import {
 const minutesAt = (run: HeldRun, place = HOME) => radarHour(run, place, NOW)!.minutely;
 const ratesAt = (run: HeldRun, place = HOME) =>
   minutesAt(run, place).map(({ intensityMmHr }) => intensityMmHr);
-const startsInMin = (run: HeldRun, nowMs = NOW) =>
+const firstWetMinute = (run: HeldRun, nowMs = NOW) =>
   (precipitationTiming(radarHour(run, HOME, nowMs)!, nowMs).startsAt! - nowMs) / MINUTE_MS;
 const modelOf = (rates: Weather, kinds?: Weather) => {
   const frame = frameOf(MODEL_GRID, 0, rates, kinds);
@@ -76,8 +76,8 @@ describe('motion', () => {
 describe('the minutes at a place', () => {
   it('count from the present moment, not from the radar’s', async () => {
     const { run } = await nowcastOf(BAND);
-    expect(Math.abs(startsInMin(run) - 20)).toBeLessThanOrEqual(3);
-    expect(startsInMin(run, after(6))).toBe(startsInMin(run) - 6);
+    expect(Math.abs(firstWetMinute(run) - 20)).toBeLessThanOrEqual(3);
+    expect(firstWetMinute(run, after(6))).toBe(firstWetMinute(run) - 6);
   });
 
   it('catch a small, fast shower that passes between two map frames', async () => {

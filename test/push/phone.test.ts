@@ -5,7 +5,7 @@ import { createApi } from '@/services/api';
 import { createDevicePush } from '@/services/push/device-push';
 import { changePrefs } from '@/state/alert-settings';
 import { newPlace, placesStore, savePlace } from '@/state/places';
-import { askForNotifications, pushStore, startPush, syncRegistration, withdrawConsent } from '@/state/push';
+import { askForNotifications, pushStore, startPush, updateRegistration, withdrawConsent } from '@/state/push';
 import { HOME, recordingSenders } from '@/test/support/devices';
 import { createTestPhone } from '@/test/support/phone';
 import { workersOnOneDatabase } from './workers';
@@ -51,13 +51,13 @@ async function startPhone() {
   startPush(app);
   const onServer = async () =>
     (await platform.db.$client.query('select token, registration from devices')).rows;
-  const allow = () => askForNotifications(app).then(() => syncRegistration(app));
+  const allow = () => askForNotifications(app).then(() => updateRegistration(app));
   return { api, app, phone, place, onServer, allow, status: () => pushStore(app).getState().status };
 }
 
 it('nothing is registered before consent, even where the system allows notifications unasked', async () => {
   const { app, onServer, allow, status } = await startPhone();
-  await syncRegistration(app);
+  await updateRegistration(app);
   expect([status(), await onServer()]).toEqual(['off', []]);
   await allow();
   expect([status(), await onServer()]).toMatchObject(['on', [{ token: 'first:token' }]]);
@@ -71,7 +71,7 @@ it('the registration follows a move, a choice and a new token, and is not resent
   const { api, app, place, onServer, allow } = await startPhone();
   await allow();
   const put = vi.spyOn(api, 'put');
-  await syncRegistration(app);
+  await updateRegistration(app);
   expect(put).not.toHaveBeenCalled();
 
   placesStore(app).setState({ places: [{ ...place, name: 'Phoenix', lat: 33.45, lon: -112.07 }] });

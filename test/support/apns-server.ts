@@ -6,21 +6,21 @@ import type { ApnsOptions } from '@/server/push/apns';
 import { createKeyFolder, newEcKeys } from './key-files';
 import { newLoopbackCertificate } from './loopback-certificate';
 
-export interface ApnsPush {
+interface ApnsPush {
   token: string;
   headers: IncomingHttpHeaders;
   payload: { aps: Record<string, unknown>; body?: unknown };
   bytes: number;
 }
 
-export interface ApnsRefusal {
+interface ApnsRefusal {
   status: number;
   reason: string;
   timestamp?: number;
 }
 
 /** Sees each well-formed push. It is accepted unless a refusal is returned. */
-export type ApnsScript = (push: ApnsPush) => ApnsRefusal | void | Promise<ApnsRefusal | void>;
+type ApnsScript = (push: ApnsPush) => ApnsRefusal | void | Promise<ApnsRefusal | void>;
 
 const IDENTITY = { keyId: 'TESTKEY123', teamId: 'TESTTEAM12', bundleId: 'app.petrel.weather' };
 const TOPICS: Record<string, string> = {

@@ -19,16 +19,16 @@ const messageSchema = z.strictObject({
     notification: z.strictObject({ channelId: z.string(), tag: z.string() }).optional(),
   }),
 });
-export type FcmMessage = z.infer<typeof messageSchema>;
+type FcmMessage = z.infer<typeof messageSchema>;
 
-export interface FcmRefusal {
+interface FcmRefusal {
   status: number;
   errorCode?: string;
   retryAfterSeconds?: number;
 }
 
 /** Sees each well-formed message. It is accepted unless a refusal is returned. */
-export type FcmScript = (message: FcmMessage) => FcmRefusal | void | Promise<FcmRefusal | void>;
+type FcmScript = (message: FcmMessage) => FcmRefusal | void | Promise<FcmRefusal | void>;
 
 /** A local server that speaks FCM's HTTP v1 API and Google's exchange of a signed claim for a token. */
 export async function startFcmServer(script: FcmScript = () => {}, { keep = true } = {}) {

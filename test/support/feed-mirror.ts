@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 import { createDirectFetcher } from '@/server/feeds/direct-fetcher';
 import { createFeedHttp } from '@/server/feeds/http';
 
-export interface MirrorRequest {
+interface MirrorRequest {
   /** The agency's own address. */
   url: URL;
   headers: IncomingHttpHeaders;

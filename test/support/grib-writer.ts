@@ -146,7 +146,7 @@ export function writeGrib(field: SampleField): Buffer {
 }
 
 /** Where a section starts in a message. */
-export function sectionOffset(message: Buffer, number: number): number {
+function sectionOffset(message: Buffer, number: number): number {
   let at = 16;
   while (message[at + 4] !== number) at += message.readUInt32BE(at);
   return at;

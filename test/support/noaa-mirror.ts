@@ -2,7 +2,7 @@ import { gzipSync } from 'node:zlib';
 import { toIso } from '@/core/time';
 import type { Replay } from './feed-mirror';
 
-export interface RadarFrame {
+interface RadarFrame {
   time: number;
   rate(): Buffer;
   flag?(): Buffer;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { FIELD_LAYERS } from '@/core/map/layers';
+import { MAP_FIELDS } from '@/core/map/layers';
 import { SCALES } from '@/core/scales/scales';
 import { HOUR_MS, MINUTE_MS, toIso } from '@/core/time';
 import { leadAtShare, shareOfAxis } from '@/core/timeline/axis';
@@ -123,7 +123,7 @@ describe('a reading', () => {
 describe('the legend', () => {
   const ticksOf = (scale, units) => legendTicks({ scale, ...SCALES[scale] }, units);
 
-  it.each(Object.values(FIELD_LAYERS))(
+  it.each(Object.values(MAP_FIELDS))(
     'of $title has short numbers that stand apart, in any units',
     ({ scales }) => {
       for (const ticks of [ticksOf(scales[0], METRIC_UNITS), ticksOf(scales[0], US_UNITS)]) {

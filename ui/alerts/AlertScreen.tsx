@@ -4,7 +4,7 @@ import { BellSlashIcon } from 'phosphor-react-native/src/icons/BellSlash';
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import { StyleSheet } from 'react-native';
 import { isInForce } from '@/core/alerts/alert';
-import { ApiError } from '@/core/api-error';
+import { isNotFound } from '@/core/api-error';
 import { coordinatesSchema } from '@/core/geo';
 import { useAlert } from '@/state/alerts';
 import { usePlace } from '@/state/places';
@@ -23,11 +23,9 @@ import { AlertHeadline, AlertSurface } from './AlertSurface';
 import { MuteRow } from './MuteRow';
 import { useAlertTimes } from './words';
 
-const isGone = (error: unknown) => error instanceof ApiError && error.status === 404;
-
 function Missing({ error, refetch, isFetching }: ReturnType<typeof useAlert>) {
   if (!error) return <LoadingState label="Loading the alert" />;
-  if (!isGone(error))
+  if (!isNotFound(error))
     return <ErrorState title="This alert could not be loaded" onRetry={refetch} retrying={isFetching} />;
   return (
     <EmptyState
@@ -46,7 +44,7 @@ export function AlertScreen() {
   const tapped = coordinatesSchema.safeParse({ lat: Number(params.lat), lon: Number(params.lon) }).data;
   const query = useAlert(params.id, place ?? tapped ?? null);
   const times = useAlertTimes(place?.timeZone);
-  const { alert, coversPoint, error } = query;
+  const { alert, appliesHere, error } = query;
   if (!alert) {
     return (
       <Screen title="Alert" subtitle={place?.name}>
@@ -68,7 +66,7 @@ export function AlertScreen() {
       {!hasEnded && error && (
         <Notice tone="warning" message="Updates could not be loaded, so this alert may have changed." />
       )}
-      {!hasEnded && place && coversPoint === false && (
+      {!hasEnded && place && appliesHere === false && (
         <Notice message={`This alert no longer covers ${place.name}. It goes on elsewhere.`} />
       )}
       {!hasEnded && <AgencyText strong title="What to do" icon={ShieldCheckIcon} text={alert.instruction} />}

@@ -7,7 +7,7 @@ import { copyPrefsToAllPlaces, setMuted, useMutedEvents } from '@/state/alert-se
 import { useApp } from '@/state/app';
 import { useActivePlace, usePlaces } from '@/state/places';
 import { Button } from '@/ui/primitives/Button';
-import { PillSwitcher } from '@/ui/primitives/PillSwitcher';
+import { ChoicePills } from '@/ui/primitives/ChoicePills';
 import { Row, RowGroup } from '@/ui/primitives/Row';
 import { Screen } from '@/ui/primitives/Screen';
 import { EmptyState } from '@/ui/primitives/States';
@@ -64,7 +64,7 @@ export function AlertSettingsScreen() {
       {place ? (
         <>
           {places.length > 1 && (
-            <PillSwitcher<string>
+            <ChoicePills<string>
               label="Place"
               layout="scroll"
               options={places.map(pillOf)}

@@ -1,5 +1,5 @@
 import { useApp } from '@/state/app';
-import { askForNotifications, syncRegistration, usePushState } from '@/state/push';
+import { askForNotifications, updateRegistration, usePushState } from '@/state/push';
 import { Notice } from '@/ui/primitives/Notice';
 import { showToast } from '@/ui/primitives/toast';
 
@@ -36,7 +36,7 @@ export function PushTrouble() {
           message={`Registration failed, so notifications may not follow your latest places and choices. ${
             refusal ? `The server said: ${refusal}` : 'Petrel tries again each time you open it.'
           }`}
-          action={{ label: 'Try again', onPress: () => syncRegistration(app) }}
+          action={{ label: 'Try again', onPress: () => updateRegistration(app) }}
         />
       );
     case 'server-off':

@@ -2,7 +2,7 @@ import { LeafIcon } from 'phosphor-react-native/src/icons/Leaf';
 import type { Outlook } from '@/core/cards/outlook';
 import { aqiNow, describeAir } from '@/core/cards/topics/air-quality';
 import { SCALES } from '@/core/scales/scales';
-import { ScaleBar } from '@/ui/charts/ScaleBar';
+import { ScaleGauge } from '@/ui/charts/ScaleGauge';
 import { Text } from '@/ui/primitives/Text';
 import { topicCard } from './topic-card';
 
@@ -11,7 +11,7 @@ const RANGE = [0, 350] as const;
 
 function EpaScale({ outlook }: { outlook: Outlook }) {
   const index = aqiNow(outlook);
-  return index === null ? null : <ScaleBar scale={SCALES.aqi} range={RANGE} marker={index} />;
+  return index === null ? null : <ScaleGauge scale={SCALES.aqi} range={RANGE} marker={index} />;
 }
 
 export const airQualityCard = topicCard({

@@ -7,7 +7,7 @@ import { formatDay } from '@/core/format/time';
 import { LISTED_METRICS, type ListedMetric } from '@/core/layout/layout';
 import { SCALES } from '@/core/scales/scales';
 import { space } from '@/theme/metrics';
-import { ScaleBar } from '@/ui/charts/ScaleBar';
+import { ScaleGauge } from '@/ui/charts/ScaleGauge';
 import { openDay } from '@/ui/detail/links';
 import { WeatherGlyph } from '@/ui/glyphs/WeatherGlyph';
 import { Text } from '@/ui/primitives/Text';
@@ -30,7 +30,7 @@ function TemperatureRange({ outlook, day }: Pick<PlaceWeather, 'outlook'> & { da
         {sayValue(outlook, 'tempC', day.minC)}
       </Text>
       <View style={styles.bar}>
-        <ScaleBar
+        <ScaleGauge
           scale={SCALES.temperature}
           range={[Math.min(...week), Math.max(...week)]}
           filled={ends.length > 0 ? [Math.min(...ends), Math.max(...ends)] : null}

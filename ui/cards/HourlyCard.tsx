@@ -12,7 +12,7 @@ import { useTheme } from '@/ui/primitives/theme';
 import type { CardDefinition, CardProps } from './definition';
 import { Facts } from './Facts';
 import { HourCell } from './HourCell';
-import { HourStrip } from './HourStrip';
+import { HourRail } from './HourRail';
 import { spokenAs } from './spoken';
 import { Sentence } from './Summary';
 
@@ -65,7 +65,7 @@ function Hourly(props: CardProps) {
   return (
     <>
       <Sentence>{hourlySentence(outlook)}</Sentence>
-      {view === 'list' && <HourStrip place={place} outlook={outlook} metrics={metrics} width={width} />}
+      {view === 'list' && <HourRail place={place} outlook={outlook} metrics={metrics} width={width} />}
       {charted.map((group, index) => (
         <MetricChart
           key={group[0]}

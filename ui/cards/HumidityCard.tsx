@@ -4,7 +4,7 @@ import Svg, { ClipPath, Defs, G, Path } from 'react-native-svg';
 import { lerp } from '@/core/numbers';
 import { colorAt } from '@/core/scales/scale';
 import { SCALES } from '@/core/scales/scales';
-import { ScaleBar } from '@/ui/charts/ScaleBar';
+import { ScaleGauge } from '@/ui/charts/ScaleGauge';
 import { useTheme } from '@/ui/primitives/theme';
 import { topicCard } from './topic-card';
 
@@ -38,6 +38,6 @@ export const humidityCard = topicCard({
   topic: 'humidity',
   icon: DropHalfBottomIcon,
   heights: { compact: 175, standard: 160, expanded: 515 },
-  slim: ({ current }) => <ScaleBar scale={SCALES.humidity} range={[0, 100]} marker={current?.humidity} />,
+  slim: ({ current }) => <ScaleGauge scale={SCALES.humidity} range={[0, 100]} marker={current?.humidity} />,
   beside: ({ current }) => <Drop humidityPct={current?.humidity} />,
 });

@@ -5,7 +5,7 @@ import { clamp, lerp } from '@/core/numbers';
 import { colorAt } from '@/core/scales/scale';
 import { SCALES } from '@/core/scales/scales';
 import { ChartText } from '@/ui/charts/ChartText';
-import { ScaleBar } from '@/ui/charts/ScaleBar';
+import { ScaleGauge } from '@/ui/charts/ScaleGauge';
 import { useTheme } from '@/ui/primitives/theme';
 import { DIAL, pointOnDial, ticksPath } from './dial';
 import { topicCard } from './topic-card';
@@ -66,6 +66,6 @@ export const pressureCard = topicCard({
   topic: 'pressure',
   icon: GaugeIcon,
   heights: { compact: 175, standard: 175, expanded: 530 },
-  slim: ({ current }) => <ScaleBar scale={SCALES.pressure} range={RANGE_MB} marker={current?.pressureMb} />,
+  slim: ({ current }) => <ScaleGauge scale={SCALES.pressure} range={RANGE_MB} marker={current?.pressureMb} />,
   beside: (outlook) => <Barometer outlook={outlook} />,
 });

@@ -10,7 +10,7 @@ import type { ListedMetric } from '@/core/layout/layout';
 import type { Units } from '@/core/units/units';
 import { Icon, type IconShape } from '@/ui/primitives/Icon';
 import { Text } from '@/ui/primitives/Text';
-import { WindArrow } from './WindArrow';
+import { WindPointer } from './WindPointer';
 
 /** What tells one small figure from another: a word or an icon. */
 const TAGS: Partial<Record<MetricId, string | IconShape>> = {
@@ -54,7 +54,7 @@ export function Reading({ metric: asked, read, units, narrow }: ReadingProps) {
   const figure = narrow && LONG_WITH_UNIT.includes(asked) ? number : text;
   return (
     <View style={styles.reading}>
-      {metric === 'windKph' && windDeg !== null && <WindArrow fromDeg={windDeg} />}
+      {metric === 'windKph' && windDeg !== null && <WindPointer fromDeg={windDeg} />}
       {typeof tag === 'function' && (
         <Icon
           icon={tag}

@@ -3,14 +3,14 @@ import { spanOfDay } from '@/core/cards/timeline';
 import { uvDay } from '@/core/cards/topics/uv';
 import { SCALES } from '@/core/scales/scales';
 import { MetricChart } from '@/ui/charts/MetricChart';
-import { ScaleBar } from '@/ui/charts/ScaleBar';
+import { ScaleGauge } from '@/ui/charts/ScaleGauge';
 import { topicCard } from './topic-card';
 
 export const uvCard = topicCard({
   topic: 'uv',
   icon: SunIcon,
   heights: { compact: 175, standard: 260, expanded: 510 },
-  slim: ({ current }) => <ScaleBar scale={SCALES.uv} range={[0, 12]} marker={current?.uv} />,
+  slim: ({ current }) => <ScaleGauge scale={SCALES.uv} range={[0, 12]} marker={current?.uv} />,
   chart(outlook, look) {
     const sunny = uvDay(outlook);
     return (

@@ -11,7 +11,7 @@ import { Text } from '@/ui/primitives/Text';
 import { useTheme } from '@/ui/primitives/theme';
 import { DIAL, pointOnDial, ticksPath } from './dial';
 import { topicCard } from './topic-card';
-import { WindArrow } from './WindArrow';
+import { WindPointer } from './WindPointer';
 
 const EVERY_SIX_DEGREES = Array.from({ length: 60 }, (_, index) => index * 6);
 const BETWEEN_LETTERS = EVERY_SIX_DEGREES.filter((angle) => (angle + 6) % 90 > 12);
@@ -69,7 +69,7 @@ function Arrows({ outlook: { hourly, timeZone, units }, width }: { outlook: Outl
       {hours.map(({ timeMs, windDeg, windKph }) =>
         windDeg === null || windKph === null ? null : (
           <View key={timeMs} style={styles.arrow}>
-            <WindArrow fromDeg={windDeg} size={18} color={colorAt(SCALES.wind, windKph)} />
+            <WindPointer fromDeg={windDeg} size={18} color={colorAt(SCALES.wind, windKph)} />
             <Text variant="caption" maxScale={1}>
               {formatHour(timeMs, timeZone, units)}
             </Text>

@@ -4,7 +4,7 @@ import { Text } from '@/ui/primitives/Text';
 import { useTheme } from '@/ui/primitives/theme';
 import type { Geometry } from './geometry';
 import type { ChartReading } from './reading';
-import { seriesColor } from './SeriesShape';
+import { seriesColor } from './SeriesDrawing';
 
 const DOT = 12;
 const MOST_TEXT_SCALE = 1.3;

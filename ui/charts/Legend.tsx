@@ -10,7 +10,7 @@ import { useTheme } from '@/ui/primitives/theme';
 import type { Chart, ChartSeries } from './chart';
 import { pointsWithin } from './geometry';
 import { BAND_OPACITY } from './Plot';
-import { seriesColor } from './SeriesShape';
+import { seriesColor } from './SeriesDrawing';
 
 function Key({ label, children }: { label: string; children: ReactNode }) {
   return (

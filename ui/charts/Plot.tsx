@@ -7,7 +7,7 @@ import { Backdrop } from './Backdrop';
 import type { ChartMark } from './chart';
 import { ChartText } from './ChartText';
 import { textWidth, type LaidOutChart } from './geometry';
-import { seriesColor, SeriesShape } from './SeriesShape';
+import { seriesColor, SeriesDrawing } from './SeriesDrawing';
 
 export const BAND_OPACITY = 0.24;
 
@@ -60,7 +60,7 @@ export function Plot({ chart, geometry }: LaidOutChart) {
       <Backdrop chart={chart} geometry={geometry} />
       {bandPath && <Path testID="chart-spread" d={bandPath} fill={palette.outline} opacity={BAND_OPACITY} />}
       {backToFront.map((series) => (
-        <SeriesShape key={series.name} chart={chart} geometry={geometry} series={series} />
+        <SeriesDrawing key={series.name} chart={chart} geometry={geometry} series={series} />
       ))}
       {chart.highlights?.map((span, index) => (
         <Line

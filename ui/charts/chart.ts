@@ -3,7 +3,7 @@ import type { SpreadPoint } from '@/core/forecast/spread';
 import type { ColorScale } from '@/core/scales/scale';
 import type { Quantity } from '@/core/units/quantities';
 
-export interface ChartPoint extends TimedValue {
+interface ChartPoint extends TimedValue {
   /** A bar's own colour, and what the legend says that it means. */
   color?: string;
   colorMeans?: string;

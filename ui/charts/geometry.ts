@@ -5,7 +5,7 @@ import type { Units } from '@/core/units/units';
 import type { Chart, ChartSeries } from './chart';
 import { timeTicks, valueTicks } from './ticks';
 
-export interface ChartSize {
+interface ChartSize {
   width: number;
   height: number;
   fontSize: number;

@@ -18,7 +18,7 @@ export function valueTicks(low: number, high: number, mostSteps: number): number
   return candidates.find((ticks) => ticks.length <= mostSteps + 1) ?? ticksEvery(20 * magnitude);
 }
 
-export interface TimeTick {
+interface TimeTick {
   timeMs: number;
   /** Where the label is centred: on the hour, or in the middle of the day. */
   labelMs: number;

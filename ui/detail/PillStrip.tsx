@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { GUTTER } from '@/theme/metrics';
 import { useIsWide } from '@/ui/primitives/layout';
-import { Pill, PillSwitcher, type PillOption } from '@/ui/primitives/PillSwitcher';
+import { Pill, ChoicePills, type PillOption } from '@/ui/primitives/ChoicePills';
 import { useTheme } from '@/ui/primitives/theme';
 
 /** How far from the edge the chosen pill may start: in view even on a small phone. */
@@ -20,7 +20,7 @@ export function PillStrip<Value extends string>(props: PillStripProps<Value>) {
   const { label, options, value: chosen, onChange } = props;
   const { isLargeText } = useTheme();
   const scroller = useRef<ScrollView>(null);
-  if (useIsWide()) return <PillSwitcher {...props} />;
+  if (useIsWide()) return <ChoicePills {...props} />;
 
   const reveal = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
     scroller.current?.scrollTo({

@@ -5,7 +5,7 @@ import { nightsOf } from '@/core/cards/timeline';
 import { hoursOf } from '@/core/forecast/timeline';
 import { HOUR_MS } from '@/core/time';
 import { TimeChart } from '@/ui/charts/TimeChart';
-import { PillSwitcher } from '@/ui/primitives/PillSwitcher';
+import { ChoicePills } from '@/ui/primitives/ChoicePills';
 import { useTheme } from '@/ui/primitives/theme';
 import { RANGES, spanOfRange, type DetailRange } from './ranges';
 
@@ -26,7 +26,7 @@ export function SkyHeightChart({ outlook }: { outlook: Outlook }) {
 
   return (
     <>
-      <PillSwitcher
+      <ChoicePills
         label="Time range"
         layout="fill"
         options={RANGES_AHEAD}

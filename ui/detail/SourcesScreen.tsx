@@ -10,7 +10,7 @@ import { useUnits } from '@/state/layout';
 import { radius, space } from '@/theme/metrics';
 import { spokenAs } from '@/ui/cards/spoken';
 import { Card, CardLabel, Divider } from '@/ui/primitives/Card';
-import { PillSwitcher } from '@/ui/primitives/PillSwitcher';
+import { ChoicePills } from '@/ui/primitives/ChoicePills';
 import { EmptyState, ErrorState, LoadingState } from '@/ui/primitives/States';
 import { Text } from '@/ui/primitives/Text';
 import { useTheme } from '@/ui/primitives/theme';
@@ -77,7 +77,7 @@ function Ranking({ place }: { place: Place }) {
         The average gap between each forecast and what stations in the region then measured. Shorter is
         better.
       </Text>
-      <PillSwitcher
+      <ChoicePills
         label="Metric"
         layout="fill"
         options={METRIC_OPTIONS}
@@ -93,7 +93,7 @@ function Ranking({ place }: { place: Place }) {
         For forecasts made {nameLeadSpan(span)} ahead
       </Text>
       {spans.length > 1 && (
-        <PillSwitcher
+        <ChoicePills
           label="How far ahead"
           layout="fill"
           options={spans.map((each) => ({ value: each[0], label: nameLeadSpan(each) }))}

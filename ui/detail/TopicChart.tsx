@@ -2,7 +2,7 @@ import { disagreementSentence, shortForecastSentence } from '@/core/cards/certai
 import { highest, type TimeSpan } from '@/core/cards/series';
 import { hoursWithin, spanOfDay, type TimelineHour } from '@/core/cards/timeline';
 import type { Topic } from '@/core/cards/topic';
-import { spreadOf } from '@/core/forecast/spread';
+import { sourceRange } from '@/core/forecast/spread';
 import { floorTo, HOUR_MS } from '@/core/time';
 import { useSourceSeries } from '@/state/forecast-extras';
 import type { PlaceWeather } from '@/ui/cards/definition';
@@ -38,7 +38,7 @@ export function TopicChart({ topic, hours, span, ...weather }: TopicChartProps) 
           {...chart}
           metrics={topic.charted}
           height={230}
-          band={sourceSeries && spreadOf(sourceSeries, lead).filter(isAhead)}
+          band={sourceSeries && sourceRange(sourceSeries, lead).filter(isAhead)}
           highlights={highlights}
         />
       )}

@@ -11,7 +11,7 @@ import { Summary } from '@/ui/cards/Summary';
 import { Button } from '@/ui/primitives/Button';
 import { Card, CardLabel, Divider } from '@/ui/primitives/Card';
 import { Notice } from '@/ui/primitives/Notice';
-import { PillSwitcher } from '@/ui/primitives/PillSwitcher';
+import { ChoicePills } from '@/ui/primitives/ChoicePills';
 import { Text } from '@/ui/primitives/Text';
 import { RuleFromDetail } from '@/ui/rules/RuleFromDetail';
 import { openDay, openSources } from './links';
@@ -65,7 +65,7 @@ export function TopicView({ id, range, onRangeChange, ...weather }: TopicViewPro
         <TopicLead id={id} outlook={outlook} />
       </Card>
       <Card>
-        <PillSwitcher
+        <ChoicePills
           label="Time range"
           layout="fill"
           options={RANGES}

@@ -13,7 +13,7 @@ import {
 import { useCanUse } from '@/state/premium';
 import { space } from '@/theme/metrics';
 import { openPaywall } from '@/ui/primitives/Lock';
-import { Pill, PillSwitcher } from '@/ui/primitives/PillSwitcher';
+import { Pill, ChoicePills } from '@/ui/primitives/ChoicePills';
 import { Text } from '@/ui/primitives/Text';
 
 const VIEW_OPTIONS = CARD_VIEWS.map((value) => ({ value, label: capitalize(value) }));
@@ -35,7 +35,7 @@ export function CardChoices({
   const isLocked = (level: string) => level === 'expanded' && !canExpand;
   return (
     <View style={styles.choices}>
-      <PillSwitcher
+      <ChoicePills
         label="Detail level"
         layout="fill"
         options={DETAIL_LEVELS.map((value) => ({ value, label: capitalize(value), locked: isLocked(value) }))}
@@ -47,7 +47,7 @@ export function CardChoices({
           <Text variant="label" style={styles.label}>
             Show as
           </Text>
-          <PillSwitcher
+          <ChoicePills
             label="Show as"
             layout="fill"
             options={VIEW_OPTIONS}

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { changeCard, isSameLayout, moveCard, type CardType, type Layout } from '@/core/layout/layout';
-import { cardsOf, PRESETS } from '@/core/layout/presets';
+import { presetCards, PRESETS } from '@/core/layout/presets';
 import { useApp } from '@/state/app';
 import { defaultLayout, saveLayout, TrialUnits } from '@/state/layout';
 import { useActivePlace } from '@/state/places';
@@ -14,7 +14,7 @@ import { CARDS } from '@/ui/cards/registry';
 import { Button, IconButton } from '@/ui/primitives/Button';
 import { CardLabel } from '@/ui/primitives/Card';
 import { useIsWide } from '@/ui/primitives/layout';
-import { PillSwitcher } from '@/ui/primitives/PillSwitcher';
+import { ChoicePills } from '@/ui/primitives/ChoicePills';
 import { ReorderList } from '@/ui/primitives/ReorderList';
 import { goBack, Screen } from '@/ui/primitives/Screen';
 import { useTheme } from '@/ui/primitives/theme';
@@ -24,7 +24,7 @@ import { LeaveGuard } from './LeaveGuard';
 import { Preview } from './Preview';
 import { UnitRows } from './UnitRows';
 
-const PRESET_CARDS = new Map(PRESETS.map((preset) => [preset.name, cardsOf(preset)]));
+const PRESET_CARDS = new Map(PRESETS.map((preset) => [preset.name, presetCards(preset)]));
 const PRESET_OPTIONS = PRESETS.map(({ name }) => ({ value: name, label: name }));
 
 /** On a phone the preview stands above the list, in miniature. */
@@ -90,7 +90,7 @@ export function EditorScreen() {
           >
             <View style={styles.section}>
               <CardLabel title="Start from" />
-              <PillSwitcher
+              <ChoicePills
                 layout="fill"
                 label="Preset"
                 options={PRESET_OPTIONS}

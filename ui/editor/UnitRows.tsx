@@ -5,7 +5,7 @@ import { useApp } from '@/state/app';
 import { saveLayout, useUnits } from '@/state/layout';
 import { CARD_PADDING, space } from '@/theme/metrics';
 import { Card, Divider } from '@/ui/primitives/Card';
-import { PillSwitcher } from '@/ui/primitives/PillSwitcher';
+import { ChoicePills } from '@/ui/primitives/ChoicePills';
 import { Text } from '@/ui/primitives/Text';
 
 /** A row of pills for each measure. A choice is saved at once, unless `onChange` takes it instead. */
@@ -22,7 +22,7 @@ export function UnitRows({ onChange }: { onChange?: (units: Units) => void }) {
             <Text weight="semibold" tone="heading">
               {title}
             </Text>
-            <PillSwitcher
+            <ChoicePills
               label={title}
               options={options}
               value={units[name]}

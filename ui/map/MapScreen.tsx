@@ -5,7 +5,7 @@ import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Coordinates } from '@/core/geo';
-import { FIELD_LAYERS } from '@/core/map/layers';
+import { MAP_FIELDS } from '@/core/map/layers';
 import { roundTo } from '@/core/numbers';
 import { useOnline } from '@/state/connection';
 import { useMapLayers } from '@/state/map';
@@ -22,7 +22,7 @@ import { LayerTitle } from './chrome/LayerTitle';
 import { Legend } from './chrome/Legend';
 import { MapButtons } from './chrome/MapButtons';
 import { MapNotice } from './chrome/MapNotice';
-import { FieldFrames } from './field/FieldFrames';
+import { MountedFrames } from './field/MountedFrames';
 import { useLinkedLayer } from './linked-layer';
 import { Overlays } from './Overlays';
 import { PlaceMarkers } from './places/PlaceMarkers';
@@ -101,7 +101,7 @@ export function MapScreen() {
     return (
       <MapNotice
         icon={InfoIcon}
-        message={`${FIELD_LAYERS[field].title} has no recent data. It will appear when some arrives.`}
+        message={`${MAP_FIELDS[field].title} has no recent data. It will appear when some arrives.`}
       />
     );
   }
@@ -118,7 +118,7 @@ export function MapScreen() {
       >
         {viewport && showsWeather && (
           <>
-            <FieldFrames playback={playback} viewport={viewport} />
+            <MountedFrames playback={playback} viewport={viewport} />
             <Overlays {...{ timeMs, viewport, showCallout }} onNotice={setNotice} />
           </>
         )}

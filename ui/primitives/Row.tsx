@@ -48,7 +48,7 @@ interface RowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-
   /** Replaces the caret. If the row has `onPress`, this must not be a control. */
   trailing?: ReactNode;
   onPress?: () => void;
-  /** Drawn under the words, such as a PillSwitcher. */
+  /** Drawn under the words, such as a ChoicePills. */
   children?: ReactNode;
 }
 

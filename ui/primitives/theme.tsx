@@ -14,7 +14,7 @@ const themeFor = (scheme: Scheme, textScale: number) => ({
   isLargeText: textScale >= LARGE_TEXT_FROM,
 });
 
-export type Theme = ReturnType<typeof themeFor>;
+type Theme = ReturnType<typeof themeFor>;
 
 const ThemeContext = createContext(themeFor('light', 1));
 

@@ -10,7 +10,7 @@ import { unitLabel } from '@/core/units/quantities';
 import { useUnits } from '@/state/layout';
 import { space } from '@/theme/metrics';
 import { IconButton } from '@/ui/primitives/Button';
-import { PillSwitcher } from '@/ui/primitives/PillSwitcher';
+import { ChoicePills } from '@/ui/primitives/ChoicePills';
 import { Row, RowGroup } from '@/ui/primitives/Row';
 import { Sheet } from '@/ui/primitives/Sheet';
 import { Text } from '@/ui/primitives/Text';
@@ -38,7 +38,7 @@ function Terms({ condition: { metric, test, text, value }, fault, onChange }: Te
   const unit = unitLabel(quantity, useUnits());
   if (test === 'around')
     return (
-      <PillSwitcher
+      <ChoicePills
         label="Wind from"
         options={DIRECTIONS}
         value={value ?? null}
@@ -47,7 +47,7 @@ function Terms({ condition: { metric, test, text, value }, fault, onChange }: Te
     );
   return (
     <View style={styles.terms}>
-      <PillSwitcher
+      <ChoicePills
         label={`${name} is`}
         options={TESTS}
         value={test}
@@ -105,7 +105,7 @@ export function ConditionFields({ conditions, faults, onChange }: ConditionField
         <Row icon={PlusIcon} title="Add a condition" onPress={() => setAdding(true)} />
       )}
       <Sheet visible={isAdding} title="Add a condition" onClose={() => setAdding(false)}>
-        <PillSwitcher
+        <ChoicePills
           label="Metric"
           options={METRIC_CHOICES}
           value={null}

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
+import { placeOrFirst } from '@/core/places/place-list';
 import type { RuleDraft } from '@/core/rules/draft';
-import { placeOfRule } from '@/core/rules/rule';
 import { usePlaces } from '@/state/places';
 import { usePushState } from '@/state/push';
 import { Notice } from '@/ui/primitives/Notice';
-import { PillSwitcher } from '@/ui/primitives/PillSwitcher';
+import { ChoicePills } from '@/ui/primitives/ChoicePills';
 import { Row, RowGroup } from '@/ui/primitives/Row';
 
 const LEADS = [0, 1, 3, 12, 24].map((value) => ({ value, label: value === 0 ? 'Off' : `${value} h` }));
@@ -23,7 +23,7 @@ export function NoticeFields({
     <>
       <RowGroup title="Notification" footer="Once for each window, and not in the place’s quiet hours.">
         <Row title="Tell me ahead by">
-          <PillSwitcher
+          <ChoicePills
             label="Tell me ahead by"
             options={LEADS}
             value={draft.noticeHours}
@@ -32,10 +32,10 @@ export function NoticeFields({
         </Row>
         {notifies && places.length > 1 && (
           <Row title="For">
-            <PillSwitcher
+            <ChoicePills
               label="Place to notify for"
               options={places.map(({ id, name }) => ({ value: id, label: name }))}
-              value={placeOfRule(draft, places)?.id ?? null}
+              value={placeOrFirst(places, draft.placeId)?.id ?? null}
               onChange={(placeId) => onChange({ placeId })}
             />
           </Row>

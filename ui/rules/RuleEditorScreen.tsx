@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
+import { placeOrFirst } from '@/core/places/place-list';
 import { draftOf, newCondition, readDraft, type RuleDraft } from '@/core/rules/draft';
 import { RULE_METRICS, ruleMetricSchema } from '@/core/rules/metrics';
-import { placeOfRule } from '@/core/rules/rule';
 import { ruleSentence } from '@/core/rules/sentences';
 import { inRoundNumbers, STARTERS, template } from '@/core/rules/starters';
 import type { Units } from '@/core/units/units';
@@ -45,7 +45,7 @@ export function RuleEditorScreen() {
   const [opened] = useState(() => (saved ? draftOf(saved, units) : newDraft(app, params, units)));
   const [draft, setDraft] = useState(opened);
   const [stage, setStage] = useState<'editing' | 'refused' | 'done'>('editing');
-  const place = placeOfRule(draft, usePlaces());
+  const place = placeOrFirst(usePlaces(), draft.placeId);
   const { rule, faults, hasSoundTerms } = readDraft(draft, units);
   const isSound = hasSoundTerms && !faults.name;
   const change = (changes: Partial<RuleDraft>) => setDraft({ ...draft, ...changes });

@@ -8,7 +8,7 @@ import { hourName, weekdayName } from '@/core/rules/sentences';
 import { useUnits } from '@/state/layout';
 import { space } from '@/theme/metrics';
 import { IconButton } from '@/ui/primitives/Button';
-import { Pill, PillSwitcher } from '@/ui/primitives/PillSwitcher';
+import { Pill, ChoicePills } from '@/ui/primitives/ChoicePills';
 import { Row, RowGroup, ToggleRow } from '@/ui/primitives/Row';
 import { Text } from '@/ui/primitives/Text';
 
@@ -71,7 +71,7 @@ export function ScheduleFields({
         )}
       </Row>
       <Row title="Light">
-        <PillSwitcher
+        <ChoicePills
           label="Light"
           options={LIGHTS}
           value={light}

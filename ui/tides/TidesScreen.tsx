@@ -13,7 +13,7 @@ import { NotFoundScreen } from '@/ui/chrome/NotFoundScreen';
 import { Button } from '@/ui/primitives/Button';
 import { Card, CardLabel } from '@/ui/primitives/Card';
 import { Lock } from '@/ui/primitives/Lock';
-import { PillSwitcher } from '@/ui/primitives/PillSwitcher';
+import { ChoicePills } from '@/ui/primitives/ChoicePills';
 import { Row, RowGroup } from '@/ui/primitives/Row';
 import { Screen } from '@/ui/primitives/Screen';
 import { EmptyState, ErrorState, LoadingState } from '@/ui/primitives/States';
@@ -29,7 +29,7 @@ function Predictions({ tides }: { tides: Tides }) {
   const hasWeek = useCanUse('tide-week');
   return (
     <>
-      <PillSwitcher<typeof range>
+      <ChoicePills<typeof range>
         label="Days shown"
         layout="fill"
         value={range}

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { BinocularsIcon } from 'phosphor-react-native/src/icons/Binoculars';
 import type { ReactNode } from 'react';
+import { isNotFound } from '@/core/api-error';
 import { formatAge } from '@/core/format/time';
 import { useNow } from '@/state/now';
 import { useLastSeen, type Hazard } from '@/state/tracking';
-import { isUnknownId } from '@/state/tracking-queries';
 import { useDataSetName } from '@/ui/chrome/DataSetBadge';
 import { Button } from '@/ui/primitives/Button';
 import { Screen } from '@/ui/primitives/Screen';
@@ -33,7 +33,7 @@ export function HazardScreen<Detail extends Hazard & { checkedAt: string; credit
   const nowMs = useNow();
   const dataSetName = useDataSetName();
   const lastSeen = useLastSeen(id);
-  const isUnknown = isUnknownId(query.error);
+  const isUnknown = isNotFound(query.error);
   const detail = isUnknown ? undefined : query.data;
   const updatedAt = (detail ?? lastSeen)?.updatedAt;
   const subtitle = [updatedAt && `Updated ${formatAge(Date.parse(updatedAt), nowMs)}`, dataSetName]

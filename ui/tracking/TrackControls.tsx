@@ -10,7 +10,7 @@ import { changeTracked, track, untrack, useTrackedItem, type Hazard } from '@/st
 import { PushTrouble } from '@/ui/alerts/PushTrouble';
 import { LockBadge, openPaywall } from '@/ui/primitives/Lock';
 import { Notice } from '@/ui/primitives/Notice';
-import { PillSwitcher } from '@/ui/primitives/PillSwitcher';
+import { ChoicePills } from '@/ui/primitives/ChoicePills';
 import { Row, RowGroup, ToggleRow } from '@/ui/primitives/Row';
 import { showToast } from '@/ui/primitives/toast';
 
@@ -43,7 +43,7 @@ function AlertRows({ item }: { item: TrackedItem }) {
       )}
       {item.alertOn && (
         <Row title="Alert distance" detail={WORDS[item.kind].distance}>
-          <PillSwitcher
+          <ChoicePills
             label="Alert distance"
             layout="fill"
             options={thresholdChoices(item, units)}

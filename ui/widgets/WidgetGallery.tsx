@@ -4,12 +4,12 @@ import { viewAt, WIDGET_KINDS, type WidgetKind } from '@/core/widgets/payload';
 import { useApp } from '@/state/app';
 import { useNow } from '@/state/now';
 import { useCanUse } from '@/state/premium';
-import { chooseForWidgets, useWidgetChoices, useWidgetPayload } from '@/state/widgets';
+import { chooseForWidgets, useWidgetChoices, useWidgetContent } from '@/state/widgets';
 import { space } from '@/theme/metrics';
 import { Button } from '@/ui/primitives/Button';
 import { Card } from '@/ui/primitives/Card';
 import { Lock } from '@/ui/primitives/Lock';
-import { PillSwitcher } from '@/ui/primitives/PillSwitcher';
+import { ChoicePills } from '@/ui/primitives/ChoicePills';
 import { Text } from '@/ui/primitives/Text';
 import { HomePreview } from './HomePreview';
 import { LockPreview } from './LockPreview';
@@ -22,14 +22,14 @@ export function WidgetGallery() {
   const { freeKind } = useWidgetChoices();
   const [kind, setKind] = useState(freeKind);
   const hasAll = useCanUse('all-widgets');
-  const [payload, nowMs] = [useWidgetPayload(), useNow()];
+  const [payload, nowMs] = [useWidgetContent(), useNow()];
   // The free kind's timeline is never locked, so it shows what lies behind another's lock.
   const view = payload && viewAt(payload, freeKind, nowMs);
   const kinds = WIDGET_KINDS.filter((each) => each !== 'lock' || app.services.system.platform !== 'android');
 
   return (
     <>
-      <PillSwitcher<WidgetKind>
+      <ChoicePills<WidgetKind>
         label="Widget"
         value={kind}
         onChange={setKind}

@@ -1,15 +1,16 @@
 import { router } from 'expo-router';
 import { CloudRainIcon } from 'phosphor-react-native/src/icons/CloudRain';
 import { SquaresFourIcon } from 'phosphor-react-native/src/icons/SquaresFour';
+import { placeOrFirst } from '@/core/places/place-list';
 import { useLiveEnabled } from '@/state/live';
 import { usePlaces } from '@/state/places';
 import { useCanUse } from '@/state/premium';
-import { useWidgetChoices, widgetPlaceIn } from '@/state/widgets';
+import { useWidgetChoices } from '@/state/widgets';
 import { Row } from '@/ui/primitives/Row';
 
 /** The rows in Settings for widgets and live precipitation. */
 export function WidgetSettingsRows() {
-  const place = widgetPlaceIn(usePlaces(), useWidgetChoices().placeId);
+  const place = placeOrFirst(usePlaces(), useWidgetChoices().placeId);
   const liveState = useLiveEnabled() ? 'On' : 'Off';
   const isUnlocked = useCanUse('live-precipitation');
   return (

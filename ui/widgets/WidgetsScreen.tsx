@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import { describeArea } from '@/core/places/place';
+import { placeOrFirst } from '@/core/places/place-list';
 import { useApp } from '@/state/app';
 import { usePlaces } from '@/state/places';
-import { chooseForWidgets, useWidgetChoices, widgetPlaceIn } from '@/state/widgets';
+import { chooseForWidgets, useWidgetChoices } from '@/state/widgets';
 import { Notice } from '@/ui/primitives/Notice';
 import { ChoiceRow, Row, RowGroup } from '@/ui/primitives/Row';
 import { Screen } from '@/ui/primitives/Screen';
@@ -34,7 +35,7 @@ const HOW_TO_ADD = {
 export function WidgetsScreen() {
   const app = useApp();
   const places = usePlaces();
-  const chosen = widgetPlaceIn(places, useWidgetChoices().placeId);
+  const chosen = placeOrFirst(places, useWidgetChoices().placeId);
   return (
     <Screen title="Widgets">
       <WidgetGallery />

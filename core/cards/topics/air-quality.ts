@@ -5,7 +5,7 @@ import { highest } from '@/core/cards/series';
 import { currentFact, peakFact, type Topic } from '@/core/cards/topic';
 import { OUTDATED_AFTER_MS } from '@/core/forecast/freshness';
 import { formatQuantity } from '@/core/format/quantity';
-import { formatAge } from '@/core/format/time';
+import { describeMeasurement } from '@/core/places/now-words';
 
 /** After the EPA's activity guide, by category. */
 const AIR_ADVICE = {
@@ -24,11 +24,8 @@ const airReading = ({ snapshot, nowMs }: Outlook): AirQuality | null =>
 export const aqiNow = (outlook: Outlook): number | null =>
   airReading(outlook)?.index ?? outlook.current?.aqi ?? null;
 
-function describeOrigin({ units, nowMs }: Outlook, monitor: PollutantReading['monitor']): string {
-  if (!monitor) return 'Modelled for this spot';
-  const distance = formatQuantity('distance', monitor.distanceKm, units).text;
-  return `Measured ${formatAge(Date.parse(monitor.observedAt), nowMs)} at ${monitor.name}, ${distance} away`;
-}
+const describeOrigin = ({ units, nowMs }: Outlook, monitor: PollutantReading['monitor']): string =>
+  monitor ? describeMeasurement(monitor, nowMs, units) : 'Modelled for this spot';
 
 /** The main pollutant and where the figure comes from, in short and in full. AirNow asks for its credit. */
 export function describeAir(outlook: Outlook): { brief: string; full: string } | null {

@@ -18,7 +18,7 @@ import { radarMinutes } from '@/server/nowcast/radar-minutes';
 const showerInput = z.object({
   lat: latitudeSchema.default(39.74),
   lon: longitudeSchema.default(-104.99),
-  startsInMin: z.int().min(-120).max(120).default(12),
+  firstWetMinute: z.int().min(-120).max(120).default(12),
   lastsMin: z.int().min(0).max(240).default(30),
   peakMmHr: z.number().min(WET_MM_HR).max(100).default(6),
   kind: precipitationKindSchema.default('rain'),
@@ -80,7 +80,7 @@ function hourOf(shower: Shower, nowMs: number): NextHour {
   const firstMinuteMs = shower.setAt + elapsedMs;
   return {
     minutely: minutesFrom(firstMinuteMs, (index) =>
-      readingOf(shower, elapsedMs / MINUTE_MS + index - shower.startsInMin),
+      readingOf(shower, elapsedMs / MINUTE_MS + index - shower.firstWetMinute),
     ),
     minutelyBasis: {
       source: 'radar',

@@ -10,7 +10,7 @@ import { coneAmong } from '@/server/sources/nhc/cone';
 import type { StormReport } from '@/server/storms/source';
 import { traceField } from './trace';
 
-export const SAMPLE_STORM = { id: 'al902027', name: 'Marlowe' };
+const SAMPLE_STORM = { id: 'al902027', name: 'Marlowe' };
 
 const FORECAST_HOURS = [12, 24, 36, 48, 60, 72, 96, 120];
 const PAST_HOURS = Array.from({ length: 12 }, (_, index) => (index - 12) * 6);

@@ -8,7 +8,7 @@ export interface Position {
 }
 
 /** The radar's grid or a coarser copy. */
-export interface Raster<Values> extends Extent {
+interface Raster<Values> extends Extent {
   /** Radar cells along each side of a cell. */
   stride: number;
   values: Values;

@@ -7,13 +7,13 @@ import { forEachSpan, type Box } from './tiles';
 // the area that the radar saw above each rate. It does so region by region, so that far storms play no part.
 
 /** For each region, the radar cells at each level, and then the length of the echoes' outline. */
-export interface Census {
+interface Census {
   regions: Shape;
   counts: Float32Array[];
 }
 
 /** Extra area for rain: a share of its own, but no more than a rim of so many radar cells. */
-export interface Widening {
+interface Widening {
   share: number;
   mostCells: number;
 }

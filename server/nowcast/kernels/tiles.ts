@@ -4,7 +4,7 @@ import { blankLevels, reshaped, type Levels, type Shape } from './raster';
 // Most of the country is dry most of the time. Tiles record where it is not, so that work goes only there.
 
 export const HAS_DRY = 1;
-export const HAS_ECHO = 2;
+const HAS_ECHO = 2;
 export const HAS_UNKNOWN = 4;
 
 /** A cell for each tile, holding the flags of what lies in it. */

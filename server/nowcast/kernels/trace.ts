@@ -54,8 +54,12 @@ export function createTracer(field: RainField, firstLeadMin: number) {
       const trail = new Trail(field.motion, x, y);
       return leadsMin.map((leadMin, minute) => {
         const doubtKm = DOUBT_NOW_KM + TUNING.doubtKmPerMin * leadMin;
-        const wetShare = wetShareAround(moments[minute]!, trail.followTo(leadMin), doubtKm / field.kmPerCell);
-        return TUNING.surestChance * wetShare ** TUNING.chancePower;
+        const wetFraction = wetShareAround(
+          moments[minute]!,
+          trail.followTo(leadMin),
+          doubtKm / field.kmPerCell,
+        );
+        return TUNING.surestChance * wetFraction ** TUNING.chancePower;
       });
     },
 

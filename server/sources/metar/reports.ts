@@ -2,13 +2,11 @@ import * as z from 'zod';
 import { CONDITIONS, type ConditionId } from '@/core/forecast/conditions';
 import { isPlausible, METRIC_IDS, tidy } from '@/core/forecast/metrics';
 import { latitudeSchema, longitudeSchema } from '@/core/geo';
+import { KM_PER_MILE, KPH_PER_KNOT, MM_PER_INCH } from '@/core/units/factors';
 import { numberCell, readCsv, type Parsed } from '@/server/forecast/parsing';
 import type { StationReport } from '@/server/forecast/source';
 
-const KPH_PER_KNOT = 1.852;
-const KM_PER_MILE = 1.609344;
 const MB_PER_INCH = 33.8639;
-const MM_PER_INCH = 25.4;
 /** How the file spells a trace of precipitation. */
 const TRACE_INCHES = 0.005;
 /** Higher up, an altimeter setting is no longer the pressure at sea level. */

@@ -4,15 +4,9 @@ import { uvUnderCloud } from '@/core/forecast/formulas';
 import type { MetricId } from '@/core/forecast/metrics';
 import { HOUR_MS } from '@/core/time';
 import { readJson } from '@/server/feeds/fetcher';
+import { hold, reachExtreme, shareOut, trace } from '@/server/forecast/fill-series';
 import { soundRecords, type Parsed } from '@/server/forecast/parsing';
-import {
-  emptySeries,
-  hold,
-  reachExtreme,
-  shareOut,
-  trace,
-  type HourlySeries,
-} from '@/server/forecast/series';
+import { emptySeries, type HourlySeries } from '@/server/forecast/series';
 
 const KPH_PER_METRE_A_SECOND = 3.6;
 

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { latitudeSchema, wrapLongitude } from '@/core/geo';
 import { roundTo } from '@/core/numbers';
-import { KPH_PER_KNOT as KM_PER_NAUTICAL_MILE } from '@/core/storms/strength';
+import { KPH_PER_KNOT as KM_PER_NAUTICAL_MILE } from '@/core/units/factors';
 import { readEach } from '@/server/sources/records';
 import type { StormHistory } from '@/server/storms/source';
 import { strengthFromCode, windKtSchema } from './codes';

@@ -2,11 +2,10 @@ import * as z from 'zod';
 import { latitudeSchema, wrapLongitude } from '@/core/geo';
 import { roundTo } from '@/core/numbers';
 import { toIso } from '@/core/time';
+import { KM_PER_MILE } from '@/core/units/factors';
 import { readJson } from '@/server/feeds/fetcher';
 import { readEach } from '@/server/sources/records';
 import { advisoryNumberSchema, measurement, strengthFromCode, windKtSchema } from './codes';
-
-const KPH_PER_MPH = 1.609344;
 
 /** The list names the files to fetch next; only the Center's own are followed. */
 const linkSchema = z.url({ protocol: /^https$/, hostname: /^www\.nhc\.noaa\.gov$/ });
@@ -45,7 +44,7 @@ const listedStormSchema = z
       lon: wrapLongitude(storm.longitudeNumeric),
       pressureMb: storm.pressure,
       movementDeg: storm.movementDir,
-      movementKph: storm.movementSpeed && roundTo(storm.movementSpeed * KPH_PER_MPH, 1),
+      movementKph: storm.movementSpeed && roundTo(storm.movementSpeed * KM_PER_MILE, 1),
       advisory: storm.publicAdvisory?.advNum ?? null,
       updatedAt: toIso(Date.parse(storm.lastUpdate)),
     },

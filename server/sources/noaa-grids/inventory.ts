@@ -2,7 +2,7 @@ import { readOrFail } from '@/server/feeds/feed-error';
 import type { FeedRequest, Fetcher } from '@/server/feeds/fetcher';
 import { readMessages } from '@/server/grib/messages';
 
-export interface InventoryEntry {
+interface InventoryEntry {
   /** All that follows the cycle, such as "TMP:2 m above ground:6 hour fcst". */
   description: string;
   first: number;

@@ -4,7 +4,7 @@ import { bucket, nomads, type Root } from './hosts';
 import type { ModelFieldName } from './model-fields';
 import { countFrom, type Schedule } from './stamps';
 
-export interface ModelFile {
+interface ModelFile {
   path(day: string, cycle: string, leadHours: number): string;
   fields: ModelFieldName[];
   /** Fields that never change, and so are fetched with a run's first step only. */

@@ -2,15 +2,9 @@ import * as z from 'zod';
 import { METRICS, type MetricId } from '@/core/forecast/metrics';
 import { DAY_MS, HOUR_MS } from '@/core/time';
 import { readJson } from '@/server/feeds/fetcher';
+import { hold, reachExtreme, shareOut } from '@/server/forecast/fill-series';
 import { soundRecords, type Parsed } from '@/server/forecast/parsing';
-import {
-  emptySeries,
-  hold,
-  reachExtreme,
-  shareOut,
-  type HourlySeries,
-  type Span,
-} from '@/server/forecast/series';
+import { emptySeries, type HourlySeries, type Span } from '@/server/forecast/series';
 import { weatherCode, weatherEntriesSchema } from './grid-weather';
 
 /** Each metric's layer, and the unit that it must come in: a layer in any other is left out. */

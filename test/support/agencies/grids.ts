@@ -9,7 +9,7 @@ const RADAR_STEP_MS = 10 * MINUTE_MS;
 const AROUND_HOME = latLonGrid({ west: -108, east: -102, south: 37, north: 42 }, 0.04);
 
 /** Rain everywhere, in showers that drift east. */
-export function showersAt(timeMs: number, geometry = AROUND_HOME): Buffer {
+function showersAt(timeMs: number, geometry = AROUND_HOME): Buffer {
   const driftDeg = (0.4 * timeMs) / HOUR_MS;
   const values = paint(
     geometry,

@@ -31,7 +31,7 @@ const fireSites = (count: number) =>
     lon: -120 + Math.floor(index / 40) / 8,
   }));
 
-export interface Hazards {
+interface Hazards {
   /** The features of the NWS's list. */
   alerts: unknown[];
   fires: number;

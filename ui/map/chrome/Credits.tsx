@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BASEMAP_CREDITS } from '@/core/basemap/style';
 import { joinWithAnd } from '@/core/format/words';
-import { FIELD_LAYERS } from '@/core/map/layers';
+import { MAP_FIELDS } from '@/core/map/layers';
 import type { LayerManifest } from '@/core/map/manifest';
 import { OVERLAYS, useMapLayers } from '@/state/map';
 import { radius, space } from '@/theme/metrics';
@@ -21,7 +21,7 @@ export function Credits({ layer }: { layer: LayerManifest | undefined }) {
   const dataSet = useDataSetName();
   const credits = [
     ...(layer?.credits.length
-      ? [{ subject: FIELD_LAYERS[layer.id].title, holder: joinWithAnd(layer.credits) }]
+      ? [{ subject: MAP_FIELDS[layer.id].title, holder: joinWithAnd(layer.credits) }]
       : []),
     ...useMapLayers().overlays.map((id) => ({
       subject: OVERLAYS[id].title,

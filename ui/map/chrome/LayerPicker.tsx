@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FIELD_LAYER_IDS, FIELD_LAYERS } from '@/core/map/layers';
+import { FIELD_LAYER_IDS, MAP_FIELDS } from '@/core/map/layers';
 import { useApp } from '@/state/app';
 import { chooseField, OVERLAY_IDS, OVERLAYS, showOverlay, useMapLayers } from '@/state/map';
 import { useCanUse } from '@/state/premium';
@@ -87,7 +87,7 @@ export function LayerPicker({ visible, onClose }: { visible: boolean; onClose():
                 <LayerRow
                   key={id}
                   role="radio"
-                  {...FIELD_LAYERS[id]}
+                  {...MAP_FIELDS[id]}
                   icon={LAYER_ICONS[id]}
                   isOn={id === field}
                   onChoose={() => {

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { FIELD_LAYERS, type FieldLayerId } from '@/core/map/layers';
+import { MAP_FIELDS, type FieldId } from '@/core/map/layers';
 import { space, TOUCH_TARGET } from '@/theme/metrics';
 import { useDataSetName } from '@/ui/chrome/DataSetBadge';
 import { Glass } from '@/ui/primitives/Glass';
@@ -8,14 +8,14 @@ import { Text } from '@/ui/primitives/Text';
 import { LAYER_ICONS } from './layer-icons';
 
 /** Names the field on the map, and says so when its weather is not real. */
-export function LayerTitle({ field }: { field: FieldLayerId }) {
+export function LayerTitle({ field }: { field: FieldId }) {
   const dataSet = useDataSetName();
   return (
     <Glass style={styles.title}>
       <Icon icon={LAYER_ICONS[field]} tone="accent" weight="fill" />
       <View>
         <Text variant={dataSet ? 'small' : 'body'} weight="bold" tone="heading" role="heading" maxScale={1.4}>
-          {FIELD_LAYERS[field].title}
+          {MAP_FIELDS[field].title}
         </Text>
         {dataSet && (
           <Text variant="caption" weight="semibold" tone="warning" maxScale={1.3} style={styles.dataSet}>

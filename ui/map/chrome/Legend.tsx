@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { capitalize } from '@/core/format/words';
-import { FIELD_LAYERS } from '@/core/map/layers';
+import { MAP_FIELDS } from '@/core/map/layers';
 import type { LayerManifest, LegendRamp } from '@/core/map/manifest';
 import { SCALES } from '@/core/scales/scales';
 import { legendTicks } from '@/core/timeline/legend';
@@ -64,7 +64,7 @@ export const Legend = memo(function Legend({
     <Glass
       accessible
       role="img"
-      aria-label={`Legend: ${FIELD_LAYERS[id].title}, from ${ticks[0]?.value} to ${ticks[ticks.length - 1]?.value} ${unit}`}
+      aria-label={`Legend: ${MAP_FIELDS[id].title}, from ${ticks[0]?.value} to ${ticks[ticks.length - 1]?.value} ${unit}`}
       style={[styles.legend, room < ROOM_FOR.keysBelow && styles.sideBySide]}
     >
       <View>

@@ -9,11 +9,11 @@ import { LeafIcon } from 'phosphor-react-native/src/icons/Leaf';
 import { ThermometerSimpleIcon } from 'phosphor-react-native/src/icons/ThermometerSimple';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { WindIcon } from 'phosphor-react-native/src/icons/Wind';
-import type { FieldLayerId } from '@/core/map/layers';
+import type { FieldId } from '@/core/map/layers';
 import type { OverlayId } from '@/state/map';
 import type { IconShape } from '@/ui/primitives/Icon';
 
-export const LAYER_ICONS: Record<FieldLayerId | OverlayId, IconShape> = {
+export const LAYER_ICONS: Record<FieldId | OverlayId, IconShape> = {
   precipitation: CloudRainIcon,
   wind: WindIcon,
   temperature: ThermometerSimpleIcon,

@@ -22,9 +22,9 @@ export type MapLayer = WithoutSource<LayerSpecification>;
 
 export type Aim = Pick<MapViewport, 'center' | 'zoom'>;
 export type Camera = Aim | { bounds: Bounds };
-export type ScreenBox = [[left: number, top: number], [right: number, bottom: number]];
+type ScreenBox = [[left: number, top: number], [right: number, bottom: number]];
 
-export type SourceContent =
+type SourceContent =
   | { type: 'geojson'; data: GeoJSON }
   | { type: 'raster'; tiles: string; tileSize: number; maxzoom: number }
   | { type: 'vector'; tiles: string; maxzoom: number };

@@ -1,6 +1,6 @@
 import type { ExpressionSpecification } from '@maplibre/maplibre-gl-style-spec';
 import { ARROW_GLYPH, MAP_FONTS } from '@/core/basemap/style';
-import type { FieldLayerId, VectorKind } from '@/core/map/layers';
+import type { FieldId, VectorKind } from '@/core/map/layers';
 import { displayUnit, toDisplay } from '@/core/units/quantities';
 import type { Units } from '@/core/units/units';
 import { mapColors } from '@/theme/map';
@@ -8,7 +8,7 @@ import type { Scheme } from '@/theme/palette';
 import type { MapLayer } from '@/ui/map/engine/engine';
 
 /** A field that covers everything lets more of the map through. */
-export const FIELD_OPACITY: Record<FieldLayerId, number> = {
+export const FIELD_OPACITY: Record<FieldId, number> = {
   precipitation: 0.92,
   wind: 0.8,
   temperature: 0.72,
@@ -27,7 +27,7 @@ interface FrameLook {
   units: Units;
 }
 
-export const rasterLayer = ({ id, visible }: FrameLook, field: FieldLayerId): MapLayer => ({
+export const rasterLayer = ({ id, visible }: FrameLook, field: FieldId): MapLayer => ({
   id: `${id}-colours`,
   type: 'raster',
   paint: {

@@ -8,7 +8,7 @@ import { useApp } from '@/state/app';
 import { useUnits } from '@/state/layout';
 import { useReadings } from '@/state/map-data';
 import { selectPlace, useActivePlace, usePlaces } from '@/state/places';
-import { inkOn, mapColors } from '@/theme/map';
+import { readableOn, mapColors } from '@/theme/map';
 import { radius, space } from '@/theme/metrics';
 import { MapMarker } from '@/ui/map/MapMarker';
 import { Text } from '@/ui/primitives/Text';
@@ -49,7 +49,7 @@ function ValueBubble({ place, layer, timeMs }: Moment & { place: Place }) {
           tabular
           numberOfLines={1}
           maxScale={1.3}
-          style={{ color: color ? inkOn(color) : palette.heading }}
+          style={{ color: color ? readableOn(color) : palette.heading }}
         >
           {figure}
         </Text>

@@ -1,14 +1,14 @@
 import { area, curveMonotoneX } from 'd3-shape';
 import { memo, useId } from 'react';
 import Svg, { Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
-import type { FieldLayerId } from '@/core/map/layers';
+import type { FieldId } from '@/core/map/layers';
 import { colorAt } from '@/core/scales/scale';
 import { shareOfAxis } from '@/core/timeline/axis';
 import { scaleOf, type TimedReading } from '@/core/timeline/reading';
 import { useTheme } from '@/ui/primitives/theme';
 
 /** The least range that the curve spans, in base units, so that a trifling change does not fill it. */
-const LEAST_RANGE: Record<FieldLayerId, number> = {
+const LEAST_RANGE: Record<FieldId, number> = {
   precipitation: 4,
   wind: 30,
   temperature: 6,
@@ -21,7 +21,7 @@ const LEAST_RANGE: Record<FieldLayerId, number> = {
 const HEADROOM = 4;
 
 interface CurveProps {
-  field: FieldLayerId;
+  field: FieldId;
   readings: TimedReading[];
   nowMs: number;
   width: number;

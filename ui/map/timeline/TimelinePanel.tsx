@@ -20,7 +20,7 @@ import { Text } from '@/ui/primitives/Text';
 import { useTheme } from '@/ui/primitives/theme';
 import { Touchable } from '@/ui/primitives/Touchable';
 import type { Playback } from './playback';
-import { Scrubber, SCRUBBER_HEIGHT } from './Scrubber';
+import { TimeSlider, SCRUBBER_HEIGHT } from './TimeSlider';
 
 /** A shorter wait is not worth a spinner. */
 const PATIENCE_MS = 500;
@@ -98,7 +98,7 @@ export function TimelinePanel({ playback, frame, layer, place }: TimelinePanelPr
       <View style={styles.track}>
         <Measured height={SCRUBBER_HEIGHT}>
           {(width) => (
-            <Scrubber
+            <TimeSlider
               {...{ playback, readings, width }}
               spoken={`${moment}, ${basis}${place ? `. ${place.name}: ${spoken}` : ''}`}
             />

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import type { FieldLayerId } from '@/core/map/layers';
+import type { FieldId } from '@/core/map/layers';
 import type { LayerManifest } from '@/core/map/manifest';
 import {
   frameAfter,
@@ -26,7 +26,7 @@ export type Playback = ReturnType<typeof usePlayback>;
  * The playhead is a time, not a frame, so it stays where it is when frames arrive or the field changes.
  * Until the user moves it, it follows now.
  */
-export function usePlayback(field: FieldLayerId, layer: LayerManifest | undefined, isInFront: boolean) {
+export function usePlayback(field: FieldId, layer: LayerManifest | undefined, isInFront: boolean) {
   const nowMs = useNow();
   const hoursAhead = useAllowance('radarHoursAhead');
   const speed = useLoopSpeed();

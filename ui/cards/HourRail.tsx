@@ -39,13 +39,13 @@ const worthARow = (metrics: ListedMetric[], hours: TimelineHour[]) =>
     ? metrics.filter((metric) => metric !== 'precipMm')
     : metrics;
 
-interface HourStripProps extends PlaceWeather {
+interface HourRailProps extends PlaceWeather {
   metrics: ListedMetric[];
   width: number;
 }
 
 /** The next 24 hours. A button before them unrolls up to 48 past ones, which are fetched only then. */
-export function HourStrip({ place, outlook, metrics: chosen, width }: HourStripProps) {
+export function HourRail({ place, outlook, metrics: chosen, width }: HourRailProps) {
   const { snapshot, current, hourly, nowMs, timeZone, units } = outlook;
   const { palette, textScale } = useTheme();
   const scroller = useRef<ScrollView>(null);

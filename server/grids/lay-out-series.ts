@@ -27,7 +27,7 @@ function stepsOfSeries(catalog: Catalog, run: Run): StoredStep[] {
 }
 
 /** Rewrites a whole run in order of time. Point forecasts see it once the last band is in. */
-export async function buildSeries(
+export async function layOutSeries(
   db: Database,
   catalog: Catalog,
   run: Run,

@@ -10,7 +10,7 @@ type Range = readonly [low: number, high: number];
 const THICKNESS = 6;
 const DOT = 12;
 
-interface ScaleBarProps {
+interface ScaleGaugeProps {
   scale: ColorScale;
   /** The values at the track's ends. */
   range: Range;
@@ -20,7 +20,7 @@ interface ScaleBarProps {
 }
 
 /** A stretch of a colour scale on a track, with a dot at one value. */
-export function ScaleBar({ scale, range, filled = range, marker }: ScaleBarProps) {
+export function ScaleGauge({ scale, range, filled = range, marker }: ScaleGaugeProps) {
   const { palette } = useTheme();
   const share = (value: number) => clamp((value - range[0]) / (range[1] - range[0] || 1), 0, 1);
   const percent = (part: number): DimensionValue => `${part * 100}%`;

@@ -8,7 +8,7 @@ import {
   type MapViewport,
   type TileAddress,
 } from '@/core/basemap/view';
-import { FIELD_LAYERS, MAX_TILE_ZOOM, VECTOR_KINDS, type FieldLayerId } from '@/core/map/layers';
+import { MAP_FIELDS, MAX_TILE_ZOOM, VECTOR_KINDS, type FieldId } from '@/core/map/layers';
 import type { Frame } from '@/core/timeline/frames';
 import { useApp } from '@/state/app';
 import { useUnits } from '@/state/layout';
@@ -17,10 +17,10 @@ import { useTheme } from '@/ui/primitives/theme';
 import { gapLayer, rasterLayer, VECTOR_LAYERS } from './field-layers';
 import { useMissingTiles } from './missing-tiles';
 
-export type FrameReport = (frameId: string, holds: boolean) => void;
+type FrameReport = (frameId: string, holds: boolean) => void;
 
-interface FieldFrameProps {
-  field: FieldLayerId;
+interface FrameTilesProps {
+  field: FieldId;
   frame: Frame;
   viewport: MapViewport;
   visible: boolean;
@@ -29,8 +29,7 @@ interface FieldFrameProps {
 }
 
 /** A tile is 512 pixels wide. Only precipitation has edges sharp enough to be worth two pixels a point. */
-const tilePointsFor = (field: FieldLayerId) =>
-  field === 'precipitation' && PixelRatio.get() >= 2 ? 256 : 512;
+const tilePointsFor = (field: FieldId) => (field === 'precipitation' && PixelRatio.get() >= 2 ? 256 : 512);
 
 /** The tiles that MapLibre asks for: it rounds the zoom for pictures, and rounds it down for vectors. */
 function tilesOf({ content }: SourceProps, { zoom, bounds }: MapViewport) {
@@ -58,21 +57,21 @@ function useReport(report: FrameReport, frameId: string, holds: boolean) {
 }
 
 /** One moment of a field: its colours, its arrows or isobars, and grey wherever a tile of either fails. */
-export const FieldFrame = memo(function FieldFrame({
+export const FrameTiles = memo(function FrameTiles({
   field,
   frame,
   viewport,
   visible,
   onReady,
   onGaps,
-}: FieldFrameProps) {
+}: FrameTilesProps) {
   const { engine } = useMapContext();
   const { api } = useApp().services;
   const look = { visible, scheme: useTheme().scheme, units: useUnits() };
   const [loadedIds, setLoadedIds] = useState<string[]>([]);
 
   function sourcesNamed(id: string): SourceProps[] {
-    const { vectors } = FIELD_LAYERS[field];
+    const { vectors } = MAP_FIELDS[field];
     const colours: SourceProps = {
       id: `${id}-colours`,
       depth: 'weather',

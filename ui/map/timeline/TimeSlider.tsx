@@ -32,7 +32,7 @@ const STEPS: Record<string, number> = {
   increment: 1, decrement: -1, ArrowRight: 1, ArrowLeft: -1, Home: -Infinity, End: Infinity,
 };
 
-interface ScrubberProps {
+interface TimeSliderProps {
   playback: Playback;
   readings: TimedReading[];
   /** The playhead's moment and reading, for a screen reader. */
@@ -41,7 +41,7 @@ interface ScrubberProps {
 }
 
 /** The curve is also the control: drag along it, tap it, or step it with the keys. */
-export function Scrubber({ playback, readings, spoken, width }: ScrubberProps) {
+export function TimeSlider({ playback, readings, spoken, width }: TimeSliderProps) {
   const { palette, isLargeText } = useTheme();
   const { field, frames, wanted, nowMs, hoursAhead, seek } = playback;
   const xAt = (leadMs: number) => width * shareOfAxis(leadMs);

@@ -6,13 +6,13 @@ import { useIdSet } from '@/ui/map/timeline/id-set';
 import type { Playback } from '@/ui/map/timeline/playback';
 import { useDelayed } from '@/ui/primitives/delayed';
 import { showToast } from '@/ui/primitives/toast';
-import { FieldFrame } from './FieldFrame';
+import { FrameTiles } from './FrameTiles';
 
 /** Gaps that come and go as the loop plays are one outage, until none has shown for this long. */
 const OUTAGE_OVER_MS = 45 * SECOND_MS;
 
 /** The frames around the playhead. A step changes only which of them is opaque. */
-export function FieldFrames({ playback, viewport }: { playback: Playback; viewport: MapViewport }) {
+export function MountedFrames({ playback, viewport }: { playback: Playback; viewport: MapViewport }) {
   const { field, mounted, shown, reportReady } = playback;
   const { forgetTiles } = useMapContext().engine;
   useEffect(() => forgetTiles, [forgetTiles, field]);
@@ -26,7 +26,7 @@ export function FieldFrames({ playback, viewport }: { playback: Playback; viewpo
   }, [isOutage]);
 
   return mounted.map((frame) => (
-    <FieldFrame
+    <FrameTiles
       key={frame.id}
       {...{ field, frame, viewport }}
       visible={frame.id === shown?.id}

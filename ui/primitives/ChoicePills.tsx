@@ -53,7 +53,7 @@ export function Pill({ label, spoken = label, icon, locked, selected, onPress, s
   );
 }
 
-interface PillSwitcherProps<Value> {
+interface ChoicePillsProps<Value> {
   /** Names the group for a screen reader. */
   label: string;
   options: readonly PillOption<Value>[];
@@ -63,13 +63,13 @@ interface PillSwitcherProps<Value> {
   layout?: 'wrap' | 'fill' | 'scroll';
 }
 
-export function PillSwitcher<Value extends string | number>({
+export function ChoicePills<Value extends string | number>({
   label,
   options,
   value: chosen,
   onChange,
   layout = 'wrap',
-}: PillSwitcherProps<Value>) {
+}: ChoicePillsProps<Value>) {
   const pills = (
     <View role="radiogroup" aria-label={label} style={[styles.row, layout !== 'scroll' && styles.wrapping]}>
       {options.map(({ value, ...face }) => (

@@ -2,7 +2,15 @@ import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '@/ui/primitives/theme';
 
 /** Points the way that the wind blows. */
-export function WindArrow({ fromDeg, size = 11, color }: { fromDeg: number; size?: number; color?: string }) {
+export function WindPointer({
+  fromDeg,
+  size = 11,
+  color,
+}: {
+  fromDeg: number;
+  size?: number;
+  color?: string;
+}) {
   const { palette, textScale } = useTheme();
   const side = size * Math.min(textScale, 1.3);
   return (

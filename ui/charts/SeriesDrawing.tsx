@@ -100,6 +100,6 @@ function Curve({ chart, geometry: { x, yOf, plot, axis, toMiddleMs }, series }: 
   );
 }
 
-export function SeriesShape(props: ShapeProps) {
+export function SeriesDrawing(props: ShapeProps) {
   return props.series.shape === 'bars' ? <Bars {...props} /> : <Curve {...props} />;
 }

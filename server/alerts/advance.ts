@@ -9,8 +9,10 @@ export interface Poll {
   source: string;
   bulletins: Bulletin[];
   at: number;
-  /** False for a list that is out of date, from which an alert's absence tells nothing. */
+  /** False for a list that is out of date or largely unreadable, from which an alert's absence tells nothing. */
   isGood: boolean;
+  /** When the agency made the list. A cache may answer with one from before an alert was sent. */
+  issuedAt: number | null;
 }
 
 const replaces = (later: Bulletin, earlier: Bulletin) => later.references.includes(earlier.id);
@@ -57,7 +59,8 @@ function advance(event: AlertEvent, listed: Bulletin[], poll: Poll): AlertEvent 
   for (const part of [...before, ...arrived]) {
     const laterOnes = arrived.includes(part) ? [...listed, ...before] : unseen;
     const left = laterOnes.reduce<Part | null>((rest, later) => rest && remainder(rest, later), part);
-    const missedPolls = current.some(({ id }) => id === part.id) ? 0 : part.missedPolls + Number(poll.isGood);
+    const wouldListIt = poll.isGood && (poll.issuedAt ?? Infinity) >= part.sentAt;
+    const missedPolls = current.some(({ id }) => id === part.id) ? 0 : part.missedPolls + Number(wouldListIt);
     if (!left) retired.push(part.id);
     else if (missedPolls < POLLS_TO_VANISH && left.endsAt > poll.at) {
       parts.push(missedPolls === left.missedPolls ? left : { ...left, missedPolls });

@@ -6,6 +6,7 @@ import type { AlertMessage } from '@/core/push/message';
 import { namePlaces, type RegisteredPlace } from '@/core/push/registration';
 import { floorTo, HOUR_MS, MINUTE_MS } from '@/core/time';
 import { AIR_MONITORS } from '@/server/air/monitors';
+import { isDatabaseUnavailable } from '@/server/db/errors';
 import type { Forecasts } from '@/server/forecast/forecast';
 import type { Platform } from '@/server/platform/platform';
 import type { Device } from '@/server/push/directory';
@@ -53,10 +54,17 @@ function messageOf(
 
 /** Notifies as the air crosses into each unhealthy category, once an episode. */
 export function watchAirQuality(
-  { clock, jobs, signals }: Platform,
+  { clock, jobs, log, signals }: Platform,
   forecasts: Pick<Forecasts, 'fromCaches'>,
   push: Push,
 ): void {
+  const forecastAt = (point: Coordinates) =>
+    forecasts.fromCaches(point).catch((err: unknown) => {
+      if (isDatabaseUnavailable(err)) throw err;
+      log.error({ err }, "one place's air was not checked");
+      return null;
+    });
+
   signals.on(AIR_MONITORS, () => jobs.wake(AIR_QUALITY_JOB));
   jobs.every(AIR_QUALITY_JOB, 15 * MINUTE_MS, async (stopping) => {
     const now = clock.now();
@@ -67,7 +75,7 @@ export function watchAirQuality(
       for (const { lat, lon } of points) {
         stopping.throwIfAborted();
         const cell = cellOf({ lat, lon });
-        if (!cells.has(cell)) cells.set(cell, poorAirIn(await forecasts.fromCaches({ lat, lon })));
+        if (!cells.has(cell)) cells.set(cell, poorAirIn(await forecastAt({ lat, lon })));
       }
       return points.filter(airAt);
     }

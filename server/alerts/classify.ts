@@ -21,12 +21,16 @@ const UNRATED: Record<Level, Severity> = {
   statement: 'minor',
 };
 
+/** Civil authorities' orders reach the NWS unrated, and must pass quiet hours. */
+const ORDER_TO_ACT = /evacuation immediate|shelter in place/i;
+
 const firstMatch = <T>(words: [RegExp, T][], event: string) =>
   words.find(([pattern]) => pattern.test(event))?.[1];
 
 /** Keeps the agency's severity. Where it gives none, or "Unknown", the event's name decides. */
 export function classify(event: string, agencySeverity?: string | null, agencyLevel?: Level) {
   const level = agencyLevel ?? firstMatch(LEVEL_WORDS, event) ?? 'advisory';
-  const severity = severitySchema.safeParse(agencySeverity?.toLowerCase()).data ?? UNRATED[level];
+  const byName = ORDER_TO_ACT.test(event) ? 'extreme' : UNRATED[level];
+  const severity = severitySchema.safeParse(agencySeverity?.toLowerCase()).data ?? byName;
   return { event, level, severity, kind: firstMatch(KIND_WORDS, event) ?? null };
 }

@@ -30,6 +30,11 @@ function isReissueOf(earlier: Bulletin, bulletin: Bulletin): boolean {
   return (bulletin.mayBeReissue || repeatsText) && sharesZone(earlier, bulletin);
 }
 
+function sharesOutline(a: Bulletin, b: Bulletin): boolean {
+  const corners = new Set(a.polygons?.flat(2).map(String));
+  return b.polygons?.flat(2).some((corner) => corners.has(String(corner))) ?? false;
+}
+
 /** Sorts a feed's bulletins by the event that each is about. Every known event has an entry. */
 export function sortIntoEvents(
   source: string,
@@ -60,12 +65,26 @@ export function sortIntoEvents(
     return undefined;
   }
 
+  /** An update names only the message before it, which may have come and gone between two polls. */
+  function continuedBy(update: Bulletin) {
+    if (update.eventKey !== null || update.role !== 'continues') return undefined;
+    const isReplaced = (part: Bulletin) =>
+      part.event === update.event &&
+      !bulletins.some(({ id }) => id === part.id) &&
+      sharesOutline(part, update);
+    return known.find(({ endedAt, parts }) => endedAt === null && parts.some(isReplaced));
+  }
+
   const oldestFirst = bulletins.toSorted(
     (a, b) => a.sentAt - b.sentAt || Number(b.mayBeReissue) - Number(a.mayBeReissue),
   );
   for (const bulletin of oldestFirst) {
     const event =
-      byBulletin.get(bulletin.id) ?? named(bulletin) ?? reissued(bulletin) ?? newEvent(source, bulletin);
+      byBulletin.get(bulletin.id) ??
+      named(bulletin) ??
+      reissued(bulletin) ??
+      continuedBy(bulletin) ??
+      newEvent(source, bulletin);
     const others = listed.get(event) ?? [];
     if (!others.some(({ id }) => id === bulletin.id)) listed.set(event, [...others, bulletin]);
     byBulletin.set(bulletin.id, event);

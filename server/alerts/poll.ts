@@ -4,13 +4,19 @@ import { DAY_MS, HOUR_MS } from '@/core/time';
 import type { Platform } from '@/server/platform/platform';
 import { changedEvents, type Poll } from './advance';
 import type { Board } from './board';
-import type { AlertSource } from './source';
+import type { AlertSource, Listing } from './source';
 import { alertEvents, alertPolls } from './tables';
 
 /** A nationwide list that has not changed for this long is stuck. */
 const STUCK_AFTER_MS = 2 * HOUR_MS;
 /** So that a notification tapped the next morning still opens. */
 const ENDED_KEPT_MS = DAY_MS;
+
+function faultOf({ bulletins, issuedAt, skipped }: Listing, at: number): string | null {
+  if (at - (issuedAt ?? at) >= STUCK_AFTER_MS) return 'The list of alerts is out of date';
+  // More than the odd bad record means that new alerts come in another format.
+  return skipped > 2 + bulletins.length / 20 ? `${skipped} alerts could not be read` : null;
+}
 
 /** Gives the function that polls one source. `onChange` follows a poll that made or changed events. */
 export function createPoller(platform: Platform, board: Board, onChange: () => Promise<unknown>) {
@@ -53,12 +59,12 @@ export function createPoller(platform: Platform, board: Board, onChange: () => P
 
   return (source: AlertSource) =>
     feedHealth.watch(`${source.id}-alerts`, async () => {
-      const { bulletins, issuedAt, skipped } = await source.list();
-      unreadable.set({ source: source.id }, skipped);
+      const listing = await source.list();
+      unreadable.set({ source: source.id }, listing.skipped);
       const at = clock.now();
-      const isGood = at - (issuedAt ?? at) < STUCK_AFTER_MS;
-      // Even an old list may hold a warning that we lack.
-      await apply({ source: source.id, bulletins, at, isGood });
-      if (!isGood) throw new Error('The list of alerts is out of date');
+      const fault = faultOf(listing, at);
+      // Even a faulty list may hold a warning that we lack.
+      await apply({ ...listing, source: source.id, at, isGood: fault === null });
+      if (fault) throw new Error(fault);
     });
 }

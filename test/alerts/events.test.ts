@@ -57,6 +57,23 @@ it('an alert outlasts a flapping feed, ends after three good polls without it, a
   expect(rig.sent).toHaveLength(1);
 });
 
+it('a list from before a warning was sent does not end it', async () => {
+  const rig = await startAtHome();
+  await rig.poll(storm());
+  rig.feed.reply = { body: { features: [], updated: toIso(minute(-5)) } };
+  for (let polls = 0; polls < 4; polls++) await rig.poll();
+  expect((await rig.at(HOME)).alerts).toHaveLength(1);
+});
+
+it('new alerts that cannot be read do not pass for calm beside older ones that can', async () => {
+  const rig = await startRig();
+  const elsewhere = storm({ geometry: square({ lat: 30, lon: -90 }) });
+  await rig.poll(elsewhere);
+  const unreadable = ['a', 'b', 'c'].map((id) => ({ properties: { id } }));
+  for (let polls = 0; polls < 5; polls++) await rig.poll(elsewhere, ...unreadable);
+  expect(await rig.at(HOME)).toMatchObject({ alerts: [], available: false });
+});
+
 it('an alert lasts until its hazard ends, and until its message expires only when it names no end', async () => {
   const rig = await startAtHome();
   const alerts = [storm({ ends: START + 15 * HOUR_MS }), storm({ code: 'NEW.KBOU.FL.W.0002', ends: null })];
@@ -155,6 +172,7 @@ it('a renewed air quality alert is the same event, but a second evacuation order
     );
   }
   expect(rig.titles()).toEqual(['Evacuation Immediate', 'Air Quality Alert', 'Evacuation Immediate']);
+  expect(rig.sent[0].message.severity).toBe('extreme');
 });
 
 it('an extreme watch stands below a severe warning', async () => {

@@ -136,12 +136,21 @@ describe('DWD', () => {
     ]);
   });
 
-  it('keeps one event through its updates', () => {
+  it('keeps one event through its updates, even if it misses one', () => {
     const poll = followEvents();
     poll(readDwdAlerts(zipOf(cap(1))).bulletins, MORNING);
     expect(poll(readDwdAlerts(zipOf(cap(2, { replaces: '1' }))).bulletins, MORNING)).toMatchObject([
       { parts: [{ id: '2' }] },
     ]);
+    expect(poll(readDwdAlerts(zipOf(cap(4, { replaces: '3' }))).bulletins, MORNING)).toHaveLength(1);
+    expect(poll(readDwdAlerts(zipOf(cap(5))).bulletins, MORNING)).toHaveLength(2);
+  });
+
+  it('reads a message only once', () => {
+    const first = readDwdAlerts(zipOf(cap(0)));
+    const { bulletins } = readDwdAlerts(zipOf(cap(0), cap(1)), first);
+    expect(bulletins.map(({ id }) => id)).toEqual(['0', '1']);
+    expect(bulletins[0]).toBe(first.bulletins[0]);
   });
 
   it('means calm by an empty archive, and not by an error page', () => {

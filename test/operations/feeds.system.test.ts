@@ -23,7 +23,7 @@ vi.setConfig({ testTimeout: 3 * MINUTE_MS });
 // prettier-ignore
 const FEEDS = [
   'airnow', 'aqm', 'canada-alerts', 'coops', 'dwd-alerts', 'fires', 'gefs-aerosols', 'gfs', 'hrrr', 'hrrr-15min',
-  'met-norway', 'metar', 'nws', 'nws-alerts', 'observed-smoke', 'radar-conus', 'storms',
+  'met-norway', 'metar', 'nws-alerts', 'nws-forecast', 'observed-smoke', 'radar-conus', 'storms',
 ];
 const CALM_PLACES = [
   { lat: 41.88, lon: -87.63 },

@@ -73,9 +73,14 @@ function bulletinOf(file: Uint8Array): Bulletin | null {
   };
 }
 
-export function readDwdAlerts(zip: Buffer): Listing {
-  const files = unzipSync(zip, { filter: ({ name }) => name.endsWith('.xml') });
-  return listingOf(Object.values(files), bulletinOf, null);
+/** A file is named after its message, which never changes, so those in the `earlier` list stay packed. */
+export function readDwdAlerts(zip: Buffer, earlier?: Listing): Listing {
+  const known = new Map(earlier?.bulletins.map((bulletin) => [`${bulletin.id}.xml`, bulletin]));
+  const names: string[] = [];
+  const files = unzipSync(zip, {
+    filter: ({ name }) => name.endsWith('.xml') && names.push(name) > 0 && !known.has(name),
+  });
+  return listingOf(names, (name) => known.get(name) ?? bulletinOf(files[name]!), null);
 }
 
 export function dwdAlerts(fetcher: Fetcher): AlertSource {

@@ -125,6 +125,8 @@ export function readNwsAlerts(body: Buffer, earlier?: Listing): Listing {
   const read = (feature: unknown) =>
     known.get(identitySchema.parse(feature).properties.id) ?? bulletinOf(feature);
   const listing = listingOf(features, read, null);
+  // The remembered ones would hide a format that has changed for all.
+  if (earlier && listing.skipped > earlier.skipped) return readNwsAlerts(body);
   const newest = (at: number) => Math.max(at, ...listing.bulletins.map(({ sentAt }) => sentAt));
   return { ...listing, issuedAt: updated === null ? null : newest(updated) };
 }

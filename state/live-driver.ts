@@ -57,7 +57,7 @@ export async function refreshLive(app: App): Promise<void> {
 
   const nextHour = await app.queries.fetchQuery(minutesQuery(app, place));
   const nowMs = clock.now();
-  const verdict = liveVerdict(precipitationTiming(nextHour, nowMs));
+  const verdict = liveVerdict(precipitationTiming(nextHour, nowMs), nowMs);
   if (verdict === 'end') return end(app);
   if (verdict === 'show' && (live.isShowing() || mayStartHere(app, place, nowMs))) {
     const reader = { place, zone: system.region().timeZone, units: layoutStore(app).getState().units };

@@ -15,11 +15,18 @@ export const premiumStore = definePersistedStore({
   initial: () => ({ entitlement: FREE_ENTITLEMENT }),
 });
 
+async function askStore({ services: { billing } }: App, tierSoFar: Entitlement['tier']) {
+  const entitlement = await billing.entitlement();
+  // Offline, a store answers from a cache that lacks the last renewal. Listing products needs its server.
+  if (entitlement.tier === 'free' && tierSoFar !== 'free') await billing.products();
+  return entitlement;
+}
+
 /** Asks the store what is owned. A failed check changes nothing, nor does one that a purchase overtook. */
 export async function verifyEntitlement(app: App): Promise<void> {
   const store = premiumStore(app);
   const { tier } = store.getState().entitlement;
-  const entitlement = await app.services.billing.entitlement().catch(() => null);
+  const entitlement = await askStore(app, tier).catch(() => null);
   if (entitlement && store.getState().entitlement.tier === tier) store.setState({ entitlement });
 }
 

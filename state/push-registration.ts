@@ -51,7 +51,7 @@ export function registrationParts(app: App): RegistrationParts {
       activePlaceId: activePlaceIn(saved)?.id ?? null,
       mutedEvents: settings.mutedEvents,
       trackedItems: trackingStore(app).getState().items,
-      rules: rulesToRegister(app),
+      rules: rulesToRegister(app).slice(0, REGISTRATION_LIMITS.rules),
       live: { enabled, startToken, activityToken },
     },
   };

@@ -5,6 +5,7 @@ import { definePerApp, type App } from './app';
 import { onEachOpening } from './connection';
 import { nowStore } from './now';
 import { onRegistrationChange, registrationParts } from './push-registration';
+import { settingsStore } from './settings';
 import { defineStore, useAppStore } from './store';
 
 export type PushStatus =
@@ -82,7 +83,8 @@ async function reconcile(app: App): Promise<PushStatus> {
       () => permission,
       () => permission,
     );
-  await push.unregister();
+  // The keychain outlasts a reinstall, and with it the record of what this phone has been told.
+  if (settingsStore(app).getState().onboarded) await push.unregister();
   return permission === 'unsupported' ? permission : 'off';
 }
 
@@ -112,6 +114,7 @@ export function startPush(app: App): void {
 
   onEachOpening(app, syncNow);
   app.services.push.onTokenChange(syncNow);
+  settingsStore(app).subscribe(({ onboarded }, before) => onboarded !== before.onboarded && syncNow());
   onRegistrationChange(app, () => void (settling ??= setTimeout(syncNow, SETTLE_MS)));
   // Timers stop in the background.
   app.services.system.onForegroundChange((inForeground) => !inForeground && settling && syncNow());

@@ -1,6 +1,6 @@
 import { conditionOf } from '@/core/forecast/conditions';
 import type { ForecastSnapshot } from '@/core/forecast/snapshot';
-import { hoursFrom } from '@/core/forecast/timeline';
+import { hoursFrom, weatherAt } from '@/core/forecast/timeline';
 import { formatHour, formatTime } from '@/core/format/time';
 import { WET_MM_HR } from '@/core/precipitation/minutes';
 import { KIND_NAMES } from '@/core/precipitation/sentences';
@@ -13,8 +13,10 @@ const LIKELY_FROM_PCT = 60;
 
 function hourlyOutlook(snapshot: ForecastSnapshot, units: Units, atMs: number): string {
   const hours = hoursFrom(snapshot, atMs, HOURS_AHEAD);
-  const wet = hours.find(({ popPct, precipMm }) =>
-    popPct === null ? (precipMm ?? 0) >= WET_MM_HR : popPct >= POSSIBLE_FROM_PCT,
+  const wet = hours.find(
+    ({ condCode, popPct, precipMm }) =>
+      conditionOf(condCode)?.falls ??
+      (popPct === null ? (precipMm ?? 0) >= WET_MM_HR : popPct >= POSSIBLE_FROM_PCT),
   );
   if (!wet) {
     const known = hours.filter(({ popPct, precipMm }) => popPct !== null || precipMm !== null);
@@ -28,8 +30,12 @@ function hourlyOutlook(snapshot: ForecastSnapshot, units: Units, atMs: number): 
 /** Precipitation timing by the clock, which stays true however long a widget waits to be redrawn. */
 export function precipitationLine(snapshot: ForecastSnapshot, units: Units, atMs: number): string {
   const { outlook, kind, changesAt, knownUntil, toTheMinute } = precipitationTiming(snapshot, atMs);
-  if (!toTheMinute) return hourlyOutlook(snapshot, units, atMs);
-  if (!kind) return hourlyOutlook(snapshot, units, knownUntil);
+  if (!toTheMinute || !kind) {
+    const falling = conditionOf(weatherAt(snapshot, atMs).current?.condCode ?? null)?.falls;
+    if (falling) return `${KIND_NAMES[falling]} now`;
+    if (kind) return `${KIND_NAMES[kind]} possible soon`;
+    return hourlyOutlook(snapshot, units, toTheMinute ? knownUntil : atMs);
+  }
   const time = formatTime(changesAt ?? knownUntil, snapshot.timeZone, units);
   return `${KIND_NAMES[kind]} ${changesAt === null ? 'past' : `${outlook} at`} ${time}`;
 }

@@ -3,7 +3,7 @@ import { isOutdated } from '@/core/forecast/freshness';
 import type { ForecastSnapshot } from '@/core/forecast/snapshot';
 import { weatherAt } from '@/core/forecast/timeline';
 import { formatQuantity } from '@/core/format/quantity';
-import { formatHour, formatMoment } from '@/core/format/time';
+import { formatHour, formatMoment, formatTime } from '@/core/format/time';
 import { appLink, placePath } from '@/core/links';
 import { HOUR_MS } from '@/core/time';
 import type { Units } from '@/core/units/units';
@@ -12,6 +12,7 @@ import { POSSIBLE_FROM_PCT, precipitationLine } from './precipitation-line';
 
 const HOURS_SHOWN = 6;
 const AGE_SHOWN_AFTER_MS = 2 * HOUR_MS;
+const END_NAMED_WITHIN_MS = 3 * HOUR_MS;
 
 export interface WidgetWeather {
   place: { id: string; name: string };
@@ -30,9 +31,16 @@ function noteAt({ snapshot, units, isSample }: WidgetWeather, atMs: number): str
   return isOutdated(snapshot, atMs) ? `Issued ${since(snapshot.issuedAt)}` : '';
 }
 
+/** A near end is named, because Android may redraw half an hour after it. */
+function alertAt({ alerts, snapshot, units }: WidgetWeather, atMs: number): string {
+  const worst = alerts.find(({ endsAt }) => endsAt > atMs);
+  if (!worst || worst.endsAt - atMs > END_NAMED_WITHIN_MS) return worst?.event ?? '';
+  return `${worst.event} to ${formatTime(worst.endsAt, snapshot.timeZone, units)}`;
+}
+
 /** What the snapshot forecast for an instant. Null once it has run out. */
 export function weatherViewAt(weather: WidgetWeather, atMs: number): WeatherView | null {
-  const { place, snapshot, alerts, units } = weather;
+  const { place, snapshot, units } = weather;
   const { current, hourly, daily } = weatherAt(snapshot, atMs);
   if (!current) return null;
 
@@ -40,7 +48,7 @@ export function weatherViewAt(weather: WidgetWeather, atMs: number): WeatherView
   const [now, high, low] = [degrees(current.tempC), degrees(daily[0]?.maxC), degrees(daily[0]?.minC)];
   const words = {
     condition: conditionName(current.condCode, current.isDay) ?? '',
-    alert: alerts.find(({ endsAt }) => endsAt > atMs)?.event ?? '',
+    alert: alertAt(weather, atMs),
     precipitation: precipitationLine(snapshot, units, atMs),
     note: noteAt(weather, atMs),
   };

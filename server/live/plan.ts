@@ -35,18 +35,18 @@ export function planStep(
   kept: Activity | undefined,
   { device, timing, isQuiet, nowMs }: Situation,
 ): Step | null {
-  const { id: deviceId, platform, live } = device;
+  const { id: deviceId, activePlaceId: placeId, platform, live } = device;
   const endedToken = kept?.endedToken ?? null;
   const token = (live.activityToken === endedToken ? null : live.activityToken) ?? kept?.token ?? null;
   // A token without a start of ours is an activity that the phone began.
   const startedAt = kept?.startedAt ?? (token === null ? null : nowMs);
   const overdueMs = kept?.startedAt == null ? 0 : nowMs - kept.updateDueAt;
-  const verdict = timing ? liveVerdict(timing) : 'end';
+  const verdict = timing ? liveVerdict(timing, nowMs) : 'end';
   const updateDueAt = Math.min(
     nowMs + MINUTES_REFRESH_MS - CHECK_EVERY_MS / 2,
     timing?.changesAt ?? Infinity,
   );
-  const showing = { deviceId, startedAt: startedAt ?? nowMs, updateDueAt, token, endedToken };
+  const showing = { deviceId, placeId, startedAt: startedAt ?? nowMs, updateDueAt, token, endedToken };
 
   if (startedAt === null) {
     const canStart =
@@ -56,12 +56,14 @@ export function planStep(
       : null;
   }
 
+  const isUsersDoing = !live.enabled || placeId !== kept?.placeId;
   const end: Step = {
     event: 'end',
     token,
     after: {
       deviceId,
-      updateDueAt: nowMs + REST_AFTER_END_MS,
+      placeId,
+      updateDueAt: isUsersDoing ? nowMs : nowMs + REST_AFTER_END_MS,
       startedAt: null,
       token: null,
       endedToken: token ?? endedToken,

@@ -6,6 +6,7 @@ export const liveActivities = pgTable('live_activities', {
   deviceId: uuid()
     .primaryKey()
     .references(() => devices.id, { onDelete: 'cascade' }),
+  placeId: text(),
   /** Null while none is showing. */
   startedAt: instant(),
   /** While none is showing, the earliest next start. */

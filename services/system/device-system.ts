@@ -35,8 +35,13 @@ export const deviceSystem: System = {
   },
   onNetworkChange(listener) {
     const report = ({ isConnected }: NetworkState) => listener(isConnected !== false);
-    getNetworkStateAsync().then(report, () => report({}));
-    const subscription = addNetworkStateListener(report);
-    return () => subscription.remove();
+    const look = () => getNetworkStateAsync().then(report, () => report({}));
+    void look();
+    const subscriptions = [
+      addNetworkStateListener(report),
+      // Android denies a dozing app its network, and sends no event when it gives it back.
+      AppState.addEventListener('change', (state) => state === 'active' && look()),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
   },
 };

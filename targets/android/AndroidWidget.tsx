@@ -43,9 +43,9 @@ function Now({ view, scheme }: { view: WeatherView; scheme: Scheme }) {
       <FlexWidget>
         <Words
           text={view.alert || view.condition}
-          size={13}
+          size={view.alert ? 12 : 13}
           tone={view.alert ? 'danger' : 'body'}
-          lines={2}
+          lines={3}
           scheme={scheme}
         />
         <FlexWidget style={{ flexDirection: 'row', flexGap: 8 }}>

@@ -57,10 +57,19 @@ describe('the cached entitlement', () => {
     expect(premiumStore(app).getState().entitlement).toEqual(LIFETIME);
   });
 
+  test('is not lost to a store that answers from its cache while offline', async () => {
+    const billing = { entitlement: async () => FREE_ENTITLEMENT, products: offline };
+    const app = await createTestPhone({ billing }).launch();
+    premiumStore(app).setState({ entitlement: LIFETIME });
+    await verifyEntitlement(app);
+    expect(canUseNow(app, 'next-hour')).toBe(true);
+  });
+
   test('is not undone by a check that began before the purchase, but follows a later refund', async () => {
     let answer;
     const billing = {
       entitlement: () => new Promise((resolve) => (answer = resolve)),
+      products: async () => [],
       purchase: async () => ({ outcome: 'purchased', entitlement: LIFETIME }),
     };
     const app = await createTestPhone({ billing }).launch();

@@ -1,8 +1,9 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { DEFAULT_ALERT_PREFS } from '@/core/alerts/preferences';
 import { readLiveData } from '@/core/live/data-message';
+import { liveVerdict } from '@/core/live/verdict';
 import { unknownNextHour } from '@/core/precipitation/minutes';
-import { precipitationTiming } from '@/core/precipitation/timing';
+import { precipitationTiming, timingOfRates } from '@/core/precipitation/timing';
 import { MINUTE_MS } from '@/core/time';
 import { createLivePrecipitation, LIVE_JOB } from '@/server/live/live';
 import { createApnsSender } from '@/server/push/apns';
@@ -23,11 +24,13 @@ async function serverWith(showers, fields = {}) {
   const [apns, platform] = await Promise.all([startApnsServer(), createTestPlatform({ clock })]);
   onTestFinished(() => platform.stop().then(apns.close));
 
-  const hourNow = () =>
-    radar.isUp ? hourWithShowers(START, showers, clock.now()) : unknownNextHour(clock.now());
+  const hourAt = ({ id }) =>
+    radar.isUp
+      ? hourWithShowers(START, id === HOME.id ? showers : [], clock.now())
+      : unknownNextHour(clock.now());
   const nowcast = {
-    nextHourAt: async () => hourNow(),
-    scan: async () => ({ timingAt: () => precipitationTiming(hourNow(), clock.now()) }),
+    nextHourAt: async (place) => hourAt(place),
+    scan: async () => ({ timingAt: (place) => precipitationTiming(hourAt(place), clock.now()) }),
   };
   const android = recordingSenders();
   const push = await createPush(platform, {
@@ -110,6 +113,21 @@ describe('live precipitation with the app closed', () => {
     await phone.update({ live: { ...live, enabled: false } });
     await pass(7);
     expect(pushes().map((line) => line.split(':')[0])).toEqual(['0 update', '1 end']);
+  });
+
+  it('comes back at once after a look at a dry place', async () => {
+    const places = [HOME, { ...HOME, id: 'cabin' }];
+    const live = { ...LIVE, activityToken: FIRST_TOKEN };
+    const { phone, pass, pushes } = await serverWith([[12, 24]], { live, places });
+    for (const activePlaceId of ['cabin', HOME.id]) {
+      await phone.update({ activePlaceId });
+      await pass(1);
+    }
+    expect(pushes().map((line) => line.split(':')[0])).toEqual(['0 update', '1 end', '2 start']);
+  });
+
+  it('is not ended by an hour that is dry only as far as it is known', () => {
+    expect(liveVerdict(timingOfRates([0, 0, 0, null], START), START)).toBe('leave');
   });
 
   it('waits for quiet hours to end', async () => {

@@ -37,7 +37,7 @@ describe('the widget payload', () => {
 
   it('drops an alert when it ends, with no refresh', () => {
     const payload = payloadOf(DRY, { alerts: [{ event: 'Flood Warning', endsAt: NOON + 75 * MINUTE_MS }] });
-    expect([74, 76].map((minutes) => after(payload, minutes).alert)).toEqual(['Flood Warning', '']);
+    expect([74, 76].map((minutes) => after(payload, minutes).alert)).toEqual(['Flood Warning to 13:15', '']);
   });
 
   it('follows a shower by the clock', () => {
@@ -55,6 +55,14 @@ describe('the widget payload', () => {
       precipitation: 'Rain outlook unknown',
       note: 'Sample weather',
     });
+  });
+
+  it('never says dry beside a rain glyph', () => {
+    const precipMm = (hour) => (hour === 3 ? 2 : 0);
+    expect(after(payloadOf({ ...DRY, popPct: 25, precipMm }), 0).precipitation).toBe(
+      'Rain possible at 15:00',
+    );
+    expect(after(payloadOf({ ...DRY, popPct: 25, precipMm }), 180).precipitation).toBe('Rain now');
   });
 
   it('locks every kind but the free one, and leads from the lock to the Paywall', () => {

@@ -6,6 +6,7 @@ import { createDevicePush } from '@/services/push/device-push';
 import { changePrefs } from '@/state/alert-settings';
 import { newPlace, placesStore, savePlace } from '@/state/places';
 import { askForNotifications, pushStore, startPush, updateRegistration, withdrawConsent } from '@/state/push';
+import { finishOnboarding } from '@/state/settings';
 import { HOME, recordingSenders } from '@/test/support/devices';
 import { createTestPhone } from '@/test/support/phone';
 import { workersOnOneDatabase } from './workers';
@@ -48,6 +49,7 @@ async function startPhone() {
   const app = await phone.launch();
   const place = newPlace(app, { ...HOME, region: null, country: null, timeZone: 'America/Denver' });
   savePlace(app, place);
+  finishOnboarding(app);
   startPush(app);
   const onServer = async () =>
     (await platform.db.$client.query('select token, registration from devices')).rows;
@@ -96,6 +98,17 @@ it('consent withdrawn offline is owned up to, and honoured at the next opening',
   phone.setForeground(true);
   await expect.poll(status, { timeout: 10_000 }).toBe('off');
   expect([await onServer(), keychain.size]).toEqual([[], 0]);
+});
+
+it('a reinstall keeps its registration until onboarding is over, so that no alert is told again', async () => {
+  const { api, onServer, allow } = await startPhone();
+  await allow();
+  const reinstalled = await createTestPhone({ push: createDevicePush(api) }).launch();
+  startPush(reinstalled);
+  await updateRegistration(reinstalled);
+  expect(await onServer()).toHaveLength(1);
+  finishOnboarding(reinstalled);
+  await expect.poll(onServer, { timeout: 10_000 }).toEqual([]);
 });
 
 it('the tap that launched the app is reported', () => {

@@ -35,7 +35,7 @@ function Preview({ place }: { place: Place }) {
   const [nowMs, units] = [Math.max(useNow(), nextHour ? firstMinuteOf(nextHour) : 0), useUnits()];
   if (!nextHour && !isError) return <Skeleton height={150} />;
 
-  const verdict = nextHour && liveVerdict(precipitationTiming(nextHour, nowMs));
+  const verdict = nextHour && liveVerdict(precipitationTiming(nextHour, nowMs), nowMs);
   if (nextHour && verdict === 'show') {
     return (
       <LivePreview

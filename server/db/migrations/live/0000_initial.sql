@@ -1,5 +1,6 @@
 CREATE TABLE "live_activities" (
 	"device_id" uuid PRIMARY KEY NOT NULL,
+	"place_id" text,
 	"started_at" timestamp with time zone,
 	"update_due_at" timestamp with time zone NOT NULL,
 	"token" text,

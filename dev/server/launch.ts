@@ -12,7 +12,6 @@ export function launch(dataSet: string, createServer: (environment: Environment)
     const DATABASE_URL = await ensureDatabase(`petrel_${dataSet}`);
 
     console.log('Building the app and filling the database. The first time takes a few minutes.');
-    process.env.EXPO_PUBLIC_DATA_SET = dataSet;
     const [server] = await Promise.all([
       createServer({ LOG_LEVEL: 'warn', ...loadEnvironment(), DATABASE_URL }),
       buildWebAppOnChange(),

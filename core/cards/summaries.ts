@@ -23,7 +23,8 @@ export function hourlySentence(outlook: Outlook): string {
   const spell = hours.slice(hours.indexOf(start), end && hours.indexOf(end));
   const name = capitalize(nameWhatFalls(spell));
   if (start === hours[0]) {
-    return end ? `${name} until about ${sayHour(outlook, end.timeMs)}.` : `${name} through the coming hours.`;
+    const what = conditionOf(outlook.current?.condCode ?? null)?.falls ? name : `${name} at times`;
+    return end ? `${what} until about ${sayHour(outlook, end.timeMs)}.` : `${what} through the coming hours.`;
   }
   return spell.length === 1 && end
     ? `${name} for a short while ${sayAround(outlook, start.timeMs)}.`

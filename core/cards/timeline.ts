@@ -1,6 +1,6 @@
 import { HISTORY_HOURS, type History } from '@/core/forecast/history';
 import { byMetric, METRIC_IDS, type MetricId } from '@/core/forecast/metrics';
-import type { Day, ForecastSnapshot } from '@/core/forecast/snapshot';
+import type { Current, Day, ForecastSnapshot } from '@/core/forecast/snapshot';
 import type { SourceSeries } from '@/core/forecast/spread';
 import { hoursOf, type TimedHour } from '@/core/forecast/timeline';
 import { DAY_MS, floorTo, HOUR_MS, toIso } from '@/core/time';
@@ -37,6 +37,12 @@ export function hoursOfSource(
     const index = (hour.timeMs - Date.parse(startsAt)) / HOUR_MS;
     return { ...hour, ...byMetric((metric) => values?.[metric]?.[index] ?? null), condCode: null };
   });
+}
+
+/** Its readings are those of this minute, but what falls is still the whole hour's. */
+export function hourUnderWay(hour: TimedHour, current: Current | null): TimedHour {
+  const { popPct, precipMm, snowMm } = hour;
+  return { ...hour, ...current, popPct, precipMm, snowMm };
 }
 
 export const hasReadings = (hour: TimedHour): boolean => METRIC_IDS.some((metric) => hour[metric] !== null);

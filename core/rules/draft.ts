@@ -1,5 +1,5 @@
 import type { Units } from '@/core/units/units';
-import type { RuleMetricId } from './metrics';
+import { RULE_METRICS, type RuleMetricId } from './metrics';
 import { ruleSchema, type Rule, type RuleCondition } from './rule';
 import { readThreshold, roundThreshold, writeThreshold } from './threshold';
 
@@ -34,6 +34,25 @@ export const draftOf = (rule: Rule, units: Units): RuleDraft => ({
   })),
 });
 
+function contradictionOf({ metric, test, value }: RuleCondition, all: RuleCondition[]): string | undefined {
+  const isUnderAFloor = all.some(
+    (other) => other.metric === metric && other.test === 'atLeast' && other.value > value,
+  );
+  return test === 'atMost' && isUnderAFloor
+    ? 'This is below the “at least” value, so no hour could match.'
+    : undefined;
+}
+
+/** A rule that still bears its first metric's name follows that metric. */
+export function withConditions(draft: RuleDraft, conditions: DraftCondition[]): RuleDraft {
+  const nameFor = ([first]: DraftCondition[]) => (first ? RULE_METRICS[first.metric].name : '');
+  return {
+    ...draft,
+    conditions,
+    name: draft.name === nameFor(draft.conditions) ? nameFor(conditions) : draft.name,
+  };
+}
+
 /** The rule as far as it can be read, and what is wrong with each field. */
 export function readDraft(draft: RuleDraft, units: Units) {
   const readings = draft.conditions.map(({ metric, test, text, value }) => ({
@@ -51,7 +70,9 @@ export function readDraft(draft: RuleDraft, units: Units) {
   const faults = {
     name: faultIn('name'),
     days: faultIn('days'),
-    conditions: readings.map((reading) => ('fault' in reading ? reading.fault : undefined)),
+    conditions: readings.map((reading) =>
+      'fault' in reading ? reading.fault : contradictionOf(reading, rule.conditions),
+    ),
   };
   return { rule, faults, hasSoundTerms: !faults.days && !faults.conditions.some(Boolean) };
 }

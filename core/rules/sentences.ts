@@ -21,10 +21,23 @@ export const hourName = (hour: number, units: Units): string => formatHour(hour 
 export const metricWords = (metric: RuleMetricId): string =>
   RULE_METRICS[metric].name.replace(/^.[a-z]/, (start) => start.toLowerCase());
 
-function conditionWords({ metric, test, value }: RuleCondition, units: Units): string {
-  if (test === 'around') return `wind from the ${compassWord(value)}`;
-  const { suffix } = formatQuantity(RULE_METRICS[metric].quantity, value, units);
-  return `${metricWords(metric)} ${test === 'atMost' ? 'at most' : 'at least'} ${writeThreshold(metric, value, units)}${suffix}`;
+function thresholdWords({ metric, value }: RuleCondition, units: Units): string {
+  return (
+    writeThreshold(metric, value, units) + formatQuantity(RULE_METRICS[metric].quantity, value, units).suffix
+  );
+}
+
+/** A floor and a ceiling on one metric are said together, in the floor's place. */
+function conditionWords(conditions: RuleCondition[], units: Units): string[] {
+  return conditions.flatMap((condition) => {
+    const { metric, test, value } = condition;
+    if (test === 'around') return `wind from the ${compassWord(value)}`;
+    const [name, threshold] = [metricWords(metric), thresholdWords(condition, units)];
+    const [partner, ...more] = conditions.filter((other) => other !== condition && other.metric === metric);
+    if (!partner || partner.test === test || more.length > 0)
+      return `${name} ${test === 'atMost' ? 'at most' : 'at least'} ${threshold}`;
+    return test === 'atLeast' ? `${name} ${threshold} to ${thresholdWords(partner, units)}` : [];
+  });
 }
 
 function dayWords(days: number[]): string {
@@ -39,7 +52,7 @@ export function ruleSentence(
   units: Units,
 ): string {
   const clauses = [
-    joinWithAnd(conditions.map((condition) => conditionWords(condition, units))),
+    joinWithAnd(conditionWords(conditions, units)),
     { any: '', day: 'in daylight', night: 'after sunset' }[light],
     dayWords(days),
     fromHour === toHour ? '' : `from ${hourName(fromHour, units)} to ${hourName(toHour, units)}`,

@@ -3,6 +3,18 @@ import { displayUnit, fromDisplay, toDisplay } from '@/core/units/quantities';
 import type { Units } from '@/core/units/units';
 import { RULE_METRICS, type RuleMetricId } from './metrics';
 
+/** What people type for a unit, besides its label and its name. */
+const OTHER_SPELLINGS: Record<string, string[]> = {
+  '°C': ['C', 'Celsius', '°Celsius'],
+  '°F': ['F', 'Fahrenheit', '°Fahrenheit'],
+  'km/h': ['kph', 'kmh'],
+  kn: ['kt', 'kts'],
+  mb: ['hPa', 'mbar'],
+  in: ['"', '”'],
+  ft: ['foot', "'", '’'],
+  'µg/m³': ['ug/m3'],
+};
+
 /** A threshold in the user's unit, one decimal finer than a reading. */
 export function writeThreshold(metric: RuleMetricId, value: number, units: Units): string {
   const { quantity } = RULE_METRICS[metric];
@@ -26,13 +38,19 @@ export function readThreshold(
   units: Units,
 ): { value: number } | { fault: string } {
   const { quantity, range } = RULE_METRICS[metric];
-  const { label, suffix } = displayUnit(quantity, units);
-  const squeeze = (words: string) => words.normalize('NFKC').replace(/\s/g, '').toLowerCase();
+  const { label, suffix, spokenOne, spokenMany } = displayUnit(quantity, units);
+  const squeeze = (words: string) =>
+    words
+      .normalize('NFKC')
+      .replace(/\s/g, '')
+      .toLowerCase()
+      .replace(/deg(rees?)?/, '°');
   const [, number, unit = ''] =
     /^([+-]?(?:\d+[.,]?\d*|[.,]\d+))([^\d.,].*)?$/.exec(squeeze(text).replace(/[−–—]/, '-')) ?? [];
 
   if (!number) return { fault: 'Type a number, such as 12 or -2.5.' };
-  if (!['', label, suffix, label.replace('°', '')].map(squeeze).includes(unit))
+  const spellings = ['', label, suffix, spokenOne, spokenMany, ...(OTHER_SPELLINGS[label] ?? [])];
+  if (!spellings.map(squeeze).includes(unit))
     return { fault: `Type just a number${label && `, in ${label}`}.` };
   const mayBeThousands =
     /^[1-9]\d{0,2}[.,]\d{3}$/.test(number) &&

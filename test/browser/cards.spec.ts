@@ -1,7 +1,16 @@
 import { TOPICS } from '@/core/cards/topics';
-import { CARD_TYPES } from '@/core/layout/layout';
 import { expect, test } from './fixtures';
-import { conditions, expectAccessible, openApp, setTextScale, title } from './steps';
+import {
+  button,
+  card,
+  choose,
+  conditions,
+  expectAccessible,
+  layoutOf,
+  openApp,
+  setTextScale,
+  title,
+} from './steps';
 
 const FORECAST_CARDS = [
   'hourly',
@@ -17,12 +26,8 @@ const FORECAST_CARDS = [
   'visibility',
 ];
 
-const card = (page, type) => page.getByTestId(`card-${type}`);
-const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
-
 async function openCards(page, detail, { premium = true, types = FORECAST_CARDS } = {}) {
-  const cards = CARD_TYPES.map((type) => ({ type, detail, visible: types.includes(type) }));
-  await openApp(page, { premium, stored: { layout: { cards } } });
+  await openApp(page, { premium, stored: { layout: layoutOf(types, detail) } });
   await expect(card(page, types.at(-1))).toBeVisible();
 }
 
@@ -121,7 +126,7 @@ test('without Premium an expanded card keeps its place at the standard level, be
   await openCards(page, 'expanded', { premium: false, types: ['wind'] });
   await expect(card(page, 'wind')).toContainText('mph');
   await expect(card(page, 'wind').getByRole('slider')).toHaveCount(0);
-  await page.getByRole('button', { name: 'Unlock with Premium: expanded Wind' }).click();
+  await button(page, 'Unlock with Premium: expanded Wind').click();
   await expect(page).toHaveURL(/paywall\?feature=expanded-cards/);
 });
 
@@ -149,7 +154,7 @@ test('every topic has a chart, a table over 24 hours and 7 days, and its sources
   await expect(page.getByText(/^This forecast ends at/)).toBeVisible();
   await expect(page.getByRole('group', { name: 'Day by day' }).getByRole('button')).toHaveCount(7);
 
-  await page.getByRole('button', { name: 'Back' }).click();
+  await button(page, 'Back').click();
   await card(page, 'sunMoon').click();
   await expect(page.getByRole('row', { name: /Sunrise \d.*Sunset \d/ })).toHaveCount(7);
   await expectAccessible(page);
@@ -176,7 +181,7 @@ test('a detail shows the spread, each source alone, and how far off each has bee
   await choose(page, 'Sample weather C');
   await expect(table).not.toHaveText(blended);
 
-  await page.getByRole('button', { name: 'How accurate are they?' }).click();
+  await button(page, 'How accurate are they?').click();
   await expect(page.getByRole('img', { name: /^Petrel, off by \d+\.\d degrees/ })).toBeVisible();
   await choose(page, 'Wind');
   await expect(
@@ -188,9 +193,9 @@ test('a detail shows the spread, each source alone, and how far off each has bee
 test('the hour strip reaches 48 hours back, and Precipitation totals what fell', async ({ page }) => {
   await openCards(page, 'standard', { types: ['hourly', 'precipitation'] });
   await expect(
-    card(page, 'precipitation').getByRole('img', { name: /^Last 24 hours, .* inches, Measured/ }),
+    card(page, 'precipitation').getByRole('img', { name: /^Last 24 hours, .* inch(es)?, Measured/ }),
   ).toBeVisible();
-  await page.getByRole('button', { name: 'Past hours' }).click();
+  await button(page, 'Past hours').click();
   await expect(page.getByTestId('past-hour')).toHaveCount(48);
   await expect(page.getByTestId('past-hour').last()).toBeInViewport({ ratio: 1 });
   await expect(page.getByTestId('hour').first()).toBeInViewport({ ratio: 1 });

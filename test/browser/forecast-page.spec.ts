@@ -1,6 +1,7 @@
 import { floorTo, HOUR_MS, MINUTE_MS } from '@/core/time';
 import { expect, test } from './fixtures';
 import {
+  button,
   conditions,
   DENVER,
   expectAccessible,
@@ -93,7 +94,7 @@ test('a refusal with nothing cached says so, and trying again recovers', async (
   await expect(page.getByText('No forecast for Denver yet')).toBeVisible();
 
   await page.unrouteAll();
-  await page.getByRole('button', { name: 'Try again' }).click();
+  await button(page, 'Try again').click();
   await conditions(page).getByText('Feels like').click();
   await expect(page).toHaveURL(/detail\/feelsLike/);
 });
@@ -142,16 +143,12 @@ test('Search shows every place at a glance from one request, and opens the one t
   await expect(conditions(page)).toHaveAccessibleName(/^Now 68 degrees/);
 
   await openTab(page, 'Search');
-  await expect(
-    page.getByRole('button', { name: /^\w+\. .*\d degrees?, high .* low (minus )?\d/ }),
-  ).toHaveCount(3);
-  await expect(page.getByRole('button', { name: /^Denver\./ })).toHaveAccessibleName(/ 68 degrees, high/);
-  await expect(page.getByRole('button', { name: /^Miami\./ })).toContainText(
-    /Flood Warning.*Rain starts in \d+ min/,
-  );
+  await expect(button(page, /^\w+\. .*\d degrees?, high .* low (minus )?\d/)).toHaveCount(3);
+  await expect(button(page, /^Denver\./)).toHaveAccessibleName(/ 68 degrees, high/);
+  await expect(button(page, /^Miami\./)).toContainText(/Flood Warning.*Rain starts in \d+ min/);
   expect(requests).toHaveLength(1);
   await expectAccessible(page);
 
-  await page.getByRole('button', { name: /^Oslo\./ }).click();
+  await button(page, /^Oslo\./).click();
   await expect(title(page, 'Oslo')).toBeInViewport({ ratio: 1 });
 });

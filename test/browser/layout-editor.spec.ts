@@ -1,9 +1,7 @@
 import { METRIC_UNITS } from '@/core/units/units';
 import { expect, test } from './fixtures';
-import { conditions, expectAccessible, openApp, title } from './steps';
+import { button, choose, conditions, expectAccessible, openApp, title } from './steps';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 const shownCards = (within) =>
   within
     .locator('[data-testid^="card-"]:visible')

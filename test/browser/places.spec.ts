@@ -1,5 +1,6 @@
 import { expect, test } from './fixtures';
 import {
+  button,
   conditions,
   DENVER,
   expectAccessible,
@@ -8,12 +9,11 @@ import {
   openTab,
   OSLO,
   returnToApp,
+  search,
   storageKey,
   title,
 } from './steps';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const search = (page, text) => page.getByRole('textbox').fill(text);
 const storedPlaces = async (page) =>
   JSON.parse(await page.evaluate((key) => localStorage.getItem(key), storageKey('places'))).state.places;
 const storedNames = async (page) => (await storedPlaces(page)).map(({ name }) => name);
@@ -86,7 +86,7 @@ test('the current location follows the phone, is labelled when the fix is lost, 
   await returnToApp(page);
   await expect(page.getByText('No places yet')).toBeVisible();
   await standAt(context, DENVER);
-  await page.getByRole('button', { name: 'Use my location' }).click();
+  await button(page, /^Use my location/).click();
   await expect(title(page, 'Denver')).toBeVisible();
 });
 
@@ -122,8 +122,8 @@ test('places are reordered by drag or keyboard, and a deletion can be undone', a
   const last = await handle('Oslo').boundingBox();
   await handle('Denver').hover();
   await page.mouse.down();
-  await page.waitForTimeout(300);
   await page.mouse.move(last.x + 20, last.y + 40, { steps: 20 });
+  await expect.poll(async () => (await handle('Oslo').boundingBox()).y).toBeLessThan(last.y - 40);
   await page.mouse.up();
   await expect.poll(() => storedNames(page)).toEqual(['Miami', 'Oslo', 'Denver']);
 
@@ -144,7 +144,7 @@ test('damaged storage keeps its sound places and cards, and an emptied app offer
     places: [DENVER, { name: 'Broken', lat: 'north' }, MIAMI, OSLO],
     stored: { layout: { cards }, premium: 'nonsense' },
   });
-  await expect(page.getByRole('button', { name: 'Wind details' })).toBeVisible();
+  await expect(button(page, 'Wind details')).toBeVisible();
 
   await openTab(page, 'Search');
   await button(page, 'Edit places').click();

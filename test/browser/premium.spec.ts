@@ -1,7 +1,6 @@
 import { expect, test } from './fixtures';
-import { expectAccessible, openApp, openTab, returnToApp } from './steps';
+import { button, card, expectAccessible, layoutOf, openApp, openTab, returnToApp, title } from './steps';
 
-const button = (page, name) => page.getByRole('button', { name });
 const lock = (page) => button(page, 'Unlock with Premium: Next hour');
 const unlockedCard = (page) => button(page, 'Next hour details');
 const planRow = (page) => button(page, /^Premium/);
@@ -16,6 +15,8 @@ test('acceptance 11: a locked card opens the Paywall, a purchase unlocks it, and
   page,
 }) => {
   await openApp(page);
+  await expect(card(page, 'nextHour').getByRole('img', { name: /not a forecast/ })).toBeVisible();
+  await expect(card(page, 'nextHour').getByTestId(/-bar$/)).toHaveCount(0);
   await lock(page).click();
   await expect(page.getByRole('heading', { name: 'Next hour' })).toBeVisible();
   await expect(page.getByRole('radio')).toHaveText([
@@ -36,6 +37,11 @@ test('acceptance 11: a locked card opens the Paywall, a purchase unlocks it, and
   await expect(planRow(page)).toContainText(/Free trial.*Trial ends on/);
   await planRow(page).click();
   await expect(button(page, 'Manage subscription')).toBeVisible();
+
+  await button(page, 'Buy for $59.99').click();
+  await expect(page.getByRole('heading', { name: 'Lifetime', exact: true })).toBeVisible();
+  await expect(page.getByText('A subscription still renews').filter({ visible: true })).toBeVisible();
+  await expect(button(page, 'Buy for $59.99')).toBeHidden();
 });
 
 test('a failure shows inline, a cancel is no error, offline stops buying, and a pending purchase waits', async ({
@@ -73,7 +79,7 @@ test('a lapsed trial locks its card, and lifetime beside it is restored and kept
   page,
   control,
 }) => {
-  await openApp(page, { path: '/paywall' });
+  await openApp(page, { path: '/paywall', stored: { layout: layoutOf(['nextHour']) } });
   await button(page, 'Start free trial').click();
   await expect(unlockedCard(page)).toBeVisible();
   await control('store/lapse', {});
@@ -94,4 +100,10 @@ test('a lapsed trial locks its card, and lifetime beside it is restored and kept
   await page.goto('/settings');
   expect((await checked).status()).toBe(503);
   await expect(planRow(page)).toContainText('Lifetime');
+});
+
+test('the Paywall for widgets leads to the choice of the free one', async ({ page }) => {
+  await openApp(page, { path: '/paywall?feature=all-widgets' });
+  await button(page, 'Choose your free widget').click();
+  await expect(title(page, 'Widgets')).toBeVisible();
 });

@@ -1,8 +1,6 @@
 import { METRIC_UNITS } from '@/core/units/units';
 import { expect, test } from './fixtures';
-import { expectAccessible, openApp } from './steps';
-
-const press = (page, name) => page.getByRole('button', { name }).click();
+import { button, choose, expectAccessible, openApp } from './steps';
 
 test('a rule made from a detail view shades its hours, notifies once and fills Good hours', async ({
   page,
@@ -13,17 +11,17 @@ test('a rule made from a detail view shades its hours, notifies once and fills G
     path: '/detail/temperature',
     stored: { alerts: { consent: true }, layout: { units: METRIC_UNITS } },
   });
-  await press(page, 'Make a rule from 20°');
+  await button(page, 'Make a rule from 20°').click();
 
   const threshold = page.getByRole('textbox', { name: 'Temperature threshold' });
   await expect(threshold).toHaveValue('20');
   await threshold.fill('mild');
-  await press(page, 'Save rule');
+  await button(page, 'Save rule').click();
   await expect(page.getByText('Type a number')).toBeVisible();
   await threshold.fill(' 12,5 ');
   await page.getByRole('textbox', { name: 'Name' }).fill('Mild <b>day</b>');
   await expectAccessible(page);
-  await press(page, 'Save rule');
+  await button(page, 'Save rule').click();
 
   await expect(page.getByTestId('chart-highlight').first()).toBeVisible();
   await expect(page.getByTestId('notification')).toContainText(
@@ -40,20 +38,24 @@ test('a rule made from a detail view shades its hours, notifies once and fills G
 
 test('one rule is free, unsaved changes are asked about, and a deletion can be undone', async ({ page }) => {
   await openApp(page, { path: '/rules' });
-  await press(page, 'Dry commute');
+  await button(page, /^Dry commute/).click();
   await page.getByRole('checkbox', { name: 'Friday' }).click();
-  await press(page, 'Close');
-  await press(page, 'Keep editing');
-  await press(page, 'Save rule');
+  await button(page, 'Change Chance of precipitation').click();
+  await choose(page, 'Wind');
+  await expect(page.getByText('What to watch')).toBeHidden();
+  await page.getByRole('textbox', { name: 'Wind threshold' }).fill('15 mph');
+  await button(page, 'Close').click();
+  await button(page, 'Keep editing').click();
+  await button(page, 'Save rule').click();
   await page.reload();
-  const rule = page.getByRole('button', { name: /Dry commute.*on Mon, Tue, Wed and Thu/ });
+  const rule = button(page, /Dry commute.*Wind at least 15 mph, on Mon, Tue, Wed and Thu/);
   await expect(rule).toBeVisible();
   await expectAccessible(page);
 
   await rule.click();
-  await press(page, 'Delete rule');
+  await button(page, 'Delete rule').click();
   await expect(rule).toBeHidden();
-  await press(page, 'Undo');
-  await press(page, 'First frost');
+  await button(page, 'Undo').click();
+  await button(page, /^First frost/).click();
   await expect(page).toHaveURL(/paywall\?feature=more-rules/);
 });

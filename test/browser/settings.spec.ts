@@ -1,8 +1,7 @@
 import { expect, test } from './fixtures';
-import { expectAccessible, openApp, setTextScale, title } from './steps';
+import { back, button, expectAccessible, openApp, setTextScale, title } from './steps';
 
-const row = (page, name) => page.getByRole('button', { name: new RegExp(`^${name}`) });
-const back = (page) => page.getByRole('button', { name: 'Back' }).click();
+const row = (page, name) => button(page, new RegExp(`^${name}`));
 
 test('a chosen appearance outlasts a relaunch, and every page of Settings is accessible', async ({
   page,
@@ -44,7 +43,7 @@ test('text follows the system size, and a title grows less than body text', asyn
 
 test('an address that leads nowhere offers the way to Forecast', async ({ page }) => {
   await openApp(page, { path: '/no/such/page' });
-  await page.getByRole('button', { name: 'Go to Forecast' }).click();
+  await button(page, 'Go to Forecast').click();
   await expect(title(page, 'Denver')).toBeVisible();
 });
 
@@ -64,6 +63,6 @@ test('storage that cannot be read gives the crash screen, not an empty app, and 
   await expectAccessible(page);
 
   await page.evaluate(() => void window.mendStorage());
-  await page.getByRole('button', { name: 'Try again' }).click();
+  await button(page, 'Try again').click();
   await expect(title(page, 'Denver')).toBeVisible();
 });

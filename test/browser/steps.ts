@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import { CARD_TYPES, type CardType, type DetailLevel } from '@/core/layout/layout';
 import type { Locality, Place } from '@/core/places/place';
 import { RECEIPT_KEY } from '@/dev/billing/protocol';
 import { SAMPLE_DATA_SET } from '@/dev/data-set';
@@ -60,6 +61,11 @@ export function installedStorage({
   return { entries, places: saved };
 }
 
+/** A stored layout that shows these cards and no others. */
+export const layoutOf = (types: CardType[], detail: DetailLevel = 'standard') => ({
+  cards: CARD_TYPES.map((type) => ({ type, detail, visible: types.includes(type) })),
+});
+
 /** Opens an install that is past onboarding, and gives its places with their ids. A reload keeps changes. */
 export async function openApp(page: Page, { path = '/', ...install }: Install & { path?: string } = {}) {
   const { entries, places } = installedStorage(install);
@@ -75,6 +81,17 @@ export const title = (page: Page, name: string) => page.getByRole('heading', { n
 
 /** The active place's conditions header. */
 export const conditions = (page: Page) => page.getByRole('button', { name: /^Now .*Feels like/ });
+
+/** A string must be the whole name. */
+export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+
+export const choose = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).click();
+
+export const search = (page: Page, text: string) => page.getByRole('textbox').fill(text);
+
+export const back = (page: Page) => button(page, 'Back').click();
+
+export const card = (page: Page, type: CardType) => page.getByTestId(`card-${type}`);
 
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true }).click();
 

@@ -6,7 +6,7 @@ import { describeScore, leadSpans, rankSources } from '@/core/cards/ranking';
 import { speakDay } from '@/core/cards/spoken';
 import { dailySentence, hourlySentence } from '@/core/cards/summaries';
 import { litMoonPath, sunArc, sunSentence } from '@/core/cards/sun';
-import { hasReadings, nightsOf, pastHours } from '@/core/cards/timeline';
+import { hasReadings, hourUnderWay, nightsOf, pastHours } from '@/core/cards/timeline';
 import { TOPICS } from '@/core/cards/topics';
 import { describeAir } from '@/core/cards/topics/air-quality';
 import { METRIC_IDS, METRICS } from '@/core/forecast/metrics';
@@ -48,6 +48,22 @@ describe("a card's sentence", () => {
   it('says when rain starts or stops', () => {
     expect(plain(hourlySentence(outlookWith({ precipMm: during(0, 1, 3) })))).toBe('Rain until about 2 PM.');
     expect(plain(hourlySentence(outlookWith({ precipMm: during(5, 8, 3) })))).toBe('Rain from about 5 PM.');
+  });
+
+  it('does not let a dry minute hide a wet hour, nor the other way round', () => {
+    const wetHour = outlookWith({ precipMm: during(0, 1, 3) });
+    const outlook = { ...wetHour, current: outlookWith({ precipMm: 0, tempC: 25 }).current };
+    expect(plain(hourlySentence(outlook))).toBe('Rain at times until about 2 PM.');
+    expect(hourUnderWay(outlook.hourly[0], outlook.current)).toMatchObject({ tempC: 25, precipMm: 3 });
+  });
+
+  it('leads with the rain when only a little of it falls as snow', () => {
+    const sleet = (hour) => ({ tempC: 1, precipMm: during(hour, hour, 20), snowMm: during(hour, hour, 5) });
+    expect(TOPICS.precipitation.headline(outlookWith(sleet(2))).value.text).toBe('0.79 in');
+    expect(sentenceOf('precipitation', sleet(2))).toBe(
+      'Heaviest around 2 PM. Some falls as snow, 0.2 in deep.',
+    );
+    expect(sentenceOf('precipitation', sleet(72))).toBe('Next is 0.79 in of rain and snow on Saturday.');
   });
 
   it('calls it dry only as far as the forecast reaches', () => {

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { draftOf, readDraft } from '@/core/rules/draft';
+import { draftOf, newCondition, readDraft, withConditions } from '@/core/rules/draft';
 import { RULE_METRICS, ruleMetricSchema } from '@/core/rules/metrics';
 import { ruleSentence, windowWords } from '@/core/rules/sentences';
 import { inRoundNumbers, STARTERS, template } from '@/core/rules/starters';
@@ -94,6 +94,28 @@ describe('a typed threshold', () => {
     expect(readThreshold('tempC', text, METRIC_UNITS)).toEqual({ value });
   });
 
+  it.each([
+    ['tempC', '68 degrees', '68', US_UNITS],
+    ['tempC', '68 deg F', '68', US_UNITS],
+    ['tempC', '-3 Celsius', '-3', METRIC_UNITS],
+    ['windKph', '15 kph', '15', METRIC_UNITS],
+    ['popPct', '20 percent', '20', US_UNITS],
+    ['precipMm', '.5 inches', '0.5', US_UNITS],
+    ['snowMm', '2”', '2', US_UNITS],
+    ['pressureMb', '1000 hPa', '1000', METRIC_UNITS],
+  ])('for %s reads %j as %s', (metric, text, number, units) => {
+    expect(writeThreshold(metric, readThreshold(metric, text, units).value, units)).toBe(number);
+  });
+
+  it('is refused where it contradicts another', () => {
+    const conditions = [
+      { metric: 'tempC', test: 'atLeast', value: 20 },
+      { metric: 'tempC', test: 'atMost', value: 10 },
+    ];
+    const { faults } = readDraft(draftOf(template('Never', conditions), US_UNITS), US_UNITS);
+    expect(faults.conditions).toEqual([undefined, expect.stringContaining('no hour could match')]);
+  });
+
   it('is stored in the base unit', () => {
     expect(readThreshold('tempC', '68', US_UNITS)).toEqual({ value: 20 });
   });
@@ -131,12 +153,21 @@ describe('a typed threshold', () => {
 });
 
 describe('in words', () => {
+  it('a name follows the first metric until the user gives another', () => {
+    const renamed = (name) =>
+      withConditions(template(name, [newCondition('tempC', 20, US_UNITS)]), [
+        newCondition('uv', null, US_UNITS),
+      ]).name;
+    expect(['Temperature', 'Beach'].map(renamed)).toEqual(['UV index', 'Beach']);
+  });
+
   it('a rule is one sentence', () => {
     expect(
-      STARTERS.slice(0, 2).map((starter) => ruleSentence(inRoundNumbers(starter, US_UNITS), US_UNITS)),
+      STARTERS.slice(0, 3).map((starter) => ruleSentence(inRoundNumbers(starter, US_UNITS), US_UNITS)),
     ).toEqual([
       'Temperature at most 36°.',
       'Chance of precipitation at most 20%, on weekdays, from 7 AM to 9 AM, for 2 hours or more.',
+      'Feels like 41° to 68°, chance of precipitation at most 20% and air quality index at most 50, in daylight.',
     ]);
   });
 

@@ -79,7 +79,7 @@ export const CardFrame = memo(function CardFrame({ type, detail: asked, width, .
           )}
           {lockedFeature && !isCompact && (
             <>
-              {LockedPicture && <LockedPicture {...props} />}
+              {LockedPicture && <LockedPicture />}
               <Lock feature={lockedFeature} />
             </>
           )}

@@ -19,6 +19,8 @@ import { useTheme } from '@/ui/primitives/theme';
 import { spokenAs } from './spoken';
 
 const BAR = 10;
+const TALL_ROW = 124;
+const SHORT_ROW = 56;
 const GRADIENT_OFFSETS = [0, 0.2, 0.4, 0.6, 0.8, 1];
 
 interface ColumnsProps {
@@ -97,10 +99,19 @@ function Bars({
   );
 }
 
+interface DayColumnsProps extends ColumnsProps {
+  metrics: ListedMetric[];
+  /** Of the first metric's bars. */
+  leadHeight?: number;
+}
+
 /** The week as a chart: days across, and a row of bars for each metric. */
-export function DayColumns({ metrics, ...columns }: ColumnsProps & { metrics: ListedMetric[] }) {
+export function DayColumns({ metrics, leadHeight = TALL_ROW, ...columns }: DayColumnsProps) {
   const { outlook } = columns;
   const { palette } = useTheme();
+  const hasSnow = outlook.daily.some(({ snowMm }) => snowMm);
+  const nameOf = (metric: ListedMetric) =>
+    metric === 'precipMm' && hasSnow ? 'Rain and melted snow' : METRICS[metric].name;
   return (
     <View style={styles.chart}>
       <View style={styles.days}>
@@ -121,11 +132,15 @@ export function DayColumns({ metrics, ...columns }: ColumnsProps & { metrics: Li
       {metrics.map((metric, index) => (
         <View key={metric} aria-hidden style={[styles.metric, { borderColor: palette.hairline }]}>
           <Text variant="caption" maxScale={1.5}>
-            {[METRICS[metric].name, unitLabel(METRIC_DISPLAY[metric].quantity, outlook.units)]
+            {[nameOf(metric), unitLabel(METRIC_DISPLAY[metric].quantity, outlook.units)]
               .filter(Boolean)
               .join(', ')}
           </Text>
-          <Bars {...columns} metric={metric} height={index === 0 || metric === 'feelsC' ? 124 : 56} />
+          <Bars
+            {...columns}
+            metric={metric}
+            height={index === 0 ? leadHeight : metric === 'feelsC' ? TALL_ROW : SHORT_ROW}
+          />
         </View>
       ))}
     </View>

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { pastSentence } from '@/core/cards/certainty';
 import { speakHour } from '@/core/cards/spoken';
-import { hasReadings, pastHours, type TimelineHour } from '@/core/cards/timeline';
+import { hasReadings, hourUnderWay, pastHours, type TimelineHour } from '@/core/cards/timeline';
 import { formatHour, formatWeekday } from '@/core/format/time';
 import { localTime } from '@/core/format/zone';
 import type { ListedMetric } from '@/core/layout/layout';
@@ -21,7 +21,7 @@ import { isWordy } from './Reading';
 
 const NARROWEST_CELL = { plain: 53, wordy: 64 };
 
-/** The last cell in view is cut in half, which shows that the strip scrolls. */
+/** Where several fit, the last cell in view is cut in half, which shows that the strip scrolls. */
 function cellWidthFor(
   room: number,
   hours: TimelineHour[],
@@ -29,8 +29,10 @@ function cellWidthFor(
   textScale: number,
 ): number {
   const showsSnow = metrics.includes('precipMm') && hours.some(({ snowMm }) => snowMm);
-  const narrowest = NARROWEST_CELL[showsSnow || metrics.some(isWordy) ? 'wordy' : 'plain'];
-  return Math.floor(room / (Math.floor(room / (narrowest * Math.max(1, textScale * 0.95)) - 0.5) + 0.5));
+  const narrowest =
+    NARROWEST_CELL[showsSnow || metrics.some(isWordy) ? 'wordy' : 'plain'] * Math.max(1, textScale * 0.95);
+  const inView = Math.floor(room / narrowest - 0.5) + 0.5;
+  return Math.floor(inView > 2 ? room / inView : narrowest);
 }
 
 /** Under a row of chances, a row of nothing but zero amounts says nothing more. */
@@ -122,7 +124,7 @@ export function HourRail({ place, outlook, metrics: chosen, width }: HourRailPro
           </Touchable>
         )}
         {past.map((hour) => cell(hour, 'past'))}
-        {ahead.map((hour, index) => (index === 0 ? cell({ ...hour, ...current }, 'now') : cell(hour)))}
+        {ahead.map((hour, index) => (index === 0 ? cell(hourUnderWay(hour, current), 'now') : cell(hour)))}
       </ScrollView>
       {looksBack && <Text variant="caption">{describePast()}</Text>}
     </>

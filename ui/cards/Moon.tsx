@@ -23,8 +23,9 @@ export function MoonDisc({ day, size }: { day: Sky; size: number }) {
   return (
     <Svg aria-hidden width={size} height={size} viewBox="-21 -21 42 42">
       <Circle r={21} fill={UNLIT} />
+      <Circle r={19.5} fill={LIT} opacity={0.1} />
       <Path d={litMoonPath(day, 19.5)} fill={LIT} />
-      <G fill={UNLIT} opacity={0.16}>
+      <G fill={palettes.dark.page} opacity={0.13}>
         {SEAS.map((sea) => (
           <Circle key={sea.cx} {...sea} />
         ))}

@@ -1,7 +1,8 @@
 import { UmbrellaIcon } from 'phosphor-react-native/src/icons/Umbrella';
-import { expectedFall, precipitation } from '@/core/cards/topics/precipitation';
+import { expectedFall, isDryAllDay, precipitation } from '@/core/cards/topics/precipitation';
 import { MetricChart } from '@/ui/charts/MetricChart';
 import { SparkBars } from '@/ui/charts/SparkBars';
+import { DailyTotals } from './DailyTotals';
 import { topicCard } from './topic-card';
 
 export const precipitationCard = topicCard({
@@ -11,6 +12,7 @@ export const precipitationCard = topicCard({
   heights: { compact: 190, standard: 340, expanded: 520 },
   slim: ({ hourly }, width) => <SparkBars hours={hourly} metric="precipMm" width={width} />,
   chart(outlook, look) {
+    if (isDryAllDay(outlook)) return <DailyTotals outlook={outlook} />;
     const chartsDepth = !look.still && Boolean(expectedFall(outlook).snowMm);
     return (
       <>

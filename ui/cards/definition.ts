@@ -37,7 +37,7 @@ export interface CardDefinition {
   /** What stands under the card's label. At compact the whole card is one button, so it holds no control. */
   Body: ComponentType<CardProps>;
   /** Drawn above the lock, to show what lies behind it. */
-  LockedPicture?: ComponentType<CardProps>;
+  LockedPicture?: ComponentType;
   /** What a press opens: a topic's charts, a view of the card's own under the same header, or any screen. */
   detail: TopicDetail | { View: ComponentType<PlaceWeather> } | { open(place: Place): void };
 }

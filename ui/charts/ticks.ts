@@ -13,7 +13,7 @@ export function valueTicks(low: number, high: number, mostSteps: number): number
     const [first, last] = [Math.floor(low / step + 1e-9), Math.ceil(top / step - 1e-9)];
     return Array.from({ length: last - first + 1 }, (_, index) => roundTo((first + index) * step, 6));
   };
-  const multiples = magnitude >= 10 ? [1, 2, 2.5, 5, 10] : [1, 2, 3, 4, 5, 6, 10];
+  const multiples = magnitude >= 10 ? [1, 2, 2.5, 3, 5, 10] : [1, 2, 3, 4, 5, 6, 10];
   const candidates = multiples.map((multiple) => ticksEvery(multiple * magnitude));
   return candidates.find((ticks) => ticks.length <= mostSteps + 1) ?? ticksEvery(20 * magnitude);
 }

@@ -12,7 +12,7 @@ import { TopicPills } from './TopicPills';
 import { TopicView } from './TopicView';
 import { WeatherScreen } from './WeatherScreen';
 
-function CardsOwnDetail({ card: { title, premium, detail } }: { card: CardDefinition }) {
+function CardsOwnDetail({ card: { title, premium, detail, LockedPicture } }: { card: CardDefinition }) {
   const lockedFeature = useCanUse(premium ?? null) ? undefined : premium;
   if (!('View' in detail)) return <NotFoundScreen />;
   return (
@@ -20,6 +20,7 @@ function CardsOwnDetail({ card: { title, premium, detail } }: { card: CardDefini
       {(weather) =>
         lockedFeature ? (
           <Card>
+            {LockedPicture && <LockedPicture />}
             <Lock feature={lockedFeature} />
           </Card>
         ) : (

@@ -23,6 +23,7 @@ const worthAColumn = (metrics: readonly MetricId[], hasSome: (metric: MetricId) 
 
 function headingOf(metric: MetricId, among: MetricId[]): string {
   if (metric === 'precipMm' && among.includes('snowMm')) return 'Water';
+  if (metric === 'popPct' && !among.includes('precipMm')) return 'Precip';
   return metric === 'tempC' ? 'Temp' : METRIC_DISPLAY[metric].label;
 }
 

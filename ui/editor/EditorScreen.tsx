@@ -10,11 +10,10 @@ import { defaultLayout, saveLayout, TrialUnits } from '@/state/layout';
 import { useActivePlace } from '@/state/places';
 import { GUTTER, space } from '@/theme/metrics';
 import { CARDS } from '@/ui/cards/registry';
-
+import { PillStrip } from '@/ui/detail/PillStrip';
 import { Button, IconButton } from '@/ui/primitives/Button';
 import { CardLabel } from '@/ui/primitives/Card';
 import { useIsWide } from '@/ui/primitives/layout';
-import { ChoicePills } from '@/ui/primitives/ChoicePills';
 import { ReorderList } from '@/ui/primitives/ReorderList';
 import { goBack, Screen } from '@/ui/primitives/Screen';
 import { useTheme } from '@/ui/primitives/theme';
@@ -33,7 +32,7 @@ const SMALL_PREVIEW = { shareOfHeight: 0.27, zoom: 0.68 };
 export function EditorScreen() {
   const app = useApp();
   const place = useActivePlace();
-  const { isLargeText } = useTheme();
+  const { palette, isLargeText } = useTheme();
   const isWide = useIsWide();
   const { height } = useWindowDimensions();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
@@ -85,13 +84,12 @@ export function EditorScreen() {
           )}
           <Animated.ScrollView
             ref={scrollRef}
-            style={styles.scroller}
+            style={[styles.scroller, !isWide && [styles.underPreview, { borderColor: palette.hairline }]]}
             contentContainerStyle={styles.sections}
           >
             <View style={styles.section}>
               <CardLabel title="Start from" />
-              <ChoicePills
-                layout="fill"
+              <PillStrip
                 label="Preset"
                 options={PRESET_OPTIONS}
                 value={presetName}
@@ -139,6 +137,7 @@ const styles = StyleSheet.create({
   widePreview: { flex: 1, paddingBottom: space.lg },
   actions: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   scroller: { flex: 1, marginHorizontal: -GUTTER },
+  underPreview: { marginTop: space.md, borderTopWidth: StyleSheet.hairlineWidth },
   sections: { gap: space.xl, padding: GUTTER, paddingBottom: space.xl },
   section: { gap: space.sm },
 });

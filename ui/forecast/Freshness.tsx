@@ -8,7 +8,6 @@ import type { ForecastSnapshot } from '@/core/forecast/snapshot';
 import { formatMoment } from '@/core/format/time';
 import { joinWithAnd } from '@/core/format/words';
 import type { Place } from '@/core/places/place';
-import { useApp } from '@/state/app';
 import { useUnits } from '@/state/layout';
 import { useNow } from '@/state/now';
 import { space } from '@/theme/metrics';
@@ -24,10 +23,9 @@ interface FreshnessProps {
   isOffline: boolean;
 }
 
-/** By the phone's clock, wherever the place is. */
+/** By the place's clock, like every other time on the page. */
 function UpdatedAt({ snapshot }: Pick<FreshnessProps, 'snapshot'>) {
-  const { timeZone } = useApp().services.system.region();
-  const moment = formatMoment(Date.parse(snapshot.fetchedAt), useNow(), timeZone, useUnits());
+  const moment = formatMoment(Date.parse(snapshot.fetchedAt), useNow(), snapshot.timeZone, useUnits());
   return (
     <Text variant="small" weight="semibold" tone="muted">
       Updated {moment}

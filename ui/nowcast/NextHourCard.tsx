@@ -5,6 +5,7 @@ import { useNextHour } from '@/state/minutes';
 import { space } from '@/theme/metrics';
 import type { CardDefinition, CardProps } from '@/ui/cards/definition';
 import { Text } from '@/ui/primitives/Text';
+import { ExampleShower } from './ExampleShower';
 import { headlineOf } from './Headline';
 import { HourOverview } from './HourOverview';
 import { MinuteBars } from './MinuteBars';
@@ -32,6 +33,7 @@ export const nextHourCard: CardDefinition = {
   icon: TimerIcon,
   heights: { compact: 170, standard: 220, expanded: 560 },
   Body,
+  LockedPicture: ExampleShower,
   detail: { View: NextHourDetail },
 };
 

@@ -1,11 +1,14 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { GUTTER, space } from '@/theme/metrics';
 import { Button } from '@/ui/primitives/Button';
 import { Icon, type IconShape } from '@/ui/primitives/Icon';
 import { Text } from '@/ui/primitives/Text';
 import { useTheme } from '@/ui/primitives/theme';
+
+/** On a shorter screen the words are set tighter, so that all are in view beside the buttons. */
+const ROOMY_FROM = 640;
 
 interface OnboardingStepProps {
   picture: ReactNode;
@@ -29,6 +32,7 @@ export function OnboardingStep({
   onDone,
 }: OnboardingStepProps) {
   const { isLargeText } = useTheme();
+  const isShort = useWindowDimensions().height < ROOMY_FROM;
   const [isAsking, setAsking] = useState(false);
   function ask() {
     setAsking(true);
@@ -37,9 +41,9 @@ export function OnboardingStep({
   return (
     <SafeAreaView style={styles.page}>
       <View style={styles.column}>
-        <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+        <ScrollView tabIndex={0} contentContainerStyle={[styles.content, isShort && styles.tight]}>
           {picture}
-          <View style={styles.words}>
+          <View style={[styles.words, isShort && styles.tight]}>
             <View style={styles.heading}>
               <Text variant="label" tone="accent">
                 {label}
@@ -51,7 +55,9 @@ export function OnboardingStep({
             {points.map(({ icon, text }) => (
               <View key={text} style={styles.point}>
                 {!isLargeText && <Icon icon={icon} size={22} tone="accent" />}
-                <Text style={styles.pointText}>{text}</Text>
+                <Text variant={isShort ? 'small' : 'body'} style={styles.pointText}>
+                  {text}
+                </Text>
               </View>
             ))}
           </View>
@@ -70,6 +76,7 @@ const styles = StyleSheet.create({
   column: { flex: 1, width: '100%', maxWidth: 480, maxHeight: 900 },
   content: { flexGrow: 1, gap: space.xl, padding: GUTTER },
   words: { gap: space.lg, paddingHorizontal: space.sm },
+  tight: { gap: space.md, paddingBottom: 0 },
   heading: { gap: 6 },
   point: { flexDirection: 'row', gap: 14 },
   pointText: { flex: 1 },

@@ -56,7 +56,7 @@ export function Seascape({ sky }: { sky: keyof typeof SKIES }) {
 }
 
 const styles = StyleSheet.create({
-  scene: { flexGrow: 1, minHeight: 130, borderRadius: radius.card, overflow: 'hidden' },
+  scene: { flexGrow: 1, minHeight: 100, borderRadius: radius.card, overflow: 'hidden' },
   bird: { position: 'absolute', left: '12%', bottom: '24%' },
   weather: { position: 'absolute', right: '8%', top: '7%' },
   sea: { position: 'absolute', bottom: -1 },

@@ -28,7 +28,7 @@ export function Lock({ feature }: { feature: PremiumFeature }) {
   const { title, benefit } = PREMIUM_FEATURES[feature];
   return (
     <View style={styles.lock}>
-      <Text>{benefit}</Text>
+      <Text variant="small">{benefit}</Text>
       <Button
         small
         kind="secondary"

@@ -81,6 +81,8 @@ export function SortableRows<Item>({
       rowGap={space.sm}
       overDrag="vertical"
       dragActivationDelay={0}
+      // A quick finger has moved before the drag's first frame, which would call it off.
+      dragActivationFailOffset={Infinity}
       enableActiveItemSnap={false}
       activeItemScale={1.02}
       activeItemShadowOpacity={0}

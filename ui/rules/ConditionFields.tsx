@@ -4,12 +4,12 @@ import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { compassPoint, compassWord } from '@/core/format/compass';
 import { COMPASS_STEP_DEG, newCondition, type DraftCondition } from '@/core/rules/draft';
-import { RULE_METRICS, ruleMetricSchema } from '@/core/rules/metrics';
+import { RULE_METRICS, ruleMetricSchema, type RuleMetricId } from '@/core/rules/metrics';
 import { RULE_LIMITS } from '@/core/rules/rule';
 import { unitLabel } from '@/core/units/quantities';
 import { useUnits } from '@/state/layout';
 import { space } from '@/theme/metrics';
-import { IconButton } from '@/ui/primitives/Button';
+import { Button, IconButton } from '@/ui/primitives/Button';
 import { ChoicePills } from '@/ui/primitives/ChoicePills';
 import { Row, RowGroup } from '@/ui/primitives/Row';
 import { Sheet } from '@/ui/primitives/Sheet';
@@ -77,7 +77,18 @@ interface ConditionFieldsProps {
 
 export function ConditionFields({ conditions, faults, onChange }: ConditionFieldsProps) {
   const units = useUnits();
-  const [isAdding, setAdding] = useState(false);
+  /** Which condition a metric is being chosen for. One past the last adds a condition. */
+  const [choosingFor, setChoosingFor] = useState<number | null>(null);
+  const chosenMetric = conditions[choosingFor ?? -1]?.metric ?? null;
+
+  function choose(metric: RuleMetricId) {
+    setChoosingFor(null);
+    if (choosingFor === null || metric === chosenMetric) return;
+    const changed = [...conditions];
+    changed[choosingFor] = newCondition(metric, null, units);
+    onChange(changed);
+  }
+
   return (
     <RowGroup title={conditions.length > 1 ? 'When all of these hold' : 'When'}>
       {conditions.map((condition, index) => {
@@ -88,7 +99,17 @@ export function ConditionFields({ conditions, faults, onChange }: ConditionField
             key={index}
             title={name}
             trailing={
-              conditions.length > 1 && <IconButton label={`Remove ${name}`} icon={XIcon} onPress={remove} />
+              conditions.length > 1 ? (
+                <IconButton label={`Remove ${name}`} icon={XIcon} onPress={remove} />
+              ) : (
+                <Button
+                  small
+                  kind="secondary"
+                  label="Change"
+                  aria-label={`Change ${name}`}
+                  onPress={() => setChoosingFor(index)}
+                />
+              )
             }
           >
             <Terms
@@ -102,18 +123,10 @@ export function ConditionFields({ conditions, faults, onChange }: ConditionField
         );
       })}
       {conditions.length < RULE_LIMITS.conditions && (
-        <Row icon={PlusIcon} title="Add a condition" onPress={() => setAdding(true)} />
+        <Row icon={PlusIcon} title="Add a condition" onPress={() => setChoosingFor(conditions.length)} />
       )}
-      <Sheet visible={isAdding} title="Add a condition" onClose={() => setAdding(false)}>
-        <ChoicePills
-          label="Metric"
-          options={METRIC_CHOICES}
-          value={null}
-          onChange={(metric) => {
-            setAdding(false);
-            onChange([...conditions, newCondition(metric, null, units)]);
-          }}
-        />
+      <Sheet visible={choosingFor !== null} title="What to watch" onClose={() => setChoosingFor(null)}>
+        <ChoicePills label="Metric" options={METRIC_CHOICES} value={chosenMetric} onChange={choose} />
       </Sheet>
     </RowGroup>
   );

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { placeOrFirst } from '@/core/places/place-list';
-import { draftOf, newCondition, readDraft, type RuleDraft } from '@/core/rules/draft';
+import { draftOf, newCondition, readDraft, withConditions, type RuleDraft } from '@/core/rules/draft';
 import { RULE_METRICS, ruleMetricSchema } from '@/core/rules/metrics';
 import { ruleSentence } from '@/core/rules/sentences';
 import { inRoundNumbers, STARTERS, template } from '@/core/rules/starters';
@@ -96,14 +96,14 @@ export function RuleEditorScreen() {
       <ConditionFields
         conditions={draft.conditions}
         faults={stage === 'refused' ? faults.conditions : []}
-        onChange={(conditions) => change({ conditions })}
+        onChange={(conditions) => setDraft(withConditions(draft, conditions))}
       />
       <ScheduleFields draft={draft} daysFault={faults.days} onChange={change} />
       <NoticeFields draft={draft} onChange={change} />
       {saved && <Button kind="danger" label="Delete rule" onPress={remove} />}
       <LeaveGuard
         when={stage !== 'done' && draft !== opened}
-        message="This rule's changes have not been saved."
+        message="This rule’s changes have not been saved."
       />
     </Screen>
   );

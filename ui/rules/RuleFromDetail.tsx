@@ -1,5 +1,6 @@
 import { CalendarCheckIcon } from 'phosphor-react-native/src/icons/CalendarCheck';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import { METRIC_DISPLAY } from '@/core/cards/metric-display';
 import type { MetricId } from '@/core/forecast/metrics';
 import { formatQuantity } from '@/core/format/quantity';
 import { RULE_METRICS } from '@/core/rules/metrics';
@@ -16,9 +17,11 @@ export function RuleFromDetail({ outlook: { current, units }, metric }: PlaceWea
   const rules = useRules().activeRules.filter(({ conditions }) =>
     conditions.some((each) => each.metric === metric),
   );
-  const value = current?.[metric] ?? null;
-  const from =
-    value === null ? metricWords(metric) : formatQuantity(RULE_METRICS[metric].quantity, value, units).text;
+  const { quantity, range } = RULE_METRICS[metric];
+  // “At least 0 mm” would match every hour.
+  const value = current?.[metric] === range[0] ? null : (current?.[metric] ?? null);
+  const { text, suffix } = formatQuantity(quantity, value, units);
+  const reading = suffix ? text : `${METRIC_DISPLAY[metric].label} ${text}`;
   return (
     <RowGroup
       footer={rules.length > 0 ? 'Hours that match a rule are shaded green on the chart.' : undefined}
@@ -34,7 +37,7 @@ export function RuleFromDetail({ outlook: { current, units }, metric }: PlaceWea
       ))}
       <Row
         icon={PlusIcon}
-        title={`Make a rule from ${from}`}
+        title={value === null ? `Make a rule for ${metricWords(metric)}` : `Make a rule from ${reading}`}
         onPress={() => startRule(app, { metric, value: String(value ?? '') })}
       />
     </RowGroup>

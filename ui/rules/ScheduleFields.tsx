@@ -3,7 +3,7 @@ import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { StyleSheet, View } from 'react-native';
 import { clamp } from '@/core/numbers';
 import type { RuleDraft } from '@/core/rules/draft';
-import { EVERY_DAY, RULE_LIMITS } from '@/core/rules/rule';
+import { EVERY_DAY, RULE_LIMITS, WEEKDAYS } from '@/core/rules/rule';
 import { hourName, weekdayName } from '@/core/rules/sentences';
 import { useUnits } from '@/state/layout';
 import { space } from '@/theme/metrics';
@@ -17,6 +17,7 @@ const LIGHTS = [
   { value: 'day', label: 'Daylight' },
   { value: 'night', label: 'Night' },
 ] as const;
+const WEEKEND = [6, 0];
 const ALL_DAY = { fromHour: 0, toHour: 0 };
 const DAYTIME = { fromHour: 8, toHour: 18 };
 
@@ -51,19 +52,22 @@ export function ScheduleFields({
   return (
     <RowGroup title="Days and hours">
       <Row title="Days">
-        <View style={styles.days}>
-          {EVERY_DAY.map((day) => (
-            <Pill
-              key={day}
-              label={weekdayName(day)}
-              spoken={weekdayName(day, 'long')}
-              selected={days.includes(day)}
-              onPress={() =>
-                onChange({ days: EVERY_DAY.filter((each) => days.includes(each) !== (each === day)) })
-              }
-            />
-          ))}
-        </View>
+        {[WEEKDAYS, WEEKEND].map((group) => (
+          <View key={group[0]} style={styles.days}>
+            {group.map((day) => (
+              <Pill
+                key={day}
+                label={weekdayName(day)}
+                spoken={weekdayName(day, 'long')}
+                selected={days.includes(day)}
+                onPress={() =>
+                  onChange({ days: EVERY_DAY.filter((each) => days.includes(each) !== (each === day)) })
+                }
+                style={styles.day}
+              />
+            ))}
+          </View>
+        ))}
         {daysFault && (
           <Text variant="small" tone="danger" role="alert">
             {daysFault}
@@ -110,5 +114,6 @@ export function ScheduleFields({
 
 const styles = StyleSheet.create({
   days: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  day: { flexGrow: 1, paddingHorizontal: 6 },
   steps: { flexDirection: 'row', gap: space.sm },
 });

@@ -9,6 +9,11 @@ import { HOUR_MS } from '@/core/time';
 const WORTH_MENTIONING_PCT = 20;
 const TRACE_MM = 0.1;
 const WET_DAY_MM = 0.5;
+/** Even wet snow lies this many times deeper than its water. Any less, and most of what falls is rain. */
+const LEAST_SNOW_RATIO = 4;
+
+const isMostlySnow = (waterMm: number | null, snowMm: number | null): boolean =>
+  Boolean(snowMm && snowMm >= LEAST_SNOW_RATIO * (waterMm ?? 0));
 
 /** What is expected to fall, over as many of the next 24 hours as are known. */
 export function expectedFall({ hourly }: Outlook) {
@@ -16,12 +21,19 @@ export function expectedFall({ hourly }: Outlook) {
   return { hours, waterMm: total(hours, 'precipMm'), snowMm: total(hours, 'snowMm') };
 }
 
+/** True only when all 24 hours are known to be dry, with no chance worth a mention. */
+export const isDryAllDay = ({ hourly }: Outlook): boolean =>
+  hourly.length === 24 &&
+  hourly.every(({ precipMm, popPct }) => precipMm === 0 && (popPct ?? 0) < WORTH_MENTIONING_PCT);
+
 function precipitationSentence(outlook: Outlook): string {
   const { hours, waterMm, snowMm } = expectedFall(outlook);
-  const heaviest = highest(hours, snowMm ? 'snowMm' : 'precipMm');
+  const isSnow = isMostlySnow(waterMm, snowMm);
+  const heaviest = highest(hours, isSnow ? 'snowMm' : 'precipMm');
   if (!heaviest) return 'No precipitation data for the coming hours.';
   const when = sayAround(outlook, heaviest.timeMs);
-  if (snowMm) return `${sayValue(outlook, 'precipMm', waterMm)} of water in all. Heaviest snow ${when}.`;
+  if (isSnow) return `${sayValue(outlook, 'precipMm', waterMm)} of water in all. Heaviest snow ${when}.`;
+  if (snowMm) return `Heaviest ${when}. Some falls as snow, ${sayValue(outlook, 'snowMm', snowMm)} deep.`;
   if (waterMm !== null && waterMm >= TRACE_MM) return `Heaviest ${when}.`;
 
   const likeliest = highest(hours, 'popPct');
@@ -33,9 +45,9 @@ function precipitationSentence(outlook: Outlook): string {
   const later = outlook.daily.slice(1);
   const wetDay = later.find(({ precipMm }) => precipMm !== null && precipMm >= WET_DAY_MM);
   if (wetDay) {
-    const amount = wetDay.snowMm
+    const amount = isMostlySnow(wetDay.precipMm, wetDay.snowMm)
       ? `${sayValue(outlook, 'snowMm', wetDay.snowMm)} of snow`
-      : `${sayValue(outlook, 'precipMm', wetDay.precipMm)} of rain`;
+      : `${sayValue(outlook, 'precipMm', wetDay.precipMm)} of rain${wetDay.snowMm ? ' and snow' : ''}`;
     return `Next is ${amount} ${sayDay(outlook, wetDay.date)}.`;
   }
   if (waterMm) return 'No more than a trace.';
@@ -75,7 +87,7 @@ export const precipitation: Topic = {
   headline(outlook) {
     const { hours, waterMm, snowMm } = expectedFall(outlook);
     const span = sayHours(hours.length || 24);
-    return snowMm
+    return isMostlySnow(waterMm, snowMm)
       ? { value: formatMetric('snowMm', snowMm, outlook.units), caption: `Snow, next ${span}` }
       : { value: formatMetric('precipMm', waterMm, outlook.units), caption: `Next ${span}` };
   },

@@ -1,6 +1,6 @@
 import { sayHour, sayValue, type Outlook } from '@/core/cards/outlook';
 import { highest, lowest } from '@/core/cards/series';
-import { currentValue, peakFact, type Topic } from '@/core/cards/topic';
+import { currentValue, peakFact, type Fact, type Topic } from '@/core/cards/topic';
 import { formatQuantity } from '@/core/format/quantity';
 
 const STEADY_MB = 1;
@@ -30,6 +30,14 @@ function pressureSentence(outlook: Outlook): string {
   return `${furthest.value > pressureMb ? 'Up' : 'Down'} to ${target} by ${sayHour(outlook, furthest.timeMs)}.`;
 }
 
+function changeFact({ current, units }: Outlook): Fact {
+  const changeMb = current?.pressureTrendMb;
+  return {
+    label: `${changeMb ? (changeMb > 0 ? 'Rise' : 'Fall') : 'Change'} in 3 hours`,
+    value: formatQuantity('pressure', changeMb && Math.abs(changeMb), units),
+  };
+}
+
 export const pressure: Topic = {
   name: 'Pressure',
   charted: ['pressureMb'],
@@ -47,10 +55,7 @@ export const pressure: Topic = {
     };
   },
   facts: (outlook) => [
-    {
-      label: 'Change in 3 hours',
-      value: formatQuantity('pressure', outlook.current?.pressureTrendMb, outlook.units),
-    },
+    changeFact(outlook),
     peakFact('Highest', outlook, 'pressureMb', highest),
     peakFact('Lowest', outlook, 'pressureMb', lowest),
   ],

@@ -38,7 +38,10 @@ export const ruleSchema = z.object({
   noticeHours: z.int().min(0).max(24),
   placeId: identifier.nullable(),
   /** In a registration: the tide station that the user chose for the place, in place of the nearest. */
-  tideStationId: z.string().max(120).optional(),
+  tideStationId: z
+    .string()
+    .regex(/^[\w-]{1,120}$/)
+    .optional(),
 });
 export type Rule = z.infer<typeof ruleSchema>;
 

@@ -1,6 +1,7 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { observedSmokeSchema, smokeDensitySchema, type SmokeSighting } from '@/core/fires/smoke';
 import type { Coordinates } from '@/core/geo';
+import { boundsOf } from '@/core/shapes';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toIso } from '@/core/time';
 import { prepareJson, sendPrepared } from '@/server/http/prepared-json';
 import type { Platform } from '@/server/platform/platform';
@@ -15,11 +16,22 @@ const POLL_EVERY_MS = 20 * MINUTE_MS;
 const TOLERANCE_DEG = 0.002;
 /** The eastern and western satellites' windows of one analysis end this close together. */
 const SAME_ANALYSIS_MS = 1.5 * HOUR_MS;
+const CONTINENTAL_FROM_DEG = 35;
 
-/** A day's file holds several analyses; drawing them all would stack old smoke on new. */
+const extentOf = (plumes: Plume[]) => boundsOf(plumes.flatMap(({ outline }) => outline.coordinates.flat(2)));
+
+/** A day's file holds several analyses. Each replaces the earlier ones, but a regional one only in its region. */
 export function latestAnalysis(plumes: Plume[]): Plume[] {
   const endMs = Math.max(...plumes.map(({ toMs }) => toMs));
-  return plumes.filter(({ toMs }) => endMs - toMs <= SAME_ANALYSIS_MS);
+  const latest = plumes.filter(({ toMs }) => endMs - toMs <= SAME_ANALYSIS_MS);
+  const [west, south, east, north] = extentOf(latest);
+  if (latest.length === plumes.length || east - west >= CONTINENTAL_FROM_DEG) return latest;
+  const elsewhere = latestAnalysis(plumes.filter((plume) => !latest.includes(plume))).filter((plume) => {
+    const box = extentOf([plume]);
+    const [lon, lat] = [(box[0] + box[2]) / 2, (box[1] + box[3]) / 2];
+    return lon < west || lon > east || lat < south || lat > north;
+  });
+  return [...elsewhere, ...latest];
 }
 
 /** Polls and serves the smoke seen from satellites. Gives the heaviest over a point. */

@@ -13,7 +13,7 @@ const EARLIEST_RELEASE_MS = HOUR_MS;
 /** A storm's record after a report of it. */
 export function recordStorm(
   before: StormRecord | undefined,
-  { summary, outlook, history }: StormReport,
+  { summary, isUnclassified, outlook, history }: StormReport,
   nowMs: number,
 ): StormRecord {
   const keptAt = before?.storm.updatedAt ?? summary.updatedAt;
@@ -23,8 +23,12 @@ export function recordStorm(
   const { forecastTrack, forecastAdvisory, cone, warnings } = outlook ?? before?.storm ?? NO_OUTLOOK;
   const { pastTrack, windRadiusKm } = history ?? before?.storm ?? NO_HISTORY;
   const from = before?.rank ?? null;
+  // A hurricane's category follows from its wind alone. Any other guess is no news.
+  const isGuess = isUnclassified && (from?.category == null || summary.category === null);
   const rank =
-    summary.windKph === null ? from : { classification: summary.classification, category: summary.category };
+    summary.windKph === null || isGuess
+      ? from
+      : { classification: summary.classification, category: summary.category };
   return {
     id: summary.id,
     storm: {

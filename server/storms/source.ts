@@ -7,6 +7,8 @@ export type StormHistory = Pick<Storm, 'pastTrack' | 'windRadiusKm'>;
 /** A part is null when it is not published yet or could not be read; the last one is then kept. */
 export interface StormReport {
   summary: Omit<StormSummary, 'active'>;
+  /** The agency named no class, so the summary's is judged by the wind. */
+  isUnclassified?: boolean;
   outlook: StormOutlook | null;
   history: StormHistory | null;
 }

@@ -1,7 +1,7 @@
 import { isLocated } from '@/core/fires/fire';
 import { fireTitle } from '@/core/fires/words';
 import { KM_PER_DEGREE, kmBetween, toRadians } from '@/core/geo';
-import { namePlaces } from '@/core/push/registration';
+import { hasPremium, namePlaces } from '@/core/push/registration';
 import { DAY_MS } from '@/core/time';
 import type { ActiveFire } from '@/server/fires/active-fires';
 import type { FireRecord } from '@/server/fires/tables';
@@ -65,10 +65,11 @@ export function newFiresAmong(fires: ActiveFire[], kept: FireRecord[], nowMs: nu
   });
 }
 
-export const newFireNotices = (device: Device, newFires: NewFire[]): Notice[] =>
+export const newFireNotices = (device: Device, newFires: NewFire[], nowMs: number): Notice[] =>
   newFires.flatMap(({ fire, firstId, expiresAt, contains }): Notice | [] => {
     const places = device.places.filter(contains);
-    if (places.length === 0 || device.trackedItems.some(({ id }) => id === fire.id)) return [];
+    const hearsByTracking = hasPremium(device, nowMs) && device.trackedItems.some(({ id }) => id === fire.id);
+    if (places.length === 0 || hearsByTracking) return [];
     return {
       device,
       places,

@@ -69,7 +69,7 @@ export async function createTracking(
   }
 
   const announce = (devices: Device[], newFires: NewFire[]) =>
-    push.notify(devices.flatMap((device) => newFireNotices(device, newFires)));
+    push.notify(devices.flatMap((device) => newFireNotices(device, newFires, clock.now())));
 
   const findNewFires = async () => newFiresAmong(await fires.active(), await fires.kept(), clock.now());
 

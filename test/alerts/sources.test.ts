@@ -190,11 +190,14 @@ describe.skipIf(!hasRecordings)('recordings', () => {
     );
     const parts = followEvents()(bulletins, issuedAt).flatMap((event) => event.parts);
     const coverage = (list) =>
-      new Set(
-        list.flatMap(({ event, eventKey, zones }) => zones.map((zone) => `${event} ${eventKey} ${zone}`)),
-      );
+      new Set(list.flatMap(({ event, zones }) => zones.map((zone) => `${event} ${zone}`)));
     expect(coverage(parts)).toEqual(coverage(wanted));
     expect(parts.filter(({ id }) => replaced.includes(id))).toEqual([]);
+    const offAlaska = parts.filter(({ zones }) => zones.includes('forecast/PKZ500'));
+    expect(offAlaska.map(({ event }) => event).sort()).toEqual([
+      'Gale Warning',
+      'Heavy Freezing Spray Warning',
+    ]);
   });
 
   it('an outline with clockwise rings holds its towns, and is drawn with far fewer points', () => {

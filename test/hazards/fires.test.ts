@@ -167,6 +167,12 @@ describe('observed smoke', () => {
     });
   });
 
+  it('outlasts a later analysis of another region', () => {
+    const at = (lon, toMs) => ({ toMs, outline: { coordinates: [[squareAbove({ lat: 35, lon })]] } });
+    const [west, east, eastLater] = [at(-120, 0), at(-80, 0), at(-80, 3 * HOUR_MS)];
+    expect(latestAnalysis([west, east, eastLater])).toEqual([west, eastLater]);
+  });
+
   it.skipIf(!hasRecordings).each([
     ['2026-10-12', 67, 34],
     ['2026-10-11', 45, 8],

@@ -46,6 +46,17 @@ describe('the storm list', () => {
     expect(await server.search('Denver')).toEqual([]);
   });
 
+  it('tells no change of status when one advisory leaves the class blank', async () => {
+    const potential = listedStorm({ classification: 'PC', intensity: '30' });
+    await server.register({ trackedItems: [server.item('hurricane', potential.id)] });
+    for (const classification of ['PC', '', 'PC']) {
+      list({ ...potential, classification });
+      expect(await server.poll('storms')).toEqual([]);
+    }
+    list({ ...potential, classification: 'TD' });
+    expect(titles(await server.poll('storms'))).toEqual(['Greta is now a tropical depression']);
+  });
+
   it('keeps its storms through a failure, a list of bad records and an older advisory', async () => {
     list(listedStorm());
     const storms = await polledStorms();

@@ -173,8 +173,8 @@ describe('a new wildfire', () => {
       ...fields,
     });
 
-  it('is announced once, for free, even when a second id outlives the first', async () => {
-    await server.register({ entitlement: FREE_ENTITLEMENT });
+  it('is announced once, for free, even when it is tracked or a second id outlives the first', async () => {
+    await server.register({ entitlement: FREE_ENTITLEMENT, trackedItems: [server.item('fire', 'n')] });
     expect(await listFires(newFire('n', 18))).toMatchObject([
       { title: 'New wildfire near Home: Dry Gulch Fire', path: '/fire/n' },
     ]);

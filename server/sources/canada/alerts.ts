@@ -6,6 +6,7 @@ import { classify } from '@/server/alerts/classify';
 import { liesIn } from '@/server/alerts/countries';
 import { agencyTime, listingOf } from '@/server/alerts/listing';
 import type { AlertSource, Bulletin, Listing } from '@/server/alerts/source';
+import { readOrFail } from '@/server/feeds/feed-error';
 import { readJson, type Agency, type Fetcher } from '@/server/feeds/fetcher';
 import { polygonsOfGeometry } from '@/server/geometry/polygons';
 
@@ -18,8 +19,10 @@ const MOST_PAGES = 10;
 
 const SEVERITY_OF_COLOUR: Record<string, Severity> = { yellow: 'moderate', orange: 'severe', red: 'extreme' };
 
+const areaSchema = polygonsOfGeometry.refine((polygons) => polygons.length > 0, 'holds no polygon');
+
 const featureSchema = z.object({
-  geometry: polygonsOfGeometry.refine((polygons) => polygons.length > 0, 'holds no polygon'),
+  geometry: z.unknown(),
   properties: z.object({
     /** `{alert}_{area}` */
     id: z.string().min(1),
@@ -44,7 +47,7 @@ const readPage = readJson(
   }),
 );
 
-function bulletinOf(feature: unknown): Bulletin {
+function bulletinOf(feature: unknown, known: Map<string, Bulletin>): Bulletin {
   const { geometry, properties: given } = featureSchema.parse(feature);
   const [alertId = given.id, areaId = given.id] = given.id.split(/_(.*)/);
   const event = capitalize(given.alert_name_en);
@@ -52,46 +55,58 @@ function bulletinOf(feature: unknown): Bulletin {
   // An alert that is renewed after its hazard was due to end is still in force.
   const endsAt = given.event_end_datetime > sentAt ? given.event_end_datetime : given.expiration_datetime;
   const role = given.status_en === 'ended' ? 'ends' : given.status_en === 'issued' ? 'opens' : 'continues';
-  return {
-    ...classify(event, SEVERITY_OF_COLOUR[given.risk_colour_en], given.alert_type),
-    id: [given.id, sentAt, endsAt, role, given.risk_colour_en].join(' '),
-    eventKey: alertId,
-    references: [],
-    role,
-    // The agency does not promise that an alert keeps its id through an update.
-    mayBeReissue: role !== 'opens',
-    threat: null,
-    headline: given.feature_name_en ? `${event} for ${given.feature_name_en}` : event,
-    description: given.alert_text_en,
-    instruction: null,
-    areaName: given.feature_name_en,
-    sender: NAME,
-    sentAt,
-    onsetAt: given.validity_datetime ?? sentAt,
-    endsAt,
-    polygons: geometry,
-    zones: [areaId],
-  };
+  const id = [given.id, sentAt, endsAt, role, given.risk_colour_en].join(' ');
+  return (
+    known.get(id) ?? {
+      ...classify(event, SEVERITY_OF_COLOUR[given.risk_colour_en], given.alert_type),
+      id,
+      eventKey: alertId,
+      references: [],
+      role,
+      // The agency does not promise that an alert keeps its id through an update.
+      mayBeReissue: role !== 'opens',
+      threat: null,
+      headline: given.feature_name_en ? `${event} for ${given.feature_name_en}` : event,
+      description: given.alert_text_en,
+      instruction: null,
+      areaName: given.feature_name_en,
+      sender: NAME,
+      sentAt,
+      onsetAt: given.validity_datetime ?? sentAt,
+      endsAt,
+      polygons: areaSchema.parse(geometry),
+      zones: [areaId],
+    }
+  );
 }
 
-async function listAllPages(fetcher: Fetcher): Promise<Listing> {
+/** Outlines are most of the work, so those in the `earlier` list are not read again. */
+async function listAllPages(fetcher: Fetcher, earlier?: Listing): Promise<Listing> {
+  const known = new Map(earlier?.bulletins.map((bulletin) => [bulletin.id, bulletin]));
   const features: unknown[] = [];
   let url = FIRST_PAGE;
   for (let pages = 0; pages < MOST_PAGES; pages++) {
-    const page = await fetcher.get({ agency: GEOMET, url, purpose: 'alerts', freshForMs: 0 }, readPage);
+    const page = await readOrFail(
+      await fetcher.download({ agency: GEOMET, url, purpose: 'alerts' }),
+      readPage,
+    );
     features.push(...page.features);
     const next = page.links.find(({ rel }) => rel === 'next');
-    if (!next || page.features.length === 0) return listingOf(features, bulletinOf, page.timeStamp);
+    if (!next || page.features.length === 0)
+      return listingOf(features, (feature) => bulletinOf(feature, known), page.timeStamp);
     const { pathname, search } = new URL(next.href, url);
     url = `${ORIGIN}/${pathname.slice(1)}${search}`;
   }
   throw new Error(`The list of alerts did not end within ${MOST_PAGES} pages`);
 }
 
-export const canadaAlerts = (fetcher: Fetcher): AlertSource => ({
-  id: 'canada',
-  agency: NAME,
-  pollEveryMs: 45 * SECOND_MS,
-  covers: liesIn('CA'),
-  list: () => listAllPages(fetcher),
-});
+export function canadaAlerts(fetcher: Fetcher): AlertSource {
+  let last: Listing | undefined;
+  return {
+    id: 'canada',
+    agency: NAME,
+    pollEveryMs: 45 * SECOND_MS,
+    covers: liesIn('CA'),
+    list: async () => (last = await listAllPages(fetcher, last)),
+  };
+}

@@ -20,6 +20,8 @@ const CLASSIFICATIONS: Record<string, Classification> = {
   WV: 'disturbance',
 };
 
+export const isKnownCode = (code: string): boolean => code in CLASSIFICATIONS;
+
 /** An empty or unknown code is judged by the wind. */
 export const strengthFromCode = (code: string, windKt: number | null): Strength =>
   strengthOf(CLASSIFICATIONS[code] ?? (windKt === null ? 'disturbance' : classifyByWind(windKt)), windKt);

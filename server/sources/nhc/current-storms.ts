@@ -5,7 +5,7 @@ import { toIso } from '@/core/time';
 import { KM_PER_MILE } from '@/core/units/factors';
 import { readJson } from '@/server/feeds/fetcher';
 import { readEach } from '@/server/sources/records';
-import { advisoryNumberSchema, measurement, strengthFromCode, windKtSchema } from './codes';
+import { advisoryNumberSchema, isKnownCode, measurement, strengthFromCode, windKtSchema } from './codes';
 
 /** The list names the files to fetch next; only the Center's own are followed. */
 const linkSchema = z.url({ protocol: /^https$/, hostname: /^www\.nhc\.noaa\.gov$/ });
@@ -48,6 +48,7 @@ const listedStormSchema = z
       advisory: storm.publicAdvisory?.advNum ?? null,
       updatedAt: toIso(Date.parse(storm.lastUpdate)),
     },
+    isUnclassified: !isKnownCode(storm.classification),
     track: storm.forecastTrack,
     cone: storm.trackCone,
     bestTrack: storm.bestTrackGIS,

@@ -52,7 +52,7 @@ export function createNhcSource(fetcher: Fetcher): StormSource {
   }
 
   async function report(storm: ListedStorm): Promise<StormReport> {
-    const { summary, track, bestTrack } = storm;
+    const { summary, isUnclassified, track, bestTrack } = storm;
     const advisoryMs = Date.parse(summary.updatedAt);
     const atcf = `https://ftp.nhc.noaa.gov/atcf/btk/b${summary.id}.dat`;
     const [outlook, history] = await Promise.all([
@@ -68,7 +68,7 @@ export function createNhcSource(fetcher: Fetcher): StormSource {
           bestTrack && get(bestTrack.kmzFile, (kmz) => readKmzBestTrack(kmz, advisoryMs), LIVE_FILE_FRESH_MS),
       ),
     ]);
-    return { summary, outlook, history };
+    return { summary, isUnclassified, outlook, history };
   }
 
   return {

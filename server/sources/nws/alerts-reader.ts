@@ -78,6 +78,9 @@ function zonesOf(
   return zones.length === 0 && hasPolygon ? geocode.SAME : zones;
 }
 
+/** Alaska's offices renew a marine hazard under a new number, and go on listing the old one. */
+const isAlaskanWater = (zone: string) => zone.includes('/PKZ');
+
 function bulletinOf(feature: unknown): Bulletin | null {
   const { geometry, properties: given } = featureSchema.parse(feature);
   const vtec = vtecOf(given);
@@ -99,7 +102,7 @@ function bulletinOf(feature: unknown): Bulletin | null {
     references: given.references.map(({ identifier }) => identifier),
     role: ends ? 'ends' : opens ? 'opens' : 'continues',
     // A second evacuation order for a county may well be a new emergency.
-    mayBeReissue: !vtec && !polygons && !isTimeSensitive(rating.severity),
+    mayBeReissue: !polygons && (vtec ? zones.every(isAlaskanWater) : !isTimeSensitive(rating.severity)),
     threat: THREATS.find(([parameter, value]) => given.parameters[parameter]?.includes(value))?.[2] ?? null,
     headline: given.headline || given.event,
     description: given.description ?? '',

@@ -4,14 +4,18 @@ import { BASEMAP_PATH, styleSchema } from '@/core/basemap/style';
 import { tileSketchSchema } from '@/core/basemap/tiles';
 import type { TileAddress } from '@/core/basemap/view';
 import type { Coordinates } from '@/core/geo';
+import type { FieldId } from '@/core/map/layers';
 import { mapManifestSchema, type LayerManifest } from '@/core/map/manifest';
 import { layerSeriesSchema } from '@/core/map/point-series';
 import { positionNameSchema } from '@/core/search';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/core/time';
 import type { TimedReading } from '@/core/timeline/reading';
 import { useApp, type App } from './app';
+import { useNow } from './now';
 
 const RETRY_MS = 10 * SECOND_MS;
+/** An older list names frames that the server has dropped, and would pass old radar off as the newest. */
+const MANIFEST_LASTS_MS = 15 * MINUTE_MS;
 const NO_READINGS: TimedReading[] = [];
 
 const untilItWorks = ({ state }: { state: { status: string } }) => state.status === 'error' && RETRY_MS;
@@ -21,16 +25,22 @@ export function useInForeground(): boolean {
   return useSyncExternalStore(system.onForegroundChange, system.isInForeground);
 }
 
-/** Every layer's frames and legend, renewed each minute while `enabled`. */
-export function useMapManifest(enabled: boolean) {
+/** A field's frames and legend, renewed each minute while `enabled`. */
+export function useMapField(field: FieldId, enabled: boolean) {
   const { api } = useApp().services;
-  return useQuery({
+  const { data, dataUpdatedAt, errorUpdatedAt, refetch } = useQuery({
     queryKey: ['map', 'layers'],
     queryFn: () => api.get('/v1/map/layers', { schema: mapManifestSchema }),
     enabled,
     staleTime: MINUTE_MS / 2,
     refetchInterval: (query) => untilItWorks(query) || MINUTE_MS,
   });
+  const isOutdated = useNow() - dataUpdatedAt > MANIFEST_LASTS_MS;
+  return {
+    layer: isOutdated ? undefined : data?.layers.find(({ id }) => id === field),
+    hasFailed: errorUpdatedAt > dataUpdatedAt,
+    retry: refetch,
+  };
 }
 
 /** A layer's value at a point in each frame. Empty while unknown. */

@@ -8,7 +8,7 @@ import { definePersistedStore, useAppStore } from './store';
 export const OVERLAYS = {
   alerts: { title: 'Alert zones', premium: false, credit: 'NWS, Environment Canada and DWD' },
   storms: { title: 'Hurricanes', premium: true, credit: 'NOAA National Hurricane Center' },
-  fires: { title: 'Fires', premium: true, credit: 'NIFC and NOAA HMS' },
+  fires: { title: 'Fires', premium: true, credit: 'National Interagency Fire Center' },
 };
 export type OverlayId = keyof typeof OVERLAYS;
 export const OVERLAY_IDS = Object.keys(OVERLAYS) as OverlayId[];
@@ -39,11 +39,12 @@ export const cycleSpeed = (app: App): void =>
 export const useLoopSpeed = (): number => useAppStore(mapStore, ({ speed }) => speed);
 
 /** The user's choice, less what is locked. A plan that lapses and returns finds the choice as it was. */
-export function useMapLayers(): { field: FieldId; overlays: OverlayId[] } {
+export function useMapLayers(): { field: FieldId; overlays: OverlayId[]; showsPlumes: boolean } {
   const unlocked = useCanUse('map-layers');
-  const { field, overlays } = useAppStore(mapStore, (choice) => choice);
-  return {
-    field: unlocked || !MAP_FIELDS[field].premium ? field : 'precipitation',
-    overlays: overlays.filter((id) => unlocked || !OVERLAYS[id].premium),
-  };
+  const chosen = useAppStore(mapStore, (choice) => choice);
+  const field = unlocked || !MAP_FIELDS[chosen.field].premium ? chosen.field : 'precipitation';
+  const overlays = chosen.overlays.filter((id) => unlocked || !OVERLAYS[id].premium);
+  // Over a field that covers the whole map, the wash of observed smoke would falsify its colours.
+  const showsPlumes = field === 'smoke' || (field === 'precipitation' && overlays.includes('fires'));
+  return { field, overlays, showsPlumes };
 }

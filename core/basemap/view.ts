@@ -1,4 +1,12 @@
-import { toDegrees, toRadians, wrapDegrees, type Coordinates } from '@/core/geo';
+import * as z from 'zod';
+import {
+  KM_PER_DEGREE,
+  latitudeSchema,
+  toDegrees,
+  toRadians,
+  wrapDegrees,
+  type Coordinates,
+} from '@/core/geo';
 import { clamp } from '@/core/numbers';
 
 /** West is less than east, so bounds across the date line pass ±180. */
@@ -41,6 +49,26 @@ export function shifted(from: Coordinates, right: number, down: number, zoom: nu
 
 export const isWithin = ([west, south, east, north]: Bounds, { lat, lon }: Coordinates): boolean =>
   lat >= south && lat <= north && wrapDegrees(lon - west) <= east - west;
+
+const boundsSchema = z
+  .tuple([z.number(), latitudeSchema, z.number(), latitudeSchema])
+  .refine(([west, south, east, north]) => -360 <= west && west < east && east <= 360 && south < north);
+
+/** Reads "west,south,east,north". */
+export const parseBounds = (text: string): Bounds | undefined =>
+  boundsSchema.safeParse(text.split(',').map(Number)).data;
+
+/** The middle of some bounds, and the zoom at which they just fit so many points. */
+export function fitted([west, south, east, north]: Bounds, width: number, height: number) {
+  const [from, to] = [toWorld({ lat: north, lon: west }), toWorld({ lat: south, lon: east })];
+  return {
+    center: fromWorld((from.x + to.x) / 2, (from.y + to.y) / 2),
+    zoom: Math.log2(Math.min(width / (to.x - from.x), height / (to.y - from.y)) / WORLD_POINTS),
+  };
+}
+
+export const kmPerPoint = ({ center, zoom }: Pick<MapViewport, 'center' | 'zoom'>): number =>
+  (360 * KM_PER_DEGREE * Math.cos(toRadians(center.lat))) / worldWidthAt(zoom);
 
 export function boundsOfTile({ z, x, y }: TileAddress): Bounds {
   const northWest = fromWorld(x / 2 ** z, y / 2 ** z);

@@ -2,14 +2,25 @@ import { formatQuantity } from '@/core/format/quantity';
 import { formatTime } from '@/core/format/time';
 import type { Units } from '@/core/units/units';
 import type { TidePoint } from './curve';
+import { spanOf } from './days';
 import type { TideDay } from './prediction';
 import { STATION_REACH_KM, type TideStation } from './station';
 
 export const turnName = ({ type }: TidePoint): string => (type === 'H' ? 'High' : 'Low');
 
-/** "High at 4:12 PM" */
-export const describeTurn = (turn: TidePoint, { timeZone }: TideStation, units: Units): string =>
-  `${turnName(turn)} at ${formatTime(turn.timeMs, timeZone, units)}`;
+/** "Low at 9:56 PM", "High at 4:12 AM tomorrow". Only the first after today says so. */
+export function describeTurns(
+  turns: TidePoint[],
+  today: TideDay,
+  { timeZone }: TideStation,
+  units: Units,
+): string[] {
+  const firstTomorrow = turns.find(({ timeMs }) => timeMs >= spanOf(today).toMs);
+  return turns.map(
+    (turn) =>
+      `${turnName(turn)} at ${formatTime(turn.timeMs, timeZone, units)}${turn === firstTomorrow ? ' tomorrow' : ''}`,
+  );
+}
 
 /** "7:13 AM to 4:28 PM" */
 export function describeDaylight(

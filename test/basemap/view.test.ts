@@ -1,7 +1,18 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { boundsOfTile, isWithin, layOutTiles, tilesCovering } from '@/core/basemap/view';
-import { wrapLongitude } from '@/core/geo';
+import { scaleBar } from '@/core/basemap/scale-bar';
+import {
+  boundsOfTile,
+  fitted,
+  isWithin,
+  kmPerPoint,
+  layOutTiles,
+  parseBounds,
+  shifted,
+  tilesCovering,
+} from '@/core/basemap/view';
+import { kmBetween, wrapLongitude } from '@/core/geo';
+import { METRIC_UNITS, US_UNITS } from '@/core/units/units';
 
 const degrees = (limit: number) =>
   fc.integer({ min: -limit * 100, max: limit * 100 }).map((value) => value / 100 + 0.003);
@@ -27,4 +38,20 @@ it('fills a picture with tiles that meet edge to edge', () => {
       expect(areas.reduce((sum, area) => sum + area)).toBe(width * 180);
     }),
   );
+});
+
+it('fits a link’s bounds by their tighter side, and ignores ones that make no sense', () => {
+  expect(fitted(boundsOfTile({ z: 5, x: 6, y: 12 }), 512, 256).zoom).toBeCloseTo(4);
+  expect(parseBounds('170,10,190,30')).toEqual([170, 10, 190, 30]);
+  for (const text of ['undefined', '1,2,3', '5,0,4,1', '0,0,1,91']) expect(parseBounds(text)).toBeUndefined();
+});
+
+it.each([
+  [6, US_UNITS, '50 mi', 80.47],
+  [13, METRIC_UNITS, '0.5 km', 0.5],
+])('draws a scale bar as long as it says at zoom %d', (zoom, units, label, km) => {
+  const center = { lat: 39.74, lon: -104.98 };
+  const bar = scaleBar(kmPerPoint({ center, zoom }), 90, units);
+  expect(bar.label).toBe(label);
+  expect(kmBetween(center, shifted(center, bar.points, 0, zoom))).toBeCloseTo(km, 1);
 });

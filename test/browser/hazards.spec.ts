@@ -1,7 +1,9 @@
+import { positionAt, wholeTrack } from '@/core/storms/track';
 import { HOUR_MS } from '@/core/time';
 import { METRIC_UNITS } from '@/core/units/units';
 import { expect, test } from './fixtures';
-import { mapIsDrawn, scrubTo, tapBesidePlace } from './map-steps';
+import { mapIsDrawn, scrubTo, SMALL_AND_STILL, tapBesidePlace, timelineOf } from './map-steps';
+import { offerFrames } from './map-trials';
 import { DENVER, expectAccessible, MIAMI, NEW_YORK, openApp, openTab, returnToApp } from './steps';
 
 const GUAM = { name: 'Hagatna', lat: 13.47, lon: 144.75, timeZone: 'Pacific/Guam' };
@@ -13,6 +15,7 @@ const withCards = (...types) => ({
     cards: types.map((type, order) => ({ type, order, visible: true, detail: 'standard' })),
   },
 });
+const withOverlay = (id) => ({ map: { field: 'precipitation', overlays: [id], speed: 1 } });
 const button = (page, name) => page.getByRole('button', { name });
 const search = (page, text) => page.getByRole('textbox').fill(text);
 
@@ -21,6 +24,8 @@ async function track(page) {
   await page.getByRole('switch', { name: 'Track' }).click();
   await registered;
 }
+
+test.use(SMALL_AND_STILL);
 
 test('acceptance 10: the nearest station shows alternating tides today, and the week is locked', async ({
   page,
@@ -64,25 +69,31 @@ test('an inland place has no station until one is chosen, whose week is then rea
 });
 
 test('a tap on a fire on the map opens it', async ({ page }) => {
+  await offerFrames(page, () => []);
   await openApp(page, {
     path: '/map',
     premium: true,
     places: [{ ...DENVER, name: 'Cabin', lat: 39.98, lon: -105.74 }],
+    stored: withOverlay('fires'),
   });
-  await mapIsDrawn(page);
   await expect(async () => {
-    await tapBesidePlace(page);
-    await expect(page).toHaveURL(/fire\/elk-hollow/, { timeout: 2000 });
+    if (page.url().endsWith('/map')) await tapBesidePlace(page);
+    await expect(page).toHaveURL(/fire\/elk-hollow/, { timeout: 1000 });
   }).toPass();
   await expect(page.getByRole('img', { name: 'Cabin, Inside the perimeter' })).toBeVisible();
 });
 
-test('a storm moves along its track with the timeline, and a tap opens it', async ({ page, request }) => {
-  const [{ lat, lon }] = (await (await request.get('/v1/storms')).json()).storms;
+test('a storm moves along its track with the timeline, and the timeline keeps its place under the storm’s screen', async ({
+  page,
+  request,
+}) => {
+  const [marlowe] = (await (await request.get('/v1/storms')).json()).storms;
+  const { lat, lon } = positionAt(wholeTrack(marlowe), Date.now() + 4 * HOUR_MS);
   await openApp(page, {
     path: '/map',
     premium: true,
     places: [{ ...MIAMI, name: 'Boat', lat: lat + 0.7, lon }],
+    stored: withOverlay('storms'),
   });
   await mapIsDrawn(page);
   const storm = button(page, 'Hurricane Marlowe');
@@ -91,8 +102,11 @@ test('a storm moves along its track with the timeline, and a tap opens it', asyn
   await expect
     .poll(() => storm.boundingBox().then(({ x, y }) => Math.hypot(x - before.x, y - before.y)))
     .toBeGreaterThan(8);
+  await mapIsDrawn(page);
   await storm.click();
   await expect(page.getByText('not the storm’s size')).toBeVisible();
+  await button(page, 'Back').click();
+  expect(Number(await timelineOf(page).getAttribute('aria-valuenow'))).toBeGreaterThan(180);
 });
 
 test('acceptance 9: a tracked fire notifies when its perimeter moves to 20 km of a place', async ({

@@ -26,6 +26,7 @@
     probe.pictures.push({
       atMs: performance.now(),
       hash,
+      colours: new Set(new Uint32Array(data.buffer)).size,
       grey: grey / SIDE ** 2,
       weather: covered.length / SIDE ** 2,
     });

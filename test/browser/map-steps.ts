@@ -1,6 +1,12 @@
 import type { Page } from '@playwright/test';
 import { shareOfAxis } from '@/core/timeline/axis';
 
+/** Chromium draws maps in software here, so every pixel and every animation costs. */
+export const SMALL_AND_STILL = {
+  viewport: { width: 320, height: 600 },
+  contextOptions: { reducedMotion: 'reduce' },
+} as const;
+
 /** Waits until the frame under the playhead is on the map. */
 export const mapIsDrawn = (page: Page) =>
   page.locator('[data-testid=map-timeline][aria-busy=false]').waitFor();

@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { Page } from '@playwright/test';
 import type { FieldId } from '@/core/map/layers';
 import { mapManifestSchema, type MapFrame } from '@/core/map/manifest';
@@ -9,6 +8,7 @@ import { chooseLayer, mapIsDrawn, timelineOf } from './map-steps';
 interface Picture {
   atMs: number;
   hash: number;
+  colours: number;
   grey: number;
   weather: number;
 }
@@ -16,7 +16,8 @@ interface Picture {
 declare const mapProbe: { pictures: Picture[]; textures: number; latest?: unknown; bare?: unknown };
 
 export const WEATHER_TILES = /\/v1\/map\/tiles\//;
-const STILL_MS = 1200;
+const STILL_FRAMES = 30;
+const LATE_FRAME = 6;
 
 export const installProbe = (page: Page) =>
   page.addInitScript({ path: projectPath('test/browser/map-probe.js') });
@@ -26,17 +27,24 @@ export const takePictures = (page: Page) => page.evaluate(() => mapProbe.picture
 export const latestPicture = (page: Page) => page.evaluate(() => mapProbe.pictures.at(-1));
 export const liveTextures = (page: Page) => page.evaluate(() => mapProbe.textures);
 
-/** Waits until the towns' letters have arrived and the map has stopped drawing. */
-export const baseIsDrawn = (page: Page) =>
-  page.waitForFunction(
-    (stillMs) =>
-      performance.getEntriesByType('resource').some(({ name }) => name.includes('/glyphs/')) &&
-      performance.now() - (mapProbe.pictures.at(-1)?.atMs ?? 0) > stillMs,
-    STILL_MS,
-    { polling: 100 },
-  );
+/** Waits until the browser has painted many times over without the map drawing. */
+export const mapRests = (page: Page) =>
+  page.evaluate(async (stillFrames) => {
+    for (let still = 0; still < stillFrames; still++) {
+      const drawn = mapProbe.pictures.length;
+      await new Promise(requestAnimationFrame);
+      if (mapProbe.pictures.length !== drawn) still = 0;
+    }
+  }, STILL_FRAMES);
 
-function watchTileRequests(page: Page): string[] {
+/** Opens a map, and waits until its towns have their letters. */
+export async function drawBase(page: Page, openMap: () => Promise<unknown>) {
+  const [letters] = await Promise.all([page.waitForResponse(/\/glyphs\//), openMap()]);
+  await letters.finished();
+  await mapRests(page);
+}
+
+export function watchTileRequests(page: Page): string[] {
   const urls: string[] = [];
   page.on('request', (request) => WEATHER_TILES.test(request.url()) && urls.push(request.url()));
   return urls;
@@ -61,21 +69,22 @@ const loopEnds = (page: Page) =>
       }),
   );
 
-/** Plays twelve frames of temperature, which covers the whole map, twice. One frame's tiles come two seconds late. */
+/**
+ * Plays twelve frames of temperature, which covers the whole map, twice. One frame's tiles are held back until
+ * the loop is seen to wait for them.
+ */
 export async function playTwoLoops(page: Page, openMap: () => Promise<unknown>) {
   const layers = await offerFrames(page, (frames, layer) =>
     layer === 'temperature' ? frames.slice(4, 16) : [],
   );
   const frames = layers.flatMap((layer) => layer.frames);
   const frameOf = (url = '') => frames.findIndex(({ id }) => url.includes(`/${id}/`));
-  await page.route(WEATHER_TILES, async (route) => {
-    if (frameOf(route.request().url()) === 6) await sleep(2000);
-    await route.continue();
-  });
+  let release = () => {};
+  const released = new Promise<void>((resolve) => (release = resolve));
+  await page.route(`**/${frames[LATE_FRAME]?.id}/**`, (route) => released.then(() => route.continue()));
   const requests = watchTileRequests(page);
   await installProbe(page);
-  await openMap();
-  await baseIsDrawn(page);
+  await drawBase(page, openMap);
   await page.evaluate(() => void (mapProbe.bare = mapProbe.latest));
 
   await chooseLayer(page, 'Temperature');
@@ -83,6 +92,12 @@ export async function playTwoLoops(page: Page, openMap: () => Promise<unknown>) 
   await page.waitForFunction(() => (mapProbe.pictures.at(-1)?.weather ?? 0) > 0.5);
   await takePictures(page);
   await page.getByRole('button', { name: 'Play' }).click();
+  await page.waitForFunction(
+    (early) => new Set(mapProbe.pictures.map(({ hash }) => hash)).size >= early,
+    LATE_FRAME - 1,
+  );
+  await page.getByLabel('Loading this moment').waitFor();
+  release();
   await loopEnds(page);
   const firstLoop = requests.splice(0);
   await loopEnds(page);
@@ -103,9 +118,9 @@ export async function playTwoLoops(page: Page, openMap: () => Promise<unknown>) 
 export async function workWhileHidden(page: Page) {
   await page.getByRole('tab', { name: 'Settings', exact: true }).click();
   await page.getByTestId('map-timeline').waitFor({ state: 'detached' });
-  await baseIsDrawn(page);
+  await mapRests(page);
   await takePictures(page);
   const requests = watchTileRequests(page);
-  await sleep(1500);
+  await mapRests(page);
   return { requests: requests.length, pictures: (await takePictures(page)).length };
 }

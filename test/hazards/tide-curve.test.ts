@@ -2,7 +2,9 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { estimateCurve, mergeTurns, waterAt } from '@/core/tides/curve';
 import { datumName } from '@/core/tides/prediction';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/core/time';
+import { describeTurns } from '@/core/tides/words';
+import { DAY_MS, HOUR_MS, MINUTE_MS, toIso } from '@/core/time';
+import { METRIC_UNITS } from '@/core/units/units';
 import { predictFromHarmonics } from '@/server/sources/harmonics/harmonics';
 
 describe('a curve estimated from highs and lows', () => {
@@ -47,4 +49,13 @@ it('gives a low 2.6 m under mean sea level as -0.1 m on a datum 2.5 m under it, 
   });
   expect(turns.find(({ type }) => type === 'L').heightM).toBe(-0.1);
   expect(datumName(datum)).toBe('lowest astronomical tide (LAT)');
+});
+
+it('says when the next tides are tomorrow’s', () => {
+  const turns = [22, 28].map((hour, index) => ({ timeMs: hour * HOUR_MS, type: 'LH'[index] }));
+  const today = { startsAt: toIso(0), endsAt: toIso(DAY_MS) };
+  expect(describeTurns(turns, today, { timeZone: 'UTC' }, METRIC_UNITS)).toEqual([
+    'Low at 22:00',
+    'High at 04:00 tomorrow',
+  ]);
 });

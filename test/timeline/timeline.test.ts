@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { lastEnding, zonesAfter } from '@/core/alerts/zones';
 import { MAP_FIELDS } from '@/core/map/layers';
 import { SCALES } from '@/core/scales/scales';
 import { HOUR_MS, MINUTE_MS, toIso } from '@/core/time';
@@ -7,6 +8,7 @@ import { leadAtShare, shareOfAxis } from '@/core/timeline/axis';
 import { frameForNow, framesToMount, framesWithin, lastHourOf, nextDisplay } from '@/core/timeline/frames';
 import { legendTicks } from '@/core/timeline/legend';
 import { describeReading, readingAt } from '@/core/timeline/reading';
+import { FIRST_VISIT, nextVisit } from '@/core/timeline/visit';
 import { METRIC_UNITS, US_UNITS } from '@/core/units/units';
 
 const NOW = Date.parse('2027-03-01T12:00Z');
@@ -139,5 +141,40 @@ describe('the legend', () => {
   it('puts -40° at the same colour in both units', () => {
     expect(ticksOf('temperature', US_UNITS)[0]).toEqual({ value: -40, share: 0 });
     expect(ticksOf('temperature', METRIC_UNITS)[0]).toEqual({ value: -40, share: 0 });
+  });
+});
+
+describe('a visit to the Map', () => {
+  const visitsAfter = (...moves) =>
+    moves.reduce((visit, [where, minute]) => nextVisit(visit, where, NOW + minute * MINUTE_MS), FIRST_VISIT)
+      .count;
+
+  it('goes on after a short look at something else, and for as long as the Map is watched', () => {
+    expect(visitsAfter(['aside', 0], ['map', 2], ['map', 300])).toBe(1);
+  });
+
+  it('ends at another tab, or after a long time away', () => {
+    expect(visitsAfter(['another-tab', 0], ['aside', 0], ['map', 0])).toBe(2);
+    expect(visitsAfter(['aside', 0], ['aside', 179], ['map', 180])).toBe(2);
+  });
+});
+
+describe('alert zones', () => {
+  const zones = [0, 60].map((minute) => ({
+    minute,
+    properties: { expires: toIso(NOW + minute * MINUTE_MS) },
+  }));
+  const drawnAt = (now, playhead) =>
+    zonesAfter(zones, lastEnding(zones, NOW + now * MINUTE_MS, NOW + playhead * MINUTE_MS)).map(
+      ({ minute }) => minute,
+    );
+
+  it('leave the map when they end, with no word from the server, even under an earlier frame', () => {
+    expect(drawnAt(-1, -1)).toEqual([0, 60]);
+    expect(drawnAt(1, -60)).toEqual([60]);
+  });
+
+  it('are not drawn on a forecast for after their end', () => {
+    expect(drawnAt(-1, 30)).toEqual([60]);
   });
 });

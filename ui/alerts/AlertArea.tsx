@@ -14,16 +14,26 @@ import { ZONE_LAYERS } from './zone-layers';
 interface Props {
   alert: Alert;
   place: Place | null;
+  hasEnded: boolean;
 }
 
-function AreaMap({ alert: { severity, level, event }, place, geometry }: Props & { geometry: Polygons }) {
+function AreaMap({
+  alert: { severity, level, event },
+  place,
+  hasEnded,
+  geometry,
+}: Props & { geometry: Polygons }) {
   const bounds = useMemo(() => boundsOf(geometry.coordinates.flat(2)), [geometry]);
   const shape = useMemo(
     () => ({ type: 'Feature' as const, properties: { severity, level }, geometry }),
     [severity, level, geometry],
   );
   return (
-    <MiniMap bounds={bounds} label={`Map of the area under the ${event}`}>
+    <MiniMap
+      bounds={bounds}
+      label={`Map of the area under the ${event}`}
+      subject={hasEnded ? null : { layer: 'precipitation', overlay: 'alerts' }}
+    >
       <MapShapes id="alert" data={shape} layers={ZONE_LAYERS} depth="areas" />
       {place && (
         <MapMarker at={place}>
@@ -34,12 +44,12 @@ function AreaMap({ alert: { severity, level, event }, place, geometry }: Props &
   );
 }
 
-export function AlertArea({ alert, place }: Props) {
+export function AlertArea({ alert, ...rest }: Props) {
   if (!alert.areaPolygon && !alert.areaName) return null;
   return (
     <Card>
       <CardLabel title="Area" icon={MapTrifoldIcon} />
-      {alert.areaPolygon && <AreaMap alert={alert} place={place} geometry={alert.areaPolygon} />}
+      {alert.areaPolygon && <AreaMap alert={alert} {...rest} geometry={alert.areaPolygon} />}
       <Text variant="small">{alert.areaName}</Text>
     </Card>
   );

@@ -20,14 +20,16 @@ interface Props extends Pick<TouchableProps, 'onPress' | 'style'> {
 export function AlertLine({ alert, title, when, onBanner, onPress, style }: Props) {
   const { isLargeText } = useTheme();
   const quiet = onBanner ? 'onBannerMuted' : 'muted';
+  // Off the banner it floats on the map, where an agency's long headline has little room.
+  const size = onBanner ? {} : ({ variant: 'small', maxScale: 1.4 } as const);
   return (
     <Touchable onPress={onPress} style={[styles.line, style]}>
       {!isLargeText && <SeverityMark severity={alert.severity} level={alert.level} size={26} />}
       <View style={styles.words}>
-        <Text weight="semibold" tone={onBanner ? 'onBanner' : 'heading'}>
+        <Text weight="semibold" tone={onBanner ? 'onBanner' : 'heading'} {...size}>
           {title}
         </Text>
-        <Text variant="small" tone={quiet}>
+        <Text variant="small" tone={quiet} {...size}>
           {ratingOf(alert)} · {when}
         </Text>
       </View>

@@ -71,7 +71,7 @@ export function AlertScreen() {
       )}
       {!hasEnded && <AgencyText strong title="What to do" icon={ShieldCheckIcon} text={alert.instruction} />}
       <AgencyText title="Details" icon={ArticleIcon} text={`${alert.headline}\n\n${alert.description}`} />
-      <AlertArea alert={alert} place={place} />
+      <AlertArea alert={alert} place={place} hasEnded={hasEnded} />
       <AlertHistory alert={alert} times={times} />
       <RowGroup>
         {alert.severity !== 'extreme' && <MuteRow event={alert.event} />}

@@ -3,6 +3,7 @@ import type { Feature } from 'geojson';
 import { useCallback, useEffect, useMemo } from 'react';
 import { alertSummarySchema, isInForce, type AlertSummary } from '@/core/alerts/alert';
 import { worstFirst } from '@/core/alerts/severity';
+import { lastEnding, zonesAfter } from '@/core/alerts/zones';
 import { joinWithAnd } from '@/core/format/words';
 import { wrapLongitude, type Coordinates } from '@/core/geo';
 import { roundTo } from '@/core/numbers';
@@ -10,14 +11,19 @@ import { useAlertShapes } from '@/state/alerts';
 import { useNow } from '@/state/now';
 import { MapShapes } from '@/ui/map/MapShapes';
 import type { OverlayProps } from '@/ui/map/overlay';
+import { Text } from '@/ui/primitives/Text';
+import { collection } from '@/ui/tracking/features';
+import { useHomeZone } from '@/ui/tracking/zone';
 import { AlertLine } from './AlertLine';
 import { useAlertTimes } from './words';
 import { ZONE_LAYERS } from './zone-layers';
 
 function Headlines({ alerts, at }: { alerts: AlertSummary[]; at: Coordinates }) {
-  const times = useAlertTimes();
+  const times = useAlertTimes(useHomeZone());
   const point = { lat: roundTo(at.lat, 3), lon: roundTo(wrapLongitude(at.lon), 3) };
-  return alerts.map((alert) => (
+  const inForce = alerts.filter((alert) => isInForce(alert, times.nowMs));
+  if (inForce.length === 0) return <Text variant="small">The alert here has ended.</Text>;
+  return inForce.map((alert) => (
     <AlertLine
       key={alert.id}
       alert={alert}
@@ -37,22 +43,10 @@ function alertsAmong(features: Feature[]): AlertSummary[] {
 
 export function AlertZonesOverlay({ timeMs, showCallout, setNotice }: OverlayProps) {
   const { data, isError } = useAlertShapes();
-  const shownMs = Math.max(useNow(), timeMs);
-
+  const zones = data?.features;
   // The map is handed new shapes only when an alert drops out, not at each step of the timeline.
-  const lastEndMs = Math.max(
-    0,
-    ...(data?.features
-      .map(({ properties }) => Date.parse(properties.expires))
-      .filter((end) => end <= shownMs) ?? []),
-  );
-  const shapes = useMemo(
-    () => ({
-      type: 'FeatureCollection' as const,
-      features: data?.features.filter(({ properties }) => isInForce(properties, lastEndMs)) ?? [],
-    }),
-    [data?.features, lastEndMs],
-  );
+  const lastEndMs = lastEnding(zones ?? [], useNow(), timeMs);
+  const shapes = useMemo(() => collection(zonesAfter(zones ?? [], lastEndMs)), [zones, lastEndMs]);
 
   const agenciesDown = joinWithAnd(data?.unavailable ?? []);
   useEffect(() => {

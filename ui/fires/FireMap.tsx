@@ -31,7 +31,11 @@ export function FireMap({ fire }: { fire: FireDetail & Coordinates }) {
     ...unwrapPath([...(perimeter?.geometry.coordinates.flat(2) ?? []), ...neighbours.map(toLonLat)], lon),
   ]);
   return (
-    <MiniMap bounds={bounds} height={260} label={`Map of ${fire.name}`}>
+    <MiniMap
+      bounds={bounds}
+      label={`Map of ${fire.name}`}
+      subject={fire.active ? { layer: 'smoke', overlay: 'fires' } : null}
+    >
       <FireShapes {...shapes} />
       <PlacePins />
     </MiniMap>

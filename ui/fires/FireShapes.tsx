@@ -52,11 +52,18 @@ const originLayers = (colors: MapColors): MapLayer[] => [
       'circle-stroke-width': ['case', ['get', 'wild'], 1.25, 2],
     },
   },
-  { ...nameLayer('fire-names', colors, { size: 12, offset: 1.15 }), minzoom: 3.5 },
+  {
+    ...nameLayer('fire-names', colors, { size: 12, offset: 1.15 }),
+    minzoom: 3.5,
+    filter: ['>=', ['zoom'], ['get', 'namedFromZoom']],
+  },
 ];
 
-/** Each tenfold of area adds the same step, from a spot fire to a million acres. */
-const radiusFor = (acres: number | null) => 3.5 + 2 * Math.log10(Math.max(1, (acres ?? 0) / 5));
+/** Each tenfold of area adds the same step to the dot, and names it from one zoom further out. */
+function prominenceOf(acres: number | null) {
+  const tenfolds = Math.log10(Math.max(1, (acres ?? 0) / 5));
+  return { radius: 3.5 + 2 * tenfolds, namedFromZoom: 6.5 - tenfolds };
+}
 
 const openPressed = ([pressed]: Feature[]) => pressed && openHazard('fire', pressed.properties?.id);
 
@@ -70,14 +77,17 @@ export function FireShapes({
   const origins = useMemo(
     () =>
       collection(
-        fires.map((fire) =>
-          pointFeature(fire, {
-            id: fire.id,
-            name: fire.name,
-            wild: isWildfire(fire),
-            radius: radiusFor(fire.acres),
-          }),
-        ),
+        // The largest come first, so that they win their names and the smallest lie on top.
+        [...fires]
+          .sort((a, b) => (b.acres ?? 0) - (a.acres ?? 0))
+          .map((fire) =>
+            pointFeature(fire, {
+              id: fire.id,
+              name: fire.name,
+              wild: isWildfire(fire),
+              ...prominenceOf(fire.acres),
+            }),
+          ),
       ),
     [fires],
   );

@@ -10,13 +10,15 @@ import { Text } from '@/ui/primitives/Text';
 
 /** Keeps a trace of smoke from filling the chart. */
 const LEAST_AXIS_UG_M3 = 20;
+/** A shorter bar cannot be seen. */
+const TRACE_UG_M3 = 0.5;
 
 export const smokeAhead = ({ snapshot, nowMs }: Outlook) => smokeOutlook(hoursOf(snapshot), nowMs);
 
 interface SmokeProps {
   outlook: Outlook;
   overhead: SmokeSighting | null | undefined;
-  /** Always draws the chart, with its cursor. Otherwise a small one appears only when smoke is coming. */
+  /** Charts even a trace, with a cursor. Otherwise a small one appears only when smoke is coming. */
   full: boolean;
 }
 
@@ -27,7 +29,7 @@ export function Smoke({ outlook, overhead, full }: SmokeProps) {
   return (
     <>
       <Summary value={smokeHeadline(smoke)} sentence={smokeSentence(outlook, smoke)} />
-      {smoke && (full || smoke.spell) && (
+      {smoke && (full ? points.some(({ value }) => value >= TRACE_UG_M3) : smoke.spell) && (
         <TimeChart
           label="Forecast smoke near the ground"
           height={full ? 150 : 88}

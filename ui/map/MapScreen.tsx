@@ -9,7 +9,7 @@ import { MAP_FIELDS } from '@/core/map/layers';
 import { roundTo } from '@/core/numbers';
 import { useOnline } from '@/state/connection';
 import { useMapLayers } from '@/state/map';
-import { useInForeground, useMapManifest } from '@/state/map-data';
+import { useInForeground, useMapField } from '@/state/map-data';
 import { useActivePlace } from '@/state/places';
 import { space, TOUCH_TARGET } from '@/theme/metrics';
 import { useDelayed } from '@/ui/primitives/delayed';
@@ -22,23 +22,26 @@ import { LayerTitle } from './chrome/LayerTitle';
 import { Legend } from './chrome/Legend';
 import { MapButtons } from './chrome/MapButtons';
 import { MapNotice } from './chrome/MapNotice';
+import { ScaleBar } from './chrome/ScaleBar';
 import { MountedFrames } from './field/MountedFrames';
-import { useLinkedLayer } from './linked-layer';
+import { useMapLink } from './links';
 import { Overlays } from './Overlays';
 import { PlaceMarkers } from './places/PlaceMarkers';
 import { SpotCard, SpotMarker, type Spot } from './places/SpotCard';
 import { usePlayback } from './timeline/playback';
 import { TimelinePanel } from './timeline/TimelinePanel';
+import { useVisitCount, useVisitState } from './visit';
 
 /** The map stays as it is while another screen slides over it. */
 const LINGER_MS = 600;
 /** On a shorter screen, or with larger text, what an overlay says takes the timeline's place. */
-const CRAMPED_BELOW = 400;
+const CRAMPED_BELOW = 600;
+/** With less height, the scale bar would meet the legend. */
+const ROOM_FOR_SCALE = 380;
 /** About a metre. */
 const SPOT_DECIMALS = 5;
 
 export function MapScreen() {
-  useLinkedLayer();
   const insets = useScreenInsets();
   // The height that the panels leave to the legend and the buttons.
   const [room, setRoom] = useState(Infinity);
@@ -55,12 +58,13 @@ export function MapScreen() {
   const { viewport } = camera;
 
   const { field } = useMapLayers();
-  const manifest = useMapManifest(showsWeather);
-  const layer = showsWeather ? manifest.data?.layers.find(({ id }) => id === field) : undefined;
-  const playback = usePlayback(field, layer, isInFront);
+  const served = useMapField(field, showsWeather);
+  const layer = showsWeather ? served.layer : undefined;
+  const visitCount = useVisitCount(isInFront);
+  const playback = usePlayback(field, layer, isInFront, visitCount);
   const timeMs = (playback.shown ?? playback.wanted)?.timeMs ?? playback.nowMs;
 
-  const [tapped, setTapped] = useState<(Spot & { isOpen: boolean }) | null>(null);
+  const [tapped, setTapped] = useVisitState<Spot & { isOpen: boolean }>(visitCount);
   const spot = tapped?.isOpen ? tapped : null;
   const tap = ({ lat, lon }: Coordinates, isOnShape: boolean) =>
     setTapped({
@@ -69,8 +73,15 @@ export function MapScreen() {
     });
   const showCallout = useCallback(
     (callout: ReactNode) => setTapped((last) => last && { ...last, callout, isOpen: true }),
-    [],
+    [setTapped],
   );
+
+  useMapLink(camera.canMove, (bounds) => {
+    playback.seek(null);
+    setTapped(null);
+    if (bounds) camera.fit(bounds);
+    else camera.recentre();
+  });
 
   const [notices, setNotices] = useState<Record<string, string | null>>({});
   const setNotice = useCallback(
@@ -89,12 +100,12 @@ export function MapScreen() {
       );
     if (layer && playback.wanted)
       return <TimelinePanel {...{ playback, layer, place }} frame={playback.wanted} />;
-    if (manifest.errorUpdatedAt > manifest.dataUpdatedAt)
+    if (served.hasFailed)
       return (
         <MapNotice
           icon={CloudSlashIcon}
           message="Weather layers couldn’t be loaded."
-          onRetry={manifest.refetch}
+          onRetry={served.retry}
         />
       );
     if (!layer) return isWatched && <MapNotice icon={InfoIcon} message="Loading the weather…" />;
@@ -132,6 +143,7 @@ export function MapScreen() {
             {online && <LayerTitle field={field} />}
             {layer && playback.wanted && <Legend layer={layer} room={room} />}
           </View>
+          {viewport && room >= ROOM_FOR_SCALE && <ScaleBar viewport={viewport} style={styles.scale} />}
           <View style={styles.buttons}>
             <MapButtons camera={camera} placeName={place?.name} room={room} />
             <Credits layer={layer} />
@@ -171,6 +183,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     pointerEvents: 'none',
   },
+  scale: { left: space.sm, bottom: 2 },
   buttons: { flex: 1, alignItems: 'flex-end', justifyContent: 'space-between', pointerEvents: 'box-none' },
   panels: {
     alignSelf: 'center',

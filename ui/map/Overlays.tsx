@@ -22,12 +22,10 @@ function Slot({
 }
 
 export function Overlays(props: OverlaysProps) {
-  const { field, overlays } = useMapLayers();
+  const { overlays, showsPlumes } = useMapLayers();
   return (
     <>
-      {(field === 'smoke' || overlays.includes('fires')) && (
-        <Slot name="smoke" Overlay={ObservedSmokeOverlay} {...props} />
-      )}
+      {showsPlumes && <Slot name="smoke" Overlay={ObservedSmokeOverlay} {...props} />}
       {overlays.includes('alerts') && <Slot name="alerts" Overlay={AlertZonesOverlay} {...props} />}
       {overlays.includes('storms') && <Slot name="storms" Overlay={StormsOverlay} {...props} />}
       {overlays.includes('fires') && <Slot name="fires" Overlay={FiresOverlay} {...props} />}

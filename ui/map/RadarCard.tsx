@@ -8,7 +8,7 @@ import { SECOND_MS } from '@/core/time';
 import { framesWithin, lastHourOf, type Frame } from '@/core/timeline/frames';
 import { describeReading, readingAt } from '@/core/timeline/reading';
 import { useOnline } from '@/state/connection';
-import { useInForeground, useMapManifest, useReadings } from '@/state/map-data';
+import { useInForeground, useMapField, useReadings } from '@/state/map-data';
 import { useActivePlace } from '@/state/places';
 import { mapColors } from '@/theme/map';
 import { radius, space } from '@/theme/metrics';
@@ -36,9 +36,8 @@ function RadarPicture({ place, outlook: { nowMs, units, timeZone }, level, width
   const isWatched = useInForeground() && isFocused && isActivePlace;
   const hasStarted = useDelayed(true, START_AFTER_MS, false);
 
-  const manifest = useMapManifest(hasStarted && isWatched && online);
-  const layer =
-    hasStarted && online ? manifest.data?.layers.find(({ id }) => id === 'precipitation') : undefined;
+  const radar = useMapField('precipitation', hasStarted && isWatched && online);
+  const layer = hasStarted && online ? radar.layer : undefined;
   const readings = useReadings(layer, isWatched ? place : null);
   const frames = layer ? lastHourOf(framesWithin(layer, nowMs, 0)) : [];
   const newest = frames[frames.length - 1];
@@ -46,10 +45,7 @@ function RadarPicture({ place, outlook: { nowMs, units, timeZone }, level, width
   const picture = useMemo(() => ({ center: place, zoom: ZOOM, width, height }), [place, width, height]);
 
   if (!newest) {
-    const trouble =
-      manifest.errorUpdatedAt > manifest.dataUpdatedAt
-        ? 'Radar couldn’t be loaded.'
-        : layer && 'No recent radar.';
+    const trouble = radar.hasFailed ? 'Radar couldn’t be loaded.' : layer && 'No recent radar.';
     return (
       <View style={[styles.picture, { minHeight: height, padding: space.sm, backgroundColor: palette.well }]}>
         <Text variant="small" tone="muted" align="center">

@@ -52,7 +52,12 @@ export function StormMap({ storm, height }: { storm: Storm; height: number }) {
   ];
   return (
     <>
-      <MiniMap bounds={stormBounds(storm, places)} height={height} label={`Map of ${storm.name}’s track`}>
+      <MiniMap
+        bounds={stormBounds(storm, places)}
+        height={height}
+        label={`Map of ${storm.name}’s track`}
+        subject={active ? { layer: 'precipitation', overlay: 'storms' } : null}
+      >
         <StormShapes storms={storms} />
         <PlacePins />
       </MiniMap>

@@ -8,10 +8,11 @@ import { positionAt, wholeTrack } from '@/core/storms/track';
 import { formatTrackTime, shortRank } from '@/core/storms/words';
 import { useUnits } from '@/state/layout';
 import { mapColors, type MapColors } from '@/theme/map';
-import { radius } from '@/theme/metrics';
+import { radius, space } from '@/theme/metrics';
 import type { MapLayer } from '@/ui/map/engine/engine';
 import { MapMarker } from '@/ui/map/MapMarker';
 import { MapShapes } from '@/ui/map/MapShapes';
+import { Text } from '@/ui/primitives/Text';
 import { useTheme } from '@/ui/primitives/theme';
 import { collection } from '@/ui/tracking/features';
 import { openHazard } from '@/ui/tracking/links';
@@ -19,6 +20,8 @@ import { nameLayer } from '@/ui/tracking/name-layer';
 import { useHomeZone } from '@/ui/tracking/zone';
 import { stormFeatures } from './storm-features';
 import { StormDisc } from './StormRow';
+
+const NAME_HEIGHT = 20;
 
 const part = (name: string): Pick<MapLayer, 'id' | 'filter'> => ({
   id: `storm-${name}`,
@@ -51,10 +54,14 @@ const layersIn = (colors: MapColors) => ({
       paint: { 'fill-color': colors.ink, 'fill-opacity': 0.14, 'fill-antialias': false },
     },
     line('cone-edge', { 'line-color': colors.ink, 'line-width': 1, 'line-opacity': 0.7 }),
-    line('warning', { 'line-color': ['get', 'color'], 'line-width': 5 }),
     line('past', { 'line-color': colors.ink, 'line-width': 1.5, 'line-opacity': 0.7 }),
     line('forecast', { 'line-color': colors.ink, 'line-width': 2, 'line-dasharray': [1, 2] }),
   ] satisfies MapLayer[],
+  // A white edge tells a blue warning from rain.
+  warnings: [
+    { ...line('warning', { 'line-color': colors.pinRing, 'line-width': 6.5 }), id: 'storm-warning-edge' },
+    line('warning', { 'line-color': ['get', 'color'], 'line-width': 4 }),
+  ],
   marks: [
     dots('past-point', 2.5, colors),
     dots('forecast-point', 5, colors),
@@ -66,7 +73,7 @@ const openPressed = ([pressed]: Feature[]) => pressed && openHazard('hurricane',
 
 /** Before its track begins and after it ends, a storm waits at that end. */
 function StormMarker({ storm, timeMs, onPress }: { storm: Storm; timeMs?: number; onPress?: () => void }) {
-  const { scheme, shadows } = useTheme();
+  const { scheme, palette, shadows } = useTheme();
   const track = useMemo(() => wholeTrack(storm), [storm]);
   const [firstMs, lastMs] = [Date.parse(track[0]!.time), Date.parse(track.at(-1)!.time)];
   const position = (timeMs !== undefined && positionAt(track, clamp(timeMs, firstMs, lastMs))) || storm;
@@ -76,10 +83,19 @@ function StormMarker({ storm, timeMs, onPress }: { storm: Storm; timeMs?: number
       label={onPress && `${stormTitle(storm)}, ${shortRank(position)}`}
       onPress={onPress}
     >
-      <View
-        style={[styles.ring, { backgroundColor: mapColors[scheme].pinRing, boxShadow: shadows.floating }]}
-      >
-        <StormDisc rank={position} />
+      <View style={onPress && styles.named}>
+        <View
+          style={[styles.ring, { backgroundColor: mapColors[scheme].pinRing, boxShadow: shadows.floating }]}
+        >
+          <StormDisc rank={position} />
+        </View>
+        {onPress && (
+          <View style={[styles.name, { backgroundColor: palette.chrome, boxShadow: shadows.card }]}>
+            <Text variant="caption" weight="bold" tone="heading" numberOfLines={1} maxScale={1}>
+              {storm.name}
+            </Text>
+          </View>
+        )}
       </View>
     </MapMarker>
   );
@@ -96,22 +112,18 @@ export function StormShapes({ storms, timeMs, pressable }: StormShapesProps) {
   const units = useUnits();
   const zone = useHomeZone();
   const { scheme } = useTheme();
-  const { lines, marks } = useMemo(() => layersIn(mapColors[scheme]), [scheme]);
+  const { lines, warnings, marks } = useMemo(() => layersIn(mapColors[scheme]), [scheme]);
   const data = useMemo(
     () =>
       collection(storms.flatMap((storm) => stormFeatures(storm, (ms) => formatTrackTime(ms, zone, units)))),
     [storms, zone, units],
   );
+  const onPress = pressable ? openPressed : undefined;
   return (
     <>
       <MapShapes id="storm-lines" data={data} layers={lines} depth="lines" />
-      <MapShapes
-        id="storm-marks"
-        data={data}
-        layers={marks}
-        depth="marks"
-        onPress={pressable ? openPressed : undefined}
-      />
+      <MapShapes id="storm-warnings" data={data} layers={warnings} depth="lines" onPress={onPress} />
+      <MapShapes id="storm-marks" data={data} layers={marks} depth="marks" onPress={onPress} />
       {storms.map((storm) => (
         <StormMarker
           key={storm.id}
@@ -124,4 +136,14 @@ export function StormShapes({ storms, timeMs, pressable }: StormShapesProps) {
   );
 }
 
-const styles = StyleSheet.create({ ring: { padding: 3, borderRadius: radius.pill } });
+const styles = StyleSheet.create({
+  ring: { padding: 3, borderRadius: radius.pill },
+  // As much room above as the name takes below keeps the disc on the storm's center.
+  named: { alignItems: 'center', paddingTop: NAME_HEIGHT },
+  name: {
+    height: NAME_HEIGHT,
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    borderRadius: radius.pill,
+  },
+});

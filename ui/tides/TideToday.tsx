@@ -2,7 +2,7 @@ import { formatQuantity } from '@/core/format/quantity';
 import { formatTime } from '@/core/format/time';
 import { turnsAfter, waterAt } from '@/core/tides/curve';
 import { spanOf, turnsWithin } from '@/core/tides/days';
-import { describeTurn, turnName } from '@/core/tides/words';
+import { describeTurns, turnName } from '@/core/tides/words';
 import { useUnits } from '@/state/layout';
 import { useNow } from '@/state/now';
 import type { Tides } from '@/state/tides';
@@ -12,7 +12,7 @@ import { TideSpark } from './TideSpark';
 
 /** The water now, and what it does next. */
 export function WaterNow({
-  tides: { points, station, curveEstimated },
+  tides: { points, station, today, curveEstimated },
   compactWidth,
 }: {
   tides: Tides;
@@ -22,9 +22,7 @@ export function WaterNow({
   const units = useUnits();
   const nowMs = useNow();
   const water = waterAt(points, nowMs);
-  const [next = '', after] = turnsAfter(points, nowMs)
-    .slice(0, 2)
-    .map((turn) => describeTurn(turn, station, units));
+  const [next = '', after] = describeTurns(turnsAfter(points, nowMs).slice(0, 2), today, station, units);
   const figure = {
     value: formatQuantity('height', water?.heightM, units),
     caption: water

@@ -1,19 +1,17 @@
-import { SunHorizonIcon } from 'phosphor-react-native/src/icons/SunHorizon';
 import { StyleSheet, View } from 'react-native';
 import { formatQuantity } from '@/core/format/quantity';
 import { formatDate, formatDay, formatTime } from '@/core/format/time';
 import { spanOf, turnsWithin } from '@/core/tides/days';
 import type { TideDay } from '@/core/tides/prediction';
-import { describeDaylight, turnName } from '@/core/tides/words';
+import { turnName } from '@/core/tides/words';
 import { useUnits } from '@/state/layout';
 import type { Tides } from '@/state/tides';
 import { space } from '@/theme/metrics';
-import { MoonDisc } from '@/ui/cards/Moon';
 import { spokenAs } from '@/ui/cards/spoken';
 import { Card } from '@/ui/primitives/Card';
-import { Icon } from '@/ui/primitives/Icon';
 import { Text } from '@/ui/primitives/Text';
 import { useTheme } from '@/ui/primitives/theme';
+import { SunAndMoon } from './SunAndMoon';
 import { TideChart } from './TideChart';
 
 function DayCard({ tides, day }: { tides: Tides; day: TideDay }) {
@@ -21,7 +19,6 @@ function DayCard({ tides, day }: { tides: Tides; day: TideDay }) {
   const units = useUnits();
   const { textScale } = useTheme();
   const name = formatDay(day.date, today.date, 'long');
-  const daylight = describeDaylight(day, station, units);
   return (
     <Card testID="tide-day">
       <View style={styles.heading}>
@@ -29,16 +26,7 @@ function DayCard({ tides, day }: { tides: Tides; day: TideDay }) {
           {name}
           <Text variant="small" tone="muted">{`  ${formatDate(day.date)}`}</Text>
         </Text>
-        <View style={styles.wrapping} {...spokenAs(`Daylight ${daylight}`, day.moonPhase)}>
-          <View style={styles.pair}>
-            <Icon icon={SunHorizonIcon} size={16} tone="sun" weight="fill" />
-            <Text variant="caption">{daylight}</Text>
-          </View>
-          <View style={styles.pair}>
-            <MoonDisc day={day} size={14} />
-            <Text variant="caption">{day.moonPhase}</Text>
-          </View>
-        </View>
+        <SunAndMoon day={day} station={station} />
       </View>
       <TideChart inWeek tides={tides} day={day} height={136} label={`Tide height, ${name}`} />
       <View style={styles.turns}>
@@ -72,8 +60,6 @@ export function TideWeek({ tides }: { tides: Tides }) {
 
 const styles = StyleSheet.create({
   heading: { gap: space.xs },
-  wrapping: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
-  pair: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   turns: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm },
   turn: { flexBasis: '25%', alignItems: 'center', flexGrow: 1 },
 });

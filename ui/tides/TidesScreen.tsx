@@ -19,6 +19,7 @@ import { Screen } from '@/ui/primitives/Screen';
 import { EmptyState, ErrorState, LoadingState } from '@/ui/primitives/States';
 import { Text } from '@/ui/primitives/Text';
 import { openStations, useLinkedPlace } from './links';
+import { SunAndMoon } from './SunAndMoon';
 import { TideChart } from './TideChart';
 import { TideNotes } from './TideNotes';
 import { TodayTable, WaterNow } from './TideToday';
@@ -45,6 +46,7 @@ function Predictions({ tides }: { tides: Tides }) {
           <WaterNow tides={tides} />
           <TideChart tides={tides} day={tides.today} label="Today’s tide height" height={210} />
           <TodayTable tides={tides} />
+          <SunAndMoon day={tides.today} station={tides.station} />
         </Card>
       )}
       {range === 'week' && hasWeek && <TideWeek tides={tides} />}

@@ -41,7 +41,7 @@ function AlertRows({ item }: { item: TrackedItem }) {
       ) : (
         <Row {...alerts} trailing={<LockBadge />} onPress={() => openPaywall('tracking-alerts')} />
       )}
-      {item.alertOn && (
+      {isUnlocked && item.alertOn && (
         <Row title="Alert distance" detail={WORDS[item.kind].distance}>
           <ChoicePills
             label="Alert distance"

@@ -50,6 +50,12 @@ function middleOf(camera: Camera): Coordinates {
   return { lat: (south + north) / 2, lon: wrapLongitude((west + east) / 2) };
 }
 
+function useReconnections(online: boolean): number {
+  const [last, setLast] = useState({ online, count: 0 });
+  if (online !== last.online) setLast({ online, count: last.count + Number(online) });
+  return last.count;
+}
+
 /** Fills its parent with the base map. MapLibre is loaded only once one of these is drawn. */
 export function BaseMap({
   ref,
@@ -63,6 +69,7 @@ export function BaseMap({
   const app = useApp();
   const { scheme, palette } = useTheme();
   const online = useOnline();
+  const reconnections = useReconnections(online);
   const canvas = useRef<CanvasHandle>(null);
   const [restingAim, setRestingAim] = useState<Aim>();
   const [hasFailed, setFailed] = useState(false);
@@ -109,8 +116,8 @@ export function BaseMap({
     return (
       <MapContext value={context}>
         <context.engine.Canvas
-          // A new map also asks again for the tiles that failed while offline.
-          key={`${style.name} ${online}`}
+          // Only a new map asks again for the tiles that failed while offline.
+          key={`${style.name} ${reconnections}`}
           ref={canvas}
           mapStyle={style}
           initialCamera={restingAim ?? initialCamera}

@@ -51,15 +51,16 @@ export const Sketch = memo(function Sketch({ picture, part }: SketchProps) {
 
   return (
     <>
-      <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
-        {tiles.map(({ left, top, scale, land, lakes, counties, borders }) => (
-          <G
-            key={`${left} ${top}`}
-            transform={`translate(${left} ${top}) scale(${scale})`}
-            fill="none"
-            fillRule="evenodd"
-            strokeLinejoin="round"
-          >
+      {tiles.map(({ left, top, scale, land, lakes, counties, borders }) => (
+        // A tile's shapes run past its edges, where its own picture cuts them off.
+        <Svg
+          key={`${left} ${top}`}
+          width={scale * WORLD_POINTS}
+          height={scale * WORLD_POINTS}
+          viewBox={`0 0 ${WORLD_POINTS} ${WORLD_POINTS}`}
+          style={[styles.tile, { left, top }]}
+        >
+          <G fill="none" fillRule="evenodd" strokeLinejoin="round">
             {part === 'ground' ? (
               <>
                 <Path d={land} fill={colors.land} />
@@ -68,12 +69,13 @@ export const Sketch = memo(function Sketch({ picture, part }: SketchProps) {
             ) : (
               <>
                 <Path d={counties} stroke={colors.county} strokeWidth={0.7} />
+                <Path d={land} stroke={colors.coast} strokeWidth={0.8} />
                 <Path d={borders} stroke={colors.state} strokeWidth={1.3} />
               </>
             )}
           </G>
-        ))}
-      </Svg>
+        </Svg>
+      ))}
       {names.map(({ name, x, y }) => (
         <Text
           key={`${x} ${y}`}
@@ -98,6 +100,7 @@ export const Sketch = memo(function Sketch({ picture, part }: SketchProps) {
 });
 
 const styles = StyleSheet.create({
+  tile: { position: 'absolute' },
   name: {
     position: 'absolute',
     width: NAME.width,

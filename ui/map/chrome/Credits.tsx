@@ -19,14 +19,16 @@ export function Credits({ layer }: { layer: LayerManifest | undefined }) {
   const { palette } = useTheme();
   const [isOpen, setOpen] = useState(false);
   const dataSet = useDataSetName();
+  const { overlays, showsPlumes } = useMapLayers();
   const credits = [
     ...(layer?.credits.length
       ? [{ subject: MAP_FIELDS[layer.id].title, holder: joinWithAnd(layer.credits) }]
       : []),
-    ...useMapLayers().overlays.map((id) => ({
+    ...overlays.map((id) => ({
       subject: OVERLAYS[id].title,
       holder: dataSet ?? OVERLAYS[id].credit,
     })),
+    ...(showsPlumes ? [{ subject: 'Smoke plumes', holder: dataSet ?? 'NOAA Hazard Mapping System' }] : []),
     ...BASEMAP_CREDITS,
   ];
   return (

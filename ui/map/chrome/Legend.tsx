@@ -9,6 +9,8 @@ import { SCALES } from '@/core/scales/scales';
 import { legendTicks } from '@/core/timeline/legend';
 import { unitLabel } from '@/core/units/quantities';
 import { useUnits } from '@/state/layout';
+import { useMapLayers } from '@/state/map';
+import { observedSmokeColors } from '@/theme/hazards';
 import { mapColors } from '@/theme/map';
 import { radius, space } from '@/theme/metrics';
 import { FIELD_OPACITY } from '@/ui/map/field/field-layers';
@@ -18,7 +20,7 @@ import { useTheme } from '@/ui/primitives/theme';
 
 const STRIP = { width: 10, height: 116, shortHeight: 58 };
 /** With less height above the panels, the legend shortens and then gives way. */
-const ROOM_FOR = { whole: 310, keysBelow: 250, short: 180 };
+const ROOM_FOR = { whole: 340, keysBelow: 270, short: 180 };
 const MOST_TEXT_SCALE = 1.2;
 
 /** From the top of the strip down. */
@@ -51,6 +53,7 @@ export const Legend = memo(function Legend({
 }) {
   const { scheme, palette, textScale } = useTheme();
   const units = useUnits();
+  const { showsPlumes } = useMapLayers();
   const [main, ...others] = legend.ramps;
   if (!main || room < ROOM_FOR.short) return null;
 
@@ -94,6 +97,11 @@ export const Legend = memo(function Legend({
             <Ramp ramp={ramp} opacity={opacity} />
           </Key>
         ))}
+        {showsPlumes && (
+          <Key label={id === 'smoke' ? 'Observed' : 'Smoke'}>
+            <View style={[styles.plume, { borderColor: observedSmokeColors[scheme] }]} />
+          </Key>
+        )}
         <Key label={legend.hatched.label}>
           <Svg width={STRIP.width} height={STRIP.width}>
             <Path d="M0 4L4 0M0 10L10 0M6 10L10 6" stroke={palette.outline} strokeWidth={1.2} />
@@ -111,5 +119,6 @@ const styles = StyleSheet.create({
   strip: { width: STRIP.width, borderRadius: STRIP.width / 2, overflow: 'hidden' },
   tick: { position: 'absolute', left: STRIP.width + 6 },
   key: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  plume: { flex: 1, borderRadius: 3, borderWidth: 1, borderStyle: 'dashed' },
   swatch: { width: STRIP.width, height: STRIP.width, borderRadius: 3, overflow: 'hidden' },
 });

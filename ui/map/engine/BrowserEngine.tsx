@@ -24,6 +24,9 @@ const fromStore =
 
 const maplibre = async () => {
   const library = await import('maplibre-gl');
+  library.setWorkerUrl(MAPLIBRE_FILES.worker);
+  // Keeps the worker between maps: offline, another could not be loaded.
+  library.prewarm();
   library.addProtocol(
     'raster',
     fromStore(() => createImageBitmap(new ImageData(1, 1))),
@@ -50,7 +53,8 @@ function Canvas({
 }: CanvasProps) {
   const map = useRef<gl.MapRef>(null);
   useImperativeHandle(ref, () => ({
-    moveTo: ({ center, zoom }, duration) => void map.current?.easeTo({ center, zoom, duration }),
+    // A map that was hidden a moment ago has not yet noticed its size, and would glide to the wrong spot.
+    moveTo: ({ center, zoom }, duration) => void map.current?.resize().easeTo({ center, zoom, duration }),
     featuresIn: async (box, layerIds) =>
       map.current?.queryRenderedFeatures(box, {
         layers: layerIds.filter((id) => map.current?.getLayer(id)),
@@ -74,7 +78,6 @@ function Canvas({
           if (instance && instance !== map.current) report((map.current = instance));
         }}
         mapLib={library()}
-        workerUrl={MAPLIBRE_FILES.worker}
         mapStyle={mapStyle as gl.StyleSpecification}
         initialViewState={
           'bounds' in initialCamera

@@ -96,5 +96,5 @@ const styles = StyleSheet.create({
     paddingLeft: space.lg,
   },
   words: { flex: 1 },
-  callout: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  callout: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
 });

@@ -1,7 +1,7 @@
 import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, type PanGestureHandlerEventPayload } from 'react-native-gesture-handler';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { MAP_FUTURE_MS } from '@/core/map/layers';
@@ -10,7 +10,7 @@ import { HOUR_MS, MINUTE_MS } from '@/core/time';
 import { leadAtShare, shareOfAxis } from '@/core/timeline/axis';
 import { nearestTo } from '@/core/timeline/frames';
 import type { TimedReading } from '@/core/timeline/reading';
-import { MOTION_MS, radius, space } from '@/theme/metrics';
+import { MOTION_MS, radius, space, TOUCH_TARGET } from '@/theme/metrics';
 import { Icon } from '@/ui/primitives/Icon';
 import { openPaywall } from '@/ui/primitives/Lock';
 import { Text } from '@/ui/primitives/Text';
@@ -18,19 +18,15 @@ import { useTheme } from '@/ui/primitives/theme';
 import { Touchable } from '@/ui/primitives/Touchable';
 import { Curve } from './Curve';
 import type { Playback } from './playback';
+import { sliderSteps } from './slider-steps';
 
 const CURVE_HEIGHT = 46;
 export const SCRUBBER_HEIGHT = CURVE_HEIGHT + 28;
 const KNOB = 16;
 const LABEL_WIDTH = 56;
 const MARKED_HOURS = [-2, 0, 2, 6, 12, 24];
-/** A finger this near the mark for now lands on it. */
-const NOW_PULL = 4;
-const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-// prettier-ignore
-const STEPS: Record<string, number> = {
-  increment: 1, decrement: -1, ArrowRight: 1, ArrowLeft: -1, Home: -Infinity, End: Infinity,
-};
+/** A finger this near the mark for now lands on it, as does a press on its word. */
+const NOW_PULL = { mark: 4, word: TOUCH_TARGET / 2 };
 
 interface TimeSliderProps {
   playback: Playback;
@@ -54,14 +50,15 @@ export function TimeSlider({ playback, readings, spoken, width }: TimeSliderProp
 
   const fingerX = useSharedValue<number | null>(null);
   const gesture = useMemo(() => {
-    function seekTo(x: number) {
-      const isNow = Math.abs(x - width * shareOfAxis(0)) <= NOW_PULL;
+    function seekTo(x: number, pull: number) {
+      const isNow = Math.abs(x - width * shareOfAxis(0)) <= pull;
       seek(isNow ? null : (nearestTo(frames, nowMs + leadAtShare(x / width))?.timeMs ?? null));
     }
-    function follow({ x }: { x: number }) {
+    function follow({ x, y, translationX }: PanGestureHandlerEventPayload) {
       'worklet';
       fingerX.set(Math.min(width, Math.max(0, x)));
-      scheduleOnRN(seekTo, x);
+      const isOnWords = y > CURVE_HEIGHT + KNOB / 2 && Math.abs(translationX) <= NOW_PULL.mark;
+      scheduleOnRN(seekTo, x, isOnWords ? NOW_PULL.word : NOW_PULL.mark);
     }
     return Gesture.Pan()
       .minDistance(0)
@@ -80,12 +77,10 @@ export function TimeSlider({ playback, readings, spoken, width }: TimeSliderProp
     };
   });
 
-  function step(name: string) {
-    const steps = STEPS[name];
-    const frame = steps && wanted && frames[clamp(frames.indexOf(wanted) + steps, 0, frames.length - 1)];
+  function stepBy(steps: number) {
+    const frame = wanted && frames[clamp(frames.indexOf(wanted) + steps, 0, frames.length - 1)];
     if (frame) seek(frame.timeMs);
   }
-  const browserKeys = { onKeyDown: ({ key }: KeyboardEvent) => step(key) };
 
   return (
     <View>
@@ -99,10 +94,8 @@ export function TimeSlider({ playback, readings, spoken, width }: TimeSliderProp
           aria-valuemax={minutesTo(frames[frames.length - 1])}
           aria-valuenow={minutesTo()}
           aria-valuetext={spoken}
-          accessibilityActions={ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName)}
           style={{ height: SCRUBBER_HEIGHT }}
-          {...browserKeys}
+          {...sliderSteps(stepBy)}
         >
           <Curve field={field} readings={openReadings} nowMs={nowMs} width={width} height={CURVE_HEIGHT} />
           <View style={[styles.now, { left: xAt(0), backgroundColor: palette.outline }]} />

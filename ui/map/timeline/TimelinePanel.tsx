@@ -19,6 +19,7 @@ import { Glass } from '@/ui/primitives/Glass';
 import { Text } from '@/ui/primitives/Text';
 import { useTheme } from '@/ui/primitives/theme';
 import { Touchable } from '@/ui/primitives/Touchable';
+import { useHomeZone } from '@/ui/tracking/zone';
 import type { Playback } from './playback';
 import { TimeSlider, SCRUBBER_HEIGHT } from './TimeSlider';
 
@@ -44,12 +45,7 @@ export function TimelinePanel({ playback, frame, layer, place }: TimelinePanelPr
 
   const reading = readingAt(readings, frame.timeMs);
   const { text, spoken } = describeReading(layer.id, reading, units);
-  const moment = formatMoment(
-    frame.timeMs,
-    nowMs,
-    place?.timeZone ?? app.services.system.region().timeZone,
-    units,
-  );
+  const moment = formatMoment(frame.timeMs, nowMs, useHomeZone(), units);
   // Where no radar reaches, the past comes from a model too.
   const { basis } = reading ?? frame;
 

@@ -13,6 +13,7 @@ import {
 import { useLoopSpeed } from '@/state/map';
 import { useNow } from '@/state/now';
 import { useAllowance } from '@/state/premium';
+import { useVisitState } from '@/ui/map/visit';
 import { useIdSet } from './id-set';
 
 const STEP_MS = 320;
@@ -20,17 +21,36 @@ const STEP_MS = 320;
 const STEPS_AT_END = 4;
 const BLANK: Display = { shown: null, awaited: [] };
 
+/** Takes a step once `restMs` has passed since the last one. */
+function usePacedStep(nextMs: number | null, restMs: number, stepTo: (timeMs: number) => void) {
+  const steppedAt = useRef(0);
+  useEffect(() => {
+    if (nextMs === null) return;
+    const step = () => {
+      steppedAt.current = performance.now();
+      stepTo(nextMs);
+    };
+    const timer = setTimeout(step, steppedAt.current + restMs - performance.now());
+    return () => clearTimeout(timer);
+  }, [nextMs, restMs, stepTo]);
+}
+
 export type Playback = ReturnType<typeof usePlayback>;
 
 /**
  * The playhead is a time, not a frame, so it stays where it is when frames arrive or the field changes.
- * Until the user moves it, it follows now.
+ * On each visit it follows now, until the user moves it.
  */
-export function usePlayback(field: FieldId, layer: LayerManifest | undefined, isInFront: boolean) {
+export function usePlayback(
+  field: FieldId,
+  layer: LayerManifest | undefined,
+  isInFront: boolean,
+  visitCount: number,
+) {
   const nowMs = useNow();
   const hoursAhead = useAllowance('radarHoursAhead');
   const speed = useLoopSpeed();
-  const [playheadMs, setPlayheadMs] = useState<number | null>(null);
+  const [playheadMs, setPlayheadMs] = useVisitState<number>(visitCount);
   const [isPlaying, setPlaying] = useState(false);
   if (isPlaying && !isInFront) setPlaying(false);
   const [ready, reportReady] = useIdSet();
@@ -47,22 +67,16 @@ export function usePlayback(field: FieldId, layer: LayerManifest | undefined, is
   const next = wanted && frameAfter(frames, wanted);
   const nextMs = isPlaying && next && display.awaited.length === 0 && ready.has(next.id) ? next.timeMs : null;
   const restMs = (STEP_MS / speed) * (next === frames[0] ? STEPS_AT_END : 1);
-  const steppedAt = useRef(0);
-  useEffect(() => {
-    if (nextMs === null) return;
-    function step() {
-      steppedAt.current = performance.now();
-      setPlayheadMs(nextMs);
-    }
-    const timer = setTimeout(step, steppedAt.current + restMs - performance.now());
-    return () => clearTimeout(timer);
-  }, [nextMs, restMs]);
+  usePacedStep(nextMs, restMs, setPlayheadMs);
 
   /** Null goes back to following now. */
-  const seek = useCallback((timeMs: number | null) => {
-    setPlaying(false);
-    setPlayheadMs(timeMs);
-  }, []);
+  const seek = useCallback(
+    (timeMs: number | null) => {
+      setPlaying(false);
+      setPlayheadMs(timeMs);
+    },
+    [setPlayheadMs],
+  );
 
   return {
     field,

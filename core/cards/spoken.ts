@@ -31,7 +31,7 @@ export function speakDay({ today, units }: Listener, day: Day, metrics: readonly
     const range = `high ${formatMetric(metric, high, units).spoken}, low ${formatMetric(metric, low, units).spoken}`;
     return metric === 'tempC' ? range : `${METRICS[metric].name} ${range}`;
   });
-  return [formatDay(day.date, today, 'long'), conditionName(day.condCode), ...readings]
+  return [formatDay(day.date, today, 'long'), conditionName(day.condCode, day.polar !== 'night'), ...readings]
     .filter(Boolean)
     .join(', ');
 }

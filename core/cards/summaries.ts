@@ -72,7 +72,7 @@ export function formatDayValue({ units }: Outlook, day: Day, metric: MetricId): 
 export function dayHeadline(outlook: Outlook, day: Day): Headline & { sentence: string } {
   return {
     value: formatDayValue(outlook, day, 'tempC'),
-    caption: conditionName(day.condCode) ?? undefined,
+    caption: conditionName(day.condCode, day.polar !== 'night') ?? undefined,
     sentence: day.polar
       ? `The sun stays ${day.polar === 'day' ? 'up' : 'down'} all day.`
       : `Daylight ${sayClock(outlook, day.sunrise)} to ${sayClock(outlook, day.sunset)}.`,

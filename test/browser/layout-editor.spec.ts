@@ -10,7 +10,7 @@ const shownCards = (within) =>
 async function openEditor(page, install) {
   await openApp(page, install);
   await button(page, 'Edit').click();
-  await expect(title(page, 'Layout')).toBeVisible();
+  await expect(page.getByRole('slider', { name: 'Reorder Hourly' })).toBeVisible();
 }
 
 test('acceptance 3: hiding UV and dragging Wind to the top outlasts a relaunch', async ({ page }) => {

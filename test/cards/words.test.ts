@@ -182,6 +182,14 @@ describe('the sky', () => {
     expect(nightsOf(hoursOf(outlook.snapshot), outlook.daily)).toEqual([]);
   });
 
+  it('calls no day of the polar night sunny', () => {
+    const outlook = outlookWith(
+      {},
+      { point: { lat: 71.29, lon: -156.79 }, nowMs: Date.parse('2026-12-21T20:00Z') },
+    );
+    expect(speakDay(outlook, outlook.daily[1], [])).toBe('Tomorrow, Clear');
+  });
+
   it('shades a night from sunset to sunrise', () => {
     const { hourly, daily } = outlookWith({});
     expect(nightsOf(hourly, daily)).toEqual([

@@ -1,5 +1,5 @@
 import { startTransition, useEffect, useState, type Ref } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 import { arrangeCards } from '@/core/layout/arrange';
 import type { CardType, LayoutCard } from '@/core/layout/layout';
@@ -12,16 +12,14 @@ import { CARDS } from './registry';
 
 const NARROWEST_COLUMN = 290;
 const NARROWEST_TILE = 132;
-/** About what the top bar and the conditions header take of the first screen. */
-const ABOVE_CARDS = 280;
 const DRAWN_AT_A_TIME = 700;
 
 const toNewPlace = LinearTransition.duration(MOTION_MS);
 const heightOf = ({ type, detail }: LayoutCard) => CARDS[type].heights[detail];
 
 /** How far down cards are drawn: the first screen at once, and the rest a step after each paint. */
-function useDrawnDepth(fullDepth: number): number {
-  const [depth, setDepth] = useState(Math.max(0, useWindowDimensions().height - ABOVE_CARDS));
+function useDrawnDepth(heightInSight: number, fullDepth: number): number {
+  const [depth, setDepth] = useState(Math.max(0, heightInSight));
   useEffect(() => {
     if (depth === Infinity) return;
     const next = depth < fullDepth ? depth + DRAWN_AT_A_TIME : Infinity;
@@ -34,18 +32,20 @@ function useDrawnDepth(fullDepth: number): number {
 interface CardGridProps extends PlaceWeather {
   cards: LayoutCard[];
   width: number;
+  /** How much of the grid shows before any scrolling. */
+  heightInSight: number;
   /** Receives the view of one card, for a preview to scroll to. */
   watched?: { type: CardType; ref: Ref<View> };
 }
 
-export function CardGrid({ cards, width, watched, ...weather }: CardGridProps) {
+export function CardGrid({ cards, width, heightInSight, watched, ...weather }: CardGridProps) {
   const { textScale } = useTheme();
   const half = (whole: number) => Math.floor((whole - CARD_GAP) / 2);
   const columnCount = half(width) >= NARROWEST_COLUMN ? 2 : 1;
   const canPair = half(columnCount === 2 ? half(width) : width) >= NARROWEST_TILE * Math.max(1, textScale);
   const columns = arrangeCards(cards, { columnCount, canPair, heightOf });
   const columnWidth = columns.length === 2 ? half(width) : width;
-  const drawnDepth = useDrawnDepth(Math.max(0, ...columns.flat().map(({ top }) => top)));
+  const drawnDepth = useDrawnDepth(heightInSight, Math.max(0, ...columns.flat().map(({ top }) => top)));
 
   return (
     <View style={styles.columns}>

@@ -9,6 +9,9 @@ import { useScreenInsets } from '@/ui/primitives/layout';
 import { CardGrid } from './CardGrid';
 import { useOutlook } from './outlook';
 
+/** About what the top bar and the conditions header take of the first screen. */
+const ABOVE_CARDS = 280;
+
 /** The user's cards for one place. */
 export const CardStack = memo(function CardStack({
   place,
@@ -18,7 +21,8 @@ export const CardStack = memo(function CardStack({
   snapshot: ForecastSnapshot;
 }) {
   const { left, right } = useScreenInsets();
-  const pageWidth = Math.min(useWindowDimensions().width - left - right, contentWidth.dashboard);
+  const screen = useWindowDimensions();
+  const pageWidth = Math.min(screen.width - left - right, contentWidth.dashboard);
   const [width, onLayout] = useMeasuredWidth(pageWidth - 2 * GUTTER);
   const cards = useLayoutCards();
   const outlook = useOutlook(snapshot);
@@ -26,7 +30,7 @@ export const CardStack = memo(function CardStack({
   const weather = useDeferredValue(useMemo(() => ({ place, outlook }), [place, outlook]));
   return (
     <View onLayout={onLayout}>
-      <CardGrid cards={cards} width={width} {...weather} />
+      <CardGrid cards={cards} width={width} heightInSight={screen.height - ABOVE_CARDS} {...weather} />
     </View>
   );
 });

@@ -14,7 +14,7 @@ import { formatWeekday } from '@/core/format/time';
 import { DEFAULT_OPTIONS, type ListedMetric } from '@/core/layout/layout';
 import { space } from '@/theme/metrics';
 import { MetricChart } from '@/ui/charts/MetricChart';
-import { WeatherGlyph } from '@/ui/glyphs/WeatherGlyph';
+import { DayGlyph } from '@/ui/glyphs/WeatherGlyph';
 import { Divider } from '@/ui/primitives/Card';
 import { Text } from '@/ui/primitives/Text';
 import type { CardDefinition, CardProps } from './definition';
@@ -36,7 +36,7 @@ function FewDays({ outlook, today, metric }: { outlook: Outlook; today: Day; met
             <Text variant="caption" weight="medium" style={styles.side}>
               {formatWeekday(day.date)}
             </Text>
-            <WeatherGlyph condCode={day.condCode} size={24} />
+            <DayGlyph day={day} size={24} />
             <Text variant="caption" weight="bold" tone="heading" align="right" tabular style={styles.value}>
               {sayValue(outlook, metric, dayValue(day, metric))}
               {dayLow(day, metric) !== undefined && (

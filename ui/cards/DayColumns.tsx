@@ -13,11 +13,13 @@ import { colorAt } from '@/core/scales/scale';
 import { unitLabel } from '@/core/units/quantities';
 import { space } from '@/theme/metrics';
 import { ChartText, useChartFontSize } from '@/ui/charts/ChartText';
-import { WeatherGlyph } from '@/ui/glyphs/WeatherGlyph';
+import { textWidth } from '@/ui/charts/geometry';
+import { DayGlyph } from '@/ui/glyphs/WeatherGlyph';
 import { Text } from '@/ui/primitives/Text';
 import { useTheme } from '@/ui/primitives/theme';
 import { spokenAs } from './spoken';
 
+const WIDEST_FIGURE = '30.00';
 const BAR = 10;
 const TALL_ROW = 124;
 const SHORT_ROW = 56;
@@ -37,7 +39,7 @@ function Bars({
 }: ColumnsProps & { metric: ListedMetric; height: number }) {
   const { palette } = useTheme();
   const id = useId();
-  const fontSize = useChartFontSize() + 1;
+  const fontSize = Math.min(useChartFontSize() + 1, width / daily.length / textWidth(WIDEST_FIGURE, 1));
   const { scale, axisIncludes = [], axisSpan = 0 } = METRIC_DISPLAY[metric];
   const days = daily.map((day) => ({
     date: day.date,
@@ -125,7 +127,7 @@ export function DayColumns({ metrics, leadHeight = TALL_ROW, ...columns }: DayCo
             >
               {formatWeekday(day.date)}
             </Text>
-            <WeatherGlyph condCode={day.condCode} size={30} />
+            <DayGlyph day={day} size={30} />
           </View>
         ))}
       </View>

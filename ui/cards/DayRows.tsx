@@ -9,7 +9,7 @@ import { SCALES } from '@/core/scales/scales';
 import { space } from '@/theme/metrics';
 import { ScaleGauge } from '@/ui/charts/ScaleGauge';
 import { openDay } from '@/ui/detail/links';
-import { WeatherGlyph } from '@/ui/glyphs/WeatherGlyph';
+import { DayGlyph } from '@/ui/glyphs/WeatherGlyph';
 import { Text } from '@/ui/primitives/Text';
 import { useTheme } from '@/ui/primitives/theme';
 import { Touchable } from '@/ui/primitives/Touchable';
@@ -68,7 +68,7 @@ export function DayRows({ place, outlook, metrics }: PlaceWeather & { metrics: L
           <Text weight="semibold" tone="heading" style={{ width: nameWidth }}>
             {formatDay(day.date, today)}
           </Text>
-          <WeatherGlyph condCode={day.condCode} size={30} />
+          <DayGlyph day={day} size={30} />
           {metrics.includes('popPct') && (
             <View style={{ width: 46 * textScale }}>{reading(day, 'popPct')}</View>
           )}

@@ -1,5 +1,5 @@
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
-import { useDeferredValue, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { pastSentence } from '@/core/cards/certainty';
@@ -11,6 +11,7 @@ import type { ListedMetric } from '@/core/layout/layout';
 import { useHistory } from '@/state/forecast-extras';
 import { CARD_PADDING, radius, space, TOUCH_TARGET } from '@/theme/metrics';
 import { openDay, openDetail } from '@/ui/detail/links';
+import { useIsPainted } from '@/ui/primitives/first-paint';
 import { Icon } from '@/ui/primitives/Icon';
 import { Text } from '@/ui/primitives/Text';
 import { useTheme } from '@/ui/primitives/theme';
@@ -53,7 +54,7 @@ export function HourRail({ place, outlook, metrics: chosen, width }: HourRailPro
   const scroller = useRef<ScrollView>(null);
   const [looksBack, setLooksBack] = useState(false);
   const history = useHistory(place, looksBack);
-  const isPainted = useDeferredValue(true, false);
+  const isPainted = useIsPainted();
 
   const past =
     looksBack && !history.isPending ? pastHours(snapshot, history.data, nowMs).filter(hasReadings) : [];

@@ -11,7 +11,7 @@ import { useHistory } from '@/state/forecast-extras';
 import type { PlaceWeather } from '@/ui/cards/definition';
 import { Facts } from '@/ui/cards/Facts';
 import { Summary } from '@/ui/cards/Summary';
-import { WeatherGlyph } from '@/ui/glyphs/WeatherGlyph';
+import { DayGlyph } from '@/ui/glyphs/WeatherGlyph';
 import { Card, CardLabel } from '@/ui/primitives/Card';
 import { EmptyState } from '@/ui/primitives/States';
 import { PillStrip } from './PillStrip';
@@ -36,10 +36,7 @@ function DayView({ day, topicId, ...weather }: PlaceWeather & { day: Day; topicI
       first={
         <>
           <Card>
-            <Summary
-              {...dayHeadline(outlook, day)}
-              picture={<WeatherGlyph condCode={day.condCode} size={76} />}
-            />
+            <Summary {...dayHeadline(outlook, day)} picture={<DayGlyph day={day} size={76} />} />
           </Card>
           <Card>
             <TopicPills value={topicId} onChange={(chosen) => router.setParams({ topic: chosen })} />

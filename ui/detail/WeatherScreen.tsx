@@ -13,6 +13,7 @@ import { useOutlook } from '@/ui/cards/outlook';
 import { useDataSetName } from '@/ui/chrome/DataSetBadge';
 import { FreshnessBadges } from '@/ui/forecast/Freshness';
 import { Button } from '@/ui/primitives/Button';
+import { useIsPainted } from '@/ui/primitives/first-paint';
 import { useIsWide } from '@/ui/primitives/layout';
 import { Screen } from '@/ui/primitives/Screen';
 import { EmptyState, ErrorState, LoadingState } from '@/ui/primitives/States';
@@ -68,11 +69,12 @@ export function WeatherScreen({ children, ...screen }: WeatherScreenProps) {
 /** Side by side on a wide screen; on a phone, one under the other. */
 export function Columns({ first, second }: { first: ReactNode; second: ReactNode }) {
   const isWide = useIsWide();
+  const isPainted = useIsPainted();
   const column = [styles.stack, isWide && styles.half];
   return (
     <View style={[styles.stack, isWide && styles.sideBySide]}>
       <View style={column}>{first}</View>
-      <View style={column}>{second}</View>
+      <View style={column}>{(isWide || isPainted) && second}</View>
     </View>
   );
 }

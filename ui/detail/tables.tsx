@@ -7,7 +7,7 @@ import type { MetricId } from '@/core/forecast/metrics';
 import { compassPoint } from '@/core/format/compass';
 import { formatDay, formatHour } from '@/core/format/time';
 import { localDate } from '@/core/format/zone';
-import { WeatherGlyph } from '@/ui/glyphs/WeatherGlyph';
+import { DayGlyph, WeatherGlyph } from '@/ui/glyphs/WeatherGlyph';
 import { Table } from './Table';
 
 interface TableOf {
@@ -62,7 +62,7 @@ export function DayTable({ outlook, onPressDay, ...table }: TableOf & { onPressD
   const rows = daily.map((day) => ({
     key: day.date,
     title: formatDay(day.date, today),
-    picture: <WeatherGlyph condCode={day.condCode} size={24} />,
+    picture: <DayGlyph day={day} size={24} />,
     cells: metrics.flatMap((metric) =>
       [dayValue(day, metric), dayLow(day, metric)].flatMap((value) =>
         value === undefined ? [] : sayCell(outlook, metric, value),

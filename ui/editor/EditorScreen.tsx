@@ -13,6 +13,7 @@ import { CARDS } from '@/ui/cards/registry';
 import { PillStrip } from '@/ui/detail/PillStrip';
 import { Button, IconButton } from '@/ui/primitives/Button';
 import { CardLabel } from '@/ui/primitives/Card';
+import { useIsPainted } from '@/ui/primitives/first-paint';
 import { useIsWide } from '@/ui/primitives/layout';
 import { ReorderList } from '@/ui/primitives/ReorderList';
 import { goBack, Screen } from '@/ui/primitives/Screen';
@@ -34,6 +35,7 @@ export function EditorScreen() {
   const place = useActivePlace();
   const { palette, isLargeText } = useTheme();
   const isWide = useIsWide();
+  const isPainted = useIsPainted();
   const { height } = useWindowDimensions();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const { draft, isChanged, canUndo, change, undo } = useDraft();
@@ -120,7 +122,7 @@ export function EditorScreen() {
             </View>
             <View style={styles.section}>
               <CardLabel title="Units" />
-              <UnitRows onChange={(units) => change({ units })} />
+              {isPainted && <UnitRows onChange={(units) => change({ units })} />}
             </View>
             <Button kind="quiet" label="Reset to default" onPress={() => edit(defaultLayout(app))} />
           </Animated.ScrollView>

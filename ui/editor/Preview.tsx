@@ -65,6 +65,7 @@ function Page({ place, snapshot, cards: latestCards, focus, zoom, room }: PagePr
               outlook={outlook}
               cards={cards}
               width={width}
+              heightInSight={room.height / zoom}
               watched={focus ? { type: focus, ref: focused } : undefined}
             />
           </Offstage>

@@ -1,5 +1,6 @@
 import { memo, useId } from 'react';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+import type { Day } from '@/core/forecast/snapshot';
 import { GLYPH_VIEW_BOX, glyphPaths } from '@/theme/glyphs';
 import { glyphColors } from '@/theme/sky';
 import { useTheme } from '@/ui/primitives/theme';
@@ -47,3 +48,8 @@ export const WeatherGlyph = memo(function WeatherGlyph({
     </Svg>
   );
 });
+
+/** A whole day's sky, which has no sun in it during the polar night. */
+export function DayGlyph({ day, size }: { day: Pick<Day, 'condCode' | 'polar'>; size: number }) {
+  return <WeatherGlyph condCode={day.condCode} isDay={day.polar !== 'night'} size={size} />;
+}

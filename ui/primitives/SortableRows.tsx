@@ -1,11 +1,10 @@
-import { DotsSixVerticalIcon } from 'phosphor-react-native/src/icons/DotsSixVertical';
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform } from 'react-native';
 import type { AnimatedRef, default as Animated } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
-import { MOTION_MS, space, TOUCH_TARGET } from '@/theme/metrics';
+import { MOTION_MS, space } from '@/theme/metrics';
+import { Grip } from './Grip';
 import { haptics } from './haptics';
-import { Icon } from './Icon';
 
 const STEPS: Record<string, number> = { decrement: -1, increment: 1, ArrowUp: -1, ArrowDown: 1 };
 
@@ -28,7 +27,7 @@ function Handle({ name, index, count, onMove }: HandleProps) {
   }
   return (
     <Sortable.Handle>
-      <View
+      <Grip
         accessible
         tabIndex={0}
         role="slider"
@@ -40,10 +39,7 @@ function Handle({ name, index, count, onMove }: HandleProps) {
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
         onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName)}
         {...Platform.select({ web: { onKeyDown } })}
-        style={styles.handle}
-      >
-        <Icon icon={DotsSixVerticalIcon} size={22} weight="bold" />
-      </View>
+      />
     </Sortable.Handle>
   );
 }
@@ -99,7 +95,3 @@ export function SortableRows<Item>({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  handle: { width: TOUCH_TARGET, height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
-});

@@ -23,7 +23,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps) 
       <View style={[styles.halo, { backgroundColor: palette.accentWash }]}>
         <Icon icon={icon} size={32} tone="accent" />
       </View>
-      <Text variant="value" role="heading" aria-level={2} align="center">
+      <Text variant="value" role="heading" aria-level={2} align="center" style={styles.title}>
         {title}
       </Text>
       <Text tone="muted" align="center" style={styles.message}>
@@ -82,5 +82,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.xl,
   },
   halo: { padding: 20, borderRadius: radius.pill, marginBottom: space.sm },
+  title: { width: '100%' },
   message: { width: '100%', maxWidth: 320, marginBottom: space.md },
 });

@@ -7,15 +7,19 @@ import { useGlances } from '@/state/glances';
 import { usePlaces } from '@/state/places';
 import { CARD_PADDING, space } from '@/theme/metrics';
 import { DataSetBadge } from '@/ui/chrome/DataSetBadge';
+import { useIsPainted } from '@/ui/primitives/first-paint';
 import { Notice } from '@/ui/primitives/Notice';
 import { EmptyState } from '@/ui/primitives/States';
 import { Text } from '@/ui/primitives/Text';
 import { GlanceCard } from './GlanceCard';
 import { LocationOffer } from './LocationOffer';
 
+const PLACES_IN_SIGHT = 7;
+
 export function PlaceGlances() {
   const places = usePlaces();
   const { glanceOf, isError, isFetching } = useGlances(places, useIsFocused());
+  const drawn = useIsPainted() ? places : places.slice(0, PLACES_IN_SIGHT);
   const isOffline = !useOnline() || isError;
   return (
     <>
@@ -42,7 +46,7 @@ export function PlaceGlances() {
               message="Offline. This is saved weather, and new alerts cannot be checked."
             />
           )}
-          {places.map((place) => (
+          {drawn.map((place) => (
             <GlanceCard key={place.id} place={place} glance={glanceOf(place)} isLoading={isFetching} />
           ))}
         </View>

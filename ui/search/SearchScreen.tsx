@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import type { Locality } from '@/core/places/place';
 import { explainRefusal, type Refusal } from '@/core/places/place-list';
+import { searchTextOf } from '@/core/places/search-text';
 import { LONGEST_SEARCH } from '@/core/search';
 import { useApp } from '@/state/app';
 import { newPlace, savePlace, usePlaces } from '@/state/places';
@@ -29,7 +30,7 @@ export function SearchScreen() {
   const [text, setText] = useState('');
   const [isEditing, setEditing] = useState(false);
   const [refused, setRefused] = useState<(Refusal & { name: string }) | null>(null);
-  const query = text.trim();
+  const query = searchTextOf(text);
   if (isEditing && saved.length === 0) setEditing(false);
 
   function type(typed: string) {

@@ -1,20 +1,13 @@
-import { OFFICIAL_DATA_SET } from '@/core/data-set';
-import { projectPath } from './platform/paths';
-import { loadEnvironment } from './platform/settings';
+import { runJobsOnThread } from './jobs/job-thread';
+import { loadEnvironment, readSettings, serverSettings } from './platform/settings';
 import { runCommand } from './platform/startup-error';
-import { createConfiguredSenders } from './push/configured-senders';
-import { createServer, drainOnSignal } from './server';
-import { createOfficialSources } from './sources/official';
+import { createProductionServer } from './production';
+import { drainOnSignal } from './server';
 
 await runCommand(async () => {
-  const server = await createServer({
-    environment: loadEnvironment(),
-    dataSet: OFFICIAL_DATA_SET,
-    clock: Date,
-    createSources: createOfficialSources,
-    createSenders: createConfiguredSenders,
-    webRoot: projectPath('dist/web'),
-  });
+  const environment = loadEnvironment();
+  const doesBoth = readSettings(serverSettings, environment).ROLE === 'all';
+  const server = await createProductionServer(doesBoth ? { ...environment, ROLE: 'api' } : environment);
   drainOnSignal(server);
-  await server.start();
+  await server.start(doesBoth ? runJobsOnThread(server.platform) : undefined);
 });

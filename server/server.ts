@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@/core/time';
 import { serveHealth } from './http/health-route';
-import { serveMetrics } from './http/metrics';
+import { serveMetrics, type MetricSource } from './http/metrics';
 import { serveWebApp } from './http/web-app';
 import { errorCode } from './platform/error-code';
 import { createPlatform, type Platform, type PlatformOptions } from './platform/platform';
@@ -19,7 +19,7 @@ export interface ServerParts extends PlatformOptions {
 export interface Server extends Subjects {
   platform: Platform;
   /** Starts listening and, unless ROLE is `api`, working. Gives the address. */
-  start(): Promise<string>;
+  start(jobThread?: MetricSource): Promise<string>;
 }
 
 export async function createServer({
@@ -32,16 +32,17 @@ export async function createServer({
   const subjects = await createSubjects(platform, createSources(platform), createSenders(platform));
   serveHealth(platform);
   await serveWebApp(platform.api, webRoot);
-  return { ...subjects, platform, start: () => start(platform) };
+  return { ...subjects, platform, start: (jobThread) => start(platform, jobThread) };
 }
 
-async function start(platform: Platform): Promise<string> {
+async function start(platform: Platform, jobThread?: MetricSource): Promise<string> {
   const { HOST, PORT, ROLE, METRICS_PORT } = platform.settings;
   const explain = (setting: string, port: number) => (error: unknown) => {
     if (errorCode(error) !== 'EADDRINUSE') throw error;
     throw new StartupError(`Port ${port} is in use. Set ${setting} to a free one.`);
   };
-  if (METRICS_PORT) await serveMetrics(platform, METRICS_PORT).catch(explain('METRICS_PORT', METRICS_PORT));
+  if (METRICS_PORT)
+    await serveMetrics(platform, METRICS_PORT, jobThread).catch(explain('METRICS_PORT', METRICS_PORT));
   const address = await platform.api.listen({ host: HOST, port: PORT }).catch(explain('PORT', PORT));
   if (ROLE !== 'api') await platform.jobs.start();
   return address;

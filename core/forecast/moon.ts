@@ -15,6 +15,8 @@ interface Ephemeris {
 const REFRACTION_DEG = 34 / 60;
 /** Every time zone's midnight falls on such a step. */
 const STEP_MS = 15 * MINUTE_MS;
+/** The point beneath the moon moves less than this in a step. */
+const MOST_KM_A_STEP = 420;
 const MOST_REMEMBERED = 4000;
 const ephemerides = new Map<number, Ephemeris>();
 
@@ -37,11 +39,11 @@ function workOutEphemeris(date: Date): Ephemeris {
 
 /** Shared by all places, since SunCalc's own moonrises for one week cost more than blending the forecast. */
 function ephemerisAt(timeMs: number): Ephemeris {
-  let ephemeris = ephemerides.get(timeMs);
+  let ephemeris = ephemerides.get(timeMs / STEP_MS);
   if (!ephemeris) {
     if (ephemerides.size >= MOST_REMEMBERED) ephemerides.clear();
     ephemeris = workOutEphemeris(new Date(timeMs));
-    ephemerides.set(timeMs, ephemeris);
+    ephemerides.set(timeMs / STEP_MS, ephemeris);
   }
   return ephemeris;
 }
@@ -55,8 +57,9 @@ function clearanceKm(point: Coordinates, timeMs: number): number {
 function crossings(point: Coordinates, startMs: number, endMs: number) {
   const found: Pick<Moon, 'moonrise' | 'moonset'> = { moonrise: null, moonset: null };
   let before = clearanceKm(point, startMs);
-  for (let timeMs = startMs; timeMs < endMs; timeMs += STEP_MS) {
-    const after = clearanceKm(point, timeMs + STEP_MS);
+  for (let timeMs = startMs, steps = 1; timeMs < endMs; timeMs += steps * STEP_MS) {
+    steps = Math.floor(Math.abs(before) / MOST_KM_A_STEP) || 1;
+    const after = clearanceKm(point, timeMs + steps * STEP_MS);
     if (before > 0 !== after > 0) {
       const crossedAt = timeMs + (STEP_MS * before) / (before - after);
       found[after > 0 ? 'moonrise' : 'moonset'] ??= toIso(floorTo(crossedAt, SECOND_MS));

@@ -1,12 +1,29 @@
 import { getPosition, getTimes } from 'suncalc';
 import type { Coordinates } from '@/core/geo';
+import { HOUR_MS } from '@/core/time';
 import type { Sun } from './snapshot';
 
 /** The apparent height of the sun's centre when its upper edge meets the horizon. */
 const SUNRISE_ALTITUDE_DEG = -0.35;
 
-export const isSunUp = ({ lat, lon }: Coordinates, timeMs: number): boolean =>
-  getPosition(new Date(timeMs), lat, lon).altitude > SUNRISE_ALTITUDE_DEG;
+const MOST_DEG_AN_HOUR = 16;
+
+const clearanceDeg = ({ lat, lon }: Coordinates, timeMs: number) =>
+  getPosition(new Date(timeMs), lat, lon).altitude - SUNRISE_ALTITUDE_DEG;
+
+export const isSunUp = (point: Coordinates, timeMs: number): boolean => clearanceDeg(point, timeMs) > 0;
+
+/** The same for many times in order. The sun is not looked for again until it could have reached the horizon. */
+export function isSunUpAtEach(point: Coordinates, timesMs: number[]): boolean[] {
+  let [clearance, holdsUntil] = [0, -Infinity];
+  return timesMs.map((timeMs) => {
+    if (timeMs >= holdsUntil) {
+      clearance = clearanceDeg(point, timeMs);
+      holdsUntil = timeMs + (Math.abs(clearance) / MOST_DEG_AN_HOUR) * HOUR_MS;
+    }
+    return clearance > 0;
+  });
+}
 
 const isoOrNull = (date: Date | null | undefined) => date?.toISOString() ?? null;
 

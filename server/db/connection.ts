@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { Pool, type ClientConfig } from 'pg';
 import { SECOND_MS } from '@/core/time';
@@ -6,6 +7,9 @@ import { explainDatabaseError } from './errors';
 
 export type Database = NodePgDatabase & { $client: Pool };
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
+
+/** For a write that a crash may lose. Returning this from it spares the wait behind other writers' disk work. */
+export const UNFLUSHED = { unflushed: sql`set_config('synchronous_commit', 'off', true)` };
 
 /** The probes find out a server that has vanished without closing its connections. */
 export const connectionTo = (url: string): ClientConfig => ({

@@ -8,6 +8,8 @@ import { connectionTo, type Database } from './connection';
 export interface Signals {
   /** This process's listeners have finished when the promise resolves. */
   send(topic: string): Promise<void>;
+  /** Tells this process alone. */
+  deliver(topic: string): Promise<void>;
   /** Also called after a lost connection, when signals may have been missed. */
   on(topic: string, listener: () => unknown): void;
   close(): Promise<void>;
@@ -55,6 +57,7 @@ export async function createSignals(url: string, db: Database, log: Logger): Pro
 
   await listen();
   return {
+    deliver,
     async send(topic) {
       await Promise.all([
         deliver(topic),

@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { eq, sql } from 'drizzle-orm';
 import { Counter } from 'prom-client';
 import { MINUTE_MS, SECOND_MS, toIso } from '@/core/time';
+import { UNFLUSHED, type Database } from '@/server/db/connection';
 import type { Platform } from '@/server/platform/platform';
 import { feedBudgets } from '@/server/platform/tables';
 import { FeedError } from './feed-error';
@@ -11,8 +12,27 @@ export const LONGEST_BUDGET_WAIT_MS = 5 * SECOND_MS;
 const DEFAULT_PAUSE_MS = 10 * SECOND_MS;
 const LONGEST_PAUSE_MS = 15 * MINUTE_MS;
 
+function prepareTaking(db: Database) {
+  const number = (name: string) => sql`${sql.placeholder(name)}::float8`;
+  const countedAt = sql`clock_timestamp()`;
+  const refill = sql`extract(epoch from ${countedAt} - ${feedBudgets.countedAt}) * ${number('perSecond')}`;
+  const tokens = sql`least(${number('burst')}, ${feedBudgets.tokens} + ${refill}) - 1`;
+  const paused = sql`${feedBudgets.pausedUntil} > ${sql.placeholder('heedsPauseAt')}`;
+  return db
+    .insert(feedBudgets)
+    .values({ agency: sql.placeholder('agency'), tokens: sql`${number('burst')} - 1`, countedAt })
+    .onConflictDoUpdate({
+      target: feedBudgets.agency,
+      set: { tokens, countedAt },
+      setWhere: sql`${tokens} >= ${number('kept')} and (${paused}) is not true`,
+    })
+    .returning(UNFLUSHED)
+    .prepare('take_budget_token');
+}
+
 /** Sends requests within each agency's token bucket, which all processes share. */
 export function createBudget({ db, clock, metrics }: Platform) {
+  const taking = prepareTaking(db);
   const spentUntil = new Map<string, number>();
   const requests = new Counter({
     name: 'petrel_agency_requests_total',
@@ -30,21 +50,9 @@ export function createBudget({ db, clock, metrics }: Platform) {
     const perSecond = agency.requestsPerMinute / 60;
     const burst = agency.burst ?? Math.ceil(perSecond);
     const kept = purpose === 'alerts' ? 0 : burst * (agency.alertShare ?? 0);
-    const countedAt = sql`clock_timestamp()`;
-    const refill = sql`extract(epoch from ${countedAt} - ${feedBudgets.countedAt}) * ${perSecond}::float8`;
-    const tokens = sql`least(${burst}::float8, ${feedBudgets.tokens} + ${refill}) - 1`;
     // Throttling that forecasts caused must not silence warnings.
-    const paused =
-      purpose === 'alerts' ? sql`false` : sql`${feedBudgets.pausedUntil} > ${toIso(clock.now())}`;
-    const taken = await db
-      .insert(feedBudgets)
-      .values({ agency: agency.id, tokens: burst - 1, countedAt })
-      .onConflictDoUpdate({
-        target: feedBudgets.agency,
-        set: { tokens, countedAt },
-        setWhere: sql`${tokens} >= ${kept} and (${paused}) is not true`,
-      });
-    return taken.rowCount === 1;
+    const heedsPauseAt = purpose === 'alerts' ? null : toIso(clock.now());
+    return (await taking.execute({ agency: agency.id, perSecond, burst, kept, heedsPauseAt })).length === 1;
   }
 
   async function waitForToken(request: FeedRequest) {

@@ -1,5 +1,5 @@
-import { eq, sql } from 'drizzle-orm';
-import type { Database } from '@/server/db/connection';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { UNFLUSHED, type Database } from '@/server/db/connection';
 import { feedReplies } from '@/server/platform/tables';
 import { LONGEST_BUDGET_WAIT_MS } from './budget';
 import { FEED_TIMEOUT_MS } from './http';
@@ -16,6 +16,17 @@ export function createReplyCache(db: Database) {
     .from(feedReplies)
     .where(eq(feedReplies.url, sql.placeholder('url')))
     .prepare('find_feed_reply');
+  const leasedUntil = sql`now() + ${LEASE_MS} * interval '1 millisecond'`;
+  const takeLease = db
+    .insert(feedReplies)
+    .values({ url: sql.placeholder('url'), askedAt: sql.placeholder('askedAt'), leasedUntil })
+    .onConflictDoUpdate({
+      target: feedReplies.url,
+      set: { askedAt: sql`excluded.asked_at`, leasedUntil },
+      setWhere: sql`(${feedReplies.leasedUntil} > now()) is not true`,
+    })
+    .returning({ ...getTableColumns(feedReplies), ...UNFLUSHED })
+    .prepare('lease_feed_reply');
 
   return {
     async find(url: string): Promise<CachedReply | undefined> {
@@ -24,24 +35,15 @@ export function createReplyCache(db: Database) {
 
     /** The row as it stands once leased, or nothing while another process holds it. */
     async lease(url: string, askedAt: number): Promise<CachedReply | undefined> {
-      const lease = { askedAt, leasedUntil: sql`now() + ${LEASE_MS} * interval '1 millisecond'` };
-      const [row] = await db
-        .insert(feedReplies)
-        .values({ url, ...lease })
-        .onConflictDoUpdate({
-          target: feedReplies.url,
-          set: lease,
-          setWhere: sql`(${feedReplies.leasedUntil} > now()) is not true`,
-        })
-        .returning();
-      return row;
+      return (await takeLease.execute({ url, askedAt }))[0];
     },
 
     async release(url: string, changes: Partial<CachedReply>): Promise<void> {
       await db
         .update(feedReplies)
         .set({ ...changes, leasedUntil: null })
-        .where(eq(feedReplies.url, url));
+        .where(eq(feedReplies.url, url))
+        .returning(UNFLUSHED);
     },
   };
 }

@@ -18,10 +18,12 @@ const conditionsFor = ({ etag, lastModified }: CachedReply) => ({
 
 /** The serving fetcher: cache, budgets and backoff are shared by all processes through PostgreSQL. */
 export function createSharedFetcher(platform: Platform, http: FeedHttp): Fetcher {
-  const { db, clock, jobs } = platform;
+  const { db, clock, jobs, log } = platform;
   const cache = createReplyCache(db);
   const budget = createBudget(platform);
   const underWay = new Map<string, Promise<Buffer>>();
+  const storing = new Map<string, Promise<unknown>>();
+  platform.onStop(() => Promise.all(storing.values()));
   jobs.cron('trim-feed-replies', '*/10 * * * *', () => trimReplyCache(db));
 
   /** The body while it is fresh; the last failure again while backing off. */
@@ -43,6 +45,18 @@ export function createSharedFetcher(platform: Platform, http: FeedHttp): Fetcher
     };
   }
 
+  /** A person is answered while the reply is being stored. */
+  async function release({ url, purpose }: FeedRequest, changes: Partial<CachedReply>) {
+    if (purpose !== 'person') return cache.release(url, changes);
+    const stored = cache
+      .release(url, changes)
+      .catch((err: unknown) => log.warn({ err }, "an agency's reply could not be stored"))
+      .finally(() => storing.delete(url));
+    storing.set(url, stored);
+  }
+
+  const find = (url: string) => Promise.resolve(storing.get(url)).then(() => cache.find(url));
+
   async function refresh(request: FeedRequest, row: CachedReply, check: Check): Promise<Buffer> {
     let changes: Partial<CachedReply> = {};
     try {
@@ -58,13 +72,13 @@ export function createSharedFetcher(platform: Platform, http: FeedHttp): Fetcher
       }
       throw error;
     } finally {
-      await cache.release(request.url, changes);
+      await release(request, changes);
     }
   }
 
   async function freshBody(request: FeedRequest, check: Check): Promise<Buffer> {
     for (;;) {
-      const found = await cache.find(request.url);
+      const found = await find(request.url);
       const cached = answerFrom(found);
       if (cached) return cached;
       if (!found?.leasedUntil) budget.refuseIfJustSpent(request);
@@ -86,7 +100,7 @@ export function createSharedFetcher(platform: Platform, http: FeedHttp): Fetcher
       return readOnce(await body);
     },
     async peek(url, read) {
-      const row = await cache.find(url);
+      const row = await find(url);
       return row?.body ? readOrFail(row.body, read) : null;
     },
     download: (request, range) => budget.spend(request, () => http.download(request, range)),

@@ -4,7 +4,8 @@ import type { FireOutlines, FireOverlay } from '@/core/fires/overlay';
 import { reachOf } from '@/core/fires/reach';
 import { kmBetween, wrapLongitude, type Coordinates } from '@/core/geo';
 import { clamp, roundTo } from '@/core/numbers';
-import { boundsOf, type Bounds } from '@/core/shapes';
+import type { Bounds, Polygons } from '@/core/shapes';
+import { boundsOfPolygons } from '@/server/geometry/polygons';
 import { simplifyOutline } from '@/server/sources/outlines';
 import { summaryOf } from './record';
 import type { Incident } from './source';
@@ -14,24 +15,27 @@ export interface ActiveFire extends FireRecord {
   incident: Incident & Coordinates;
   bounds: Bounds;
   reachFrom(place: Coordinates): FireReach;
+  /** Its perimeter on a wide map. */
+  outline: Polygons | null;
 }
 
 /** About a pixel at zoom 6, after which the map asks for full detail. */
 const OVERVIEW_TOLERANCE_DEG = 0.008;
 const MOST_NEARBY = 8;
 
-/** Those that have a position, made ready to be measured from. */
-export const prepareFires = (records: FireRecord[]): ActiveFire[] =>
-  records.flatMap(({ incident, perimeter, ...record }) => {
-    if (!isLocated(incident)) return [];
-    return {
-      ...record,
-      incident,
-      perimeter,
-      bounds: boundsOf(perimeter?.geometry.coordinates.flat(2) ?? [[incident.lon, incident.lat]]),
-      reachFrom: reachOf({ ...incident, perimeter }),
-    };
-  });
+/** A fire made ready to be drawn and measured from. Null unless it is active and has a position. */
+export function prepareFire(record: FireRecord): ActiveFire | null {
+  const { active, incident, perimeter } = record;
+  if (!active || !isLocated(incident)) return null;
+  let reachFrom: ActiveFire['reachFrom'] | undefined;
+  return {
+    ...record,
+    incident,
+    bounds: boundsOfPolygons(perimeter?.geometry.coordinates ?? [[[[incident.lon, incident.lat]]]]),
+    reachFrom: (place) => (reachFrom ??= reachOf({ ...incident, perimeter }))(place),
+    outline: perimeter && simplifyOutline(perimeter.geometry, OVERVIEW_TOLERANCE_DEG),
+  };
+}
 
 /** A cheap floor under the distance to a fire, which spares most places the walk round its perimeter. */
 export function kmToBox(place: Coordinates, [west, south, east, north]: Bounds): number {
@@ -48,11 +52,7 @@ export const overviewOf = (fires: ActiveFire[]): Omit<FireOverlay, 'checkedAt'> 
     lat: roundTo(lat, 4),
     lon: roundTo(lon, 4),
   })),
-  perimeters: fires
-    .flatMap(({ id, perimeter }) =>
-      perimeter ? { id, outline: simplifyOutline(perimeter.geometry, OVERVIEW_TOLERANCE_DEG) } : [],
-    )
-    .filter(({ outline }) => outline.coordinates.length > 0),
+  perimeters: fires.flatMap(({ id, outline }) => (outline?.coordinates.length ? { id, outline } : [])),
 });
 
 export const perimetersWithin = (fires: ActiveFire[], [west, south, east, north]: Bounds): FireOutlines =>
@@ -69,10 +69,12 @@ export const perimetersWithin = (fires: ActiveFire[], [west, south, east, north]
 export function firesNear(fires: ActiveFire[], place: Coordinates, alsoIds: string[]): NearbyFire[] {
   const measured = fires
     .filter(({ id, bounds }) => alsoIds.includes(id) || kmToBox(place, bounds) <= NEARBY_FIRES_KM)
-    .map((fire) => ({ ...summaryOf(fire), ...fire.reachFrom(place) }))
-    .sort((a, b) => a.distanceKm - b.distanceKm);
-  const near = measured.filter(({ distanceKm }) => distanceKm <= NEARBY_FIRES_KM);
-  const large = near.filter(isLargeWildfire);
+    .map((fire) => ({ fire, reach: fire.reachFrom(place) }))
+    .sort((a, b) => a.reach.distanceKm - b.reach.distanceKm);
+  const near = measured.filter(({ reach }) => reach.distanceKm <= NEARBY_FIRES_KM);
+  const large = near.filter(({ fire }) => isLargeWildfire(summaryOf(fire)));
   const chosen = new Set([...near.slice(0, MOST_NEARBY), ...large.slice(0, MOST_NEARBY)]);
-  return measured.filter((fire) => chosen.has(fire) || alsoIds.includes(fire.id));
+  return measured
+    .filter((each) => chosen.has(each) || alsoIds.includes(each.fire.id))
+    .map(({ fire, reach }) => ({ ...summaryOf(fire), ...reach }));
 }

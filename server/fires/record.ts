@@ -1,8 +1,8 @@
 import { isLocated, type FireSummary, type GrowthPoint, type Perimeter } from '@/core/fires/fire';
 import { advanceStatus } from '@/core/fires/status';
 import { wrapLongitude } from '@/core/geo';
-import { boundsOf } from '@/core/shapes';
 import { toIso } from '@/core/time';
+import { boundsOfPolygons } from '@/server/geometry/polygons';
 import { countChange } from '@/server/tracking/change';
 import type { FireReport, Incident } from './source';
 import type { FireRecord } from './tables';
@@ -30,7 +30,7 @@ function withGrowth(growth: GrowthPoint[], { acres, containedPct, updatedAt }: I
 
 function middleOf(perimeter: Perimeter | null) {
   if (!perimeter) return { lat: null, lon: null };
-  const [west, south, east, north] = boundsOf(perimeter.geometry.coordinates.flat(2));
+  const [west, south, east, north] = boundsOfPolygons(perimeter.geometry.coordinates);
   return { lat: (south + north) / 2, lon: wrapLongitude((west + east) / 2) };
 }
 

@@ -12,7 +12,7 @@ import type { Coordinates } from '@/core/geo';
 import { HOUR_MS } from '@/core/time';
 import { MOST_TRACKED } from '@/core/tracking/tracked-item';
 import type { Grids } from '@/server/grids/grids';
-import { sendPrepared } from '@/server/http/prepared-json';
+import { prepareLargeJson, sendPrepared } from '@/server/http/prepared-json';
 import { Problem } from '@/server/http/problem';
 import { numberBetween, pointQuery } from '@/server/http/query';
 import type { Places } from '@/server/places/places';
@@ -113,9 +113,10 @@ export function serveFires(
   };
   api.get(
     '/v1/map/fire-perimeters',
-    { schema: perimeters },
-    async ({ query: { west, south, east, north } }) => ({
-      perimeters: perimetersWithin((await view.checked()).active, [west, south, east, north]),
-    }),
+    { compress: false, schema: perimeters },
+    async ({ query: { west, south, east, north } }, reply) => {
+      const within = perimetersWithin((await view.checked()).active, [west, south, east, north]);
+      return sendPrepared(reply, await prepareLargeJson({ perimeters: within }));
+    },
   );
 }

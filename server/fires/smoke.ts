@@ -3,7 +3,7 @@ import { observedSmokeSchema, smokeDensitySchema, type SmokeSighting } from '@/c
 import type { Coordinates } from '@/core/geo';
 import { boundsOf } from '@/core/shapes';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toIso } from '@/core/time';
-import { prepareJson, sendPrepared } from '@/server/http/prepared-json';
+import { prepareLargeJson, sendPrepared } from '@/server/http/prepared-json';
 import type { Platform } from '@/server/platform/platform';
 import { simplifyOutline } from '@/server/sources/outlines';
 import { createFeedView } from '@/server/tracking/feed-view';
@@ -55,7 +55,7 @@ export function createObservedSmoke(platform: Platform, source: SmokeSource) {
     const plumes = smokeDensitySchema.options
       .flatMap((density) => rows.filter((row) => row.density === density))
       .map((row) => ({ ...row, observedAt: toIso(row.observedAt) }));
-    return { plumes, reply: prepareJson({ plumes, checkedAt }) };
+    return { plumes, reply: await prepareLargeJson({ plumes, checkedAt }) };
   });
 
   const schema = { summary: 'Smoke seen from satellites', response: { 200: observedSmokeSchema } };

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { glanceAt, type Glance } from '@/core/forecast/glance';
 import { historySchema } from '@/core/forecast/history';
 import { snapshotSchema, type ForecastSnapshot } from '@/core/forecast/snapshot';
 import { sourceSeriesSchema } from '@/core/forecast/spread';
@@ -9,7 +10,7 @@ import type { Grids } from '@/server/grids/grids';
 import { PRODUCTS } from '@/server/grids/products';
 import { historyOf } from '@/server/history/past';
 import { createStations, STATION_REPORTS } from '@/server/history/stations';
-import { sendPrepared } from '@/server/http/prepared-json';
+import { preparedBytes, prepareJson, sendPrepared } from '@/server/http/prepared-json';
 import { Problem } from '@/server/http/problem';
 import { pointQuery } from '@/server/http/query';
 import { NOWCAST_UPDATED, type Nowcast } from '@/server/nowcast/nowcast';
@@ -19,16 +20,18 @@ import { createScoring } from '@/server/scoring/scoring';
 import { isBelievable } from './anchor';
 import { forecastCell, type Cell } from './cell';
 import { composeSnapshot } from './compose';
+import { createMinuteCache } from './minute-cache';
 import { modelSources } from './models';
 import type { Outlook } from './outlook';
 import { createOutlooks, OUTLOOKS_EXPIRED, type Asker } from './outlooks';
-import { createReplies } from './replies';
 import type { ForecastSources } from './source';
 import { eachSourceAlone } from './source-uses';
 
 export interface Forecasts {
   /** For background work: reads only caches and our own grids. Null when they hold nothing. */
   fromCaches(point: Coordinates): Promise<ForecastSnapshot | null>;
+  /** The gist of the same. */
+  glanceAt(point: Coordinates): Promise<Glance['weather']>;
   /** Has every process ask the sources anew. Their last answers stay, to fall back on. */
   expire(): Promise<void>;
 }
@@ -39,6 +42,8 @@ interface Needs {
   grids: Pick<Grids, 'seriesAt'>;
   nowcast: Pick<Nowcast, 'nextHourAt'>;
 }
+
+const BYTES_A_GLANCE = 700;
 
 const forecastQuery = pointQuery.extend({
   background: z
@@ -56,15 +61,30 @@ export async function createForecasts(platform: Platform, needs: Needs): Promise
   const stations = await createStations(platform, needs.sources.stations);
   const airNear = followAirMonitors(platform, needs.sources.air);
   const scoring = await createScoring(platform, { stations, credits });
-  const replies = createReplies(clock, snapshotOf);
+  const replies = createMinuteCache(clock, {
+    async make(cell, asker) {
+      const outlook = await outlookOf(cell, asker);
+      // The list of places should show what the page has just learned.
+      glances.forget(cell);
+      return prepareJson(await compose(cell, outlook));
+    },
+    bytesOf: preparedBytes,
+    mostBytes: 48 * 2 ** 20,
+  });
+  const glances = createMinuteCache(clock, {
+    make: (cell) => fromCaches(cell).then((snapshot) => snapshot && glanceAt(snapshot, clock.now())),
+    bytesOf: () => BYTES_A_GLANCE,
+    mostBytes: 8 * 2 ** 20,
+  });
+  const caches = [replies, glances];
   const outlooks = createOutlooks(platform, {
     sources,
     places: needs.places,
     scoring,
-    onLateSource: replies.forget,
+    onLateSource: (cell) => caches.forEach(({ forget }) => forget(cell)),
   });
   for (const topic of [NOWCAST_UPDATED, STATION_REPORTS, AIR_MONITORS, OUTLOOKS_EXPIRED])
-    signals.on(topic, replies.forgetAll);
+    for (const { forgetAll } of caches) signals.on(topic, forgetAll);
 
   async function outlookOf(cell: Cell, asker: Asker): Promise<Outlook> {
     const outlook = await outlooks.of(cell, asker);
@@ -91,8 +111,9 @@ export async function createForecasts(platform: Platform, needs: Needs): Promise
     return composeSnapshot({ point, nowMs, outlook, credits, radarCredit, observations, air, nextHour });
   }
 
-  async function snapshotOf(cell: Cell, asker: Asker): Promise<ForecastSnapshot> {
-    return compose(cell, await outlookOf(cell, asker));
+  async function fromCaches(cell: Cell): Promise<ForecastSnapshot | null> {
+    const outlook = await outlooks.of(cell, 'background');
+    return outlook && compose(cell, outlook);
   }
 
   const forecast = {
@@ -129,11 +150,8 @@ export async function createForecasts(platform: Platform, needs: Needs): Promise
   });
 
   return {
-    async fromCaches(point) {
-      const cell = forecastCell(point);
-      const outlook = await outlooks.of(cell, 'background');
-      return outlook && compose(cell, outlook);
-    },
+    fromCaches: (point) => fromCaches(forecastCell(point)),
+    glanceAt: async (point) => glances.of(forecastCell(point), 'background'),
     expire: outlooks.expire,
   };
 }

@@ -1,5 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
-import { kmBetween, KM_PER_DEGREE, type Coordinates } from '@/core/geo';
+import { kmBetween, KM_PER_DEGREE, toRadians, wrapLongitude, type Coordinates } from '@/core/geo';
 import { MINUTE_MS } from '@/core/time';
 import { FeedError } from '@/server/feeds/feed-error';
 import type { Platform } from '@/server/platform/platform';
@@ -82,9 +82,11 @@ export function followNetwork<Reading extends SiteReading>(
     });
     const bands = await byLatitude;
     const reachDeg = withinKm / KM_PER_DEGREE;
+    const reachLonDeg = reachDeg / Math.cos(toRadians(Math.min(90, Math.abs(point.lat) + reachDeg)));
     const found: Nearby<Reading>[] = [];
     for (let band = bandOf(point.lat - reachDeg); band <= bandOf(point.lat + reachDeg); band++) {
       for (const reading of bands.get(band) ?? []) {
+        if (Math.abs(wrapLongitude(reading.lon - point.lon)) > reachLonDeg) continue;
         const distanceKm = kmBetween(point, reading);
         if (distanceKm <= withinKm && isFresh(reading)) found.push({ reading, distanceKm });
       }

@@ -1,7 +1,7 @@
 import { deserialize, serialize } from 'node:v8';
 import { eq, gt, lt, sql } from 'drizzle-orm';
 import { DAY_MS } from '@/core/time';
-import type { Database } from '@/server/db/connection';
+import { UNFLUSHED, type Database } from '@/server/db/connection';
 import { FORECAST_DAYS, type Outlook } from './outlook';
 import { outlooks } from './tables';
 
@@ -36,6 +36,7 @@ export function createOutlookStore(db: Database) {
         askAgainAt: sql`excluded.ask_again_at`,
       },
     })
+    .returning(UNFLUSHED)
     .prepare('save_outlook');
 
   return {

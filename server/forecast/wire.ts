@@ -1,6 +1,6 @@
 import { byMetric, tidy } from '@/core/forecast/metrics';
 import type { Hour, HourColumns } from '@/core/forecast/snapshot';
-import { isSunUp } from '@/core/forecast/sun';
+import { isSunUp, isSunUpAtEach } from '@/core/forecast/sun';
 import type { Coordinates } from '@/core/geo';
 import { toIso } from '@/core/time';
 import type { Moment } from './moments';
@@ -19,5 +19,8 @@ export const asColumns = (hours: Moment[], startMs: number, point: Coordinates):
   startsAt: toIso(startMs),
   ...byMetric((metric) => upToLastKnown(hours.map(({ values }) => tidy(metric, values[metric])))),
   condCode: upToLastKnown(hours.map(({ condCode }) => condCode)),
-  isDay: hours.map(({ timeMs }) => Number(isSunUp(point, timeMs))),
+  isDay: isSunUpAtEach(
+    point,
+    hours.map(({ timeMs }) => timeMs),
+  ).map(Number),
 });

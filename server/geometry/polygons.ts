@@ -1,8 +1,7 @@
 import { simplify } from '@turf/simplify';
 import * as z from 'zod';
-import { latitudeSchema } from '@/core/geo';
 import { roundTo } from '@/core/numbers';
-import { boundsOf, type LonLat } from '@/core/shapes';
+import { boundsOf, type Bounds, type LonLat } from '@/core/shapes';
 
 /** An outer ring and then its holes, each closed. Across the date line, longitudes run on past 180. */
 export type Polygon = LonLat[][];
@@ -26,10 +25,15 @@ export const tidyPolygons = (polygons: Polygon[]): Polygon[] =>
     .filter(([outer = []]) => outer.length >= FEWEST_RING_POINTS)
     .map((rings) => rings.filter((ring) => ring.length >= FEWEST_RING_POINTS));
 
-const position = z
-  .tuple([z.number().min(-360).max(360), latitudeSchema], z.number())
-  .transform(([lon, lat]): LonLat => [lon, lat]);
-const rings = z.array(z.array(position));
+const isWithin = (degrees: unknown, limit: number) =>
+  typeof degrees === 'number' && Math.abs(degrees) <= limit;
+const isPosition = (given: unknown) =>
+  Array.isArray(given) && isWithin(given[0], 360) && isWithin(given[1], 90);
+
+// A schema for each position would cost more than all the rest of reading a feed.
+const rings = z.array(
+  z.custom<LonLat[]>((ring) => Array.isArray(ring) && ring.every(isPosition), 'is not a list of positions'),
+);
 
 /** Reads any GeoJSON geometry as the polygons in it. */
 export const polygonsOfGeometry: z.ZodType<Polygon[]> = z
@@ -47,6 +51,17 @@ export const polygonsOfGeometry: z.ZodType<Polygon[]> = z
     if (geometry.type === 'MultiPolygon') return tidyPolygons(geometry.coordinates);
     return geometry.type === 'GeometryCollection' ? geometry.geometries.flat() : [];
   });
+
+export const boundsOfPolygons = (polygons: Polygon[]): Bounds =>
+  boundsOf(
+    polygons
+      .flat()
+      .map(boundsOf)
+      .flatMap(([west, south, east, north]): LonLat[] => [
+        [west, south],
+        [east, north],
+      ]),
+  );
 
 const DRAWN_DECIMALS = 3;
 /** A ring keeps this much detail across its own width, so a town and a state both keep their shape. */

@@ -1,6 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from '@/core/time';
 import type { Platform } from '@/server/platform/platform';
-import { createThreadPool } from '@/server/platform/threads';
+import { createThreadPool, GIVING_WAY } from '@/server/platform/threads';
 import { layOutSeries } from './lay-out-series';
 import type { Catalog, SharedCatalog } from './catalog';
 import { frameIdOf, nameRun } from './frame';
@@ -45,6 +45,7 @@ export function createIngest(platform: Platform, catalog: SharedCatalog) {
   const { db, clock } = platform;
   const threads = createThreadPool<IngestTask, void>(import.meta.url, 'grid-ingest', {
     ...queryingThreads(platform.settings),
+    ...GIVING_WAY,
     maxThreads: 2,
     idleTimeout: 10 * SECOND_MS,
   });

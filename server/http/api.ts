@@ -11,11 +11,14 @@ import {
 import type { Registry } from 'prom-client';
 import { MINUTE_MS, SECOND_MS } from '@/core/time';
 import type { ServerSettings } from '@/server/platform/settings';
+import { GZIP } from './prepared-json';
 import { createProblemHandler } from './problem';
 
 export type Api = Awaited<ReturnType<typeof createApi>>;
 
 const LARGEST_BODY_BYTES = 64 * 1024;
+/** A smaller reply is compressed in less time than a stream takes to set up. */
+const STREAMED_FROM_BYTES = 64 * 1024;
 /** A map that plays radar asks for far more than any other screen. */
 const TILE_ALLOWANCE = 40;
 const HANG_UP_EVERY_MS = 100;
@@ -58,7 +61,12 @@ export async function createApi(settings: ServerSettings, log: FastifyBaseLogger
       'x-ratelimit-reset': false,
     },
   });
-  await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await api.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    zlibOptions: GZIP,
+    syncThreshold: STREAMED_FROM_BYTES,
+  });
   await api.register(swagger, {
     openapi: { openapi: '3.1.0', info: { title: 'Petrel', version: '1' } },
     transform: jsonSchemaTransform,

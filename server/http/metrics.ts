@@ -1,10 +1,26 @@
 import { fastify } from 'fastify';
-import { collectDefaultMetrics, Gauge } from 'prom-client';
+import { AggregatorRegistry, collectDefaultMetrics, Gauge, type Registry } from 'prom-client';
 import { SECOND_MS } from '@/core/time';
 import type { Platform } from '@/server/platform/platform';
 
+export interface MetricSource {
+  readMetrics(): Promise<object[]>;
+}
+
+/** Those that need the database are left out while it is away, when the others matter most. */
+export async function readingsOf(metrics: Registry): Promise<object[]> {
+  const readings = await Promise.allSettled(
+    metrics.getMetricsAsArray().map(({ name }) => metrics.getSingleMetric(name)!.get()),
+  );
+  return readings.flatMap((reading) => (reading.status === 'fulfilled' ? reading.value : []));
+}
+
 /** Serves Prometheus metrics on a port of their own, away from the public API. */
-export async function serveMetrics(platform: Platform, port: number): Promise<void> {
+export async function serveMetrics(
+  platform: Platform,
+  port: number,
+  jobThread?: MetricSource,
+): Promise<void> {
   const { metrics, feedHealth, clock, db } = platform;
   const registers = [metrics];
   collectDefaultMetrics({ register: metrics });
@@ -31,11 +47,8 @@ export async function serveMetrics(platform: Platform, port: number): Promise<vo
 
   const listener = fastify();
   listener.get('/metrics', async (_request, reply) => {
-    // Those that need the database are left out while it is away, when the others matter most.
-    const readings = metrics
-      .getMetricsAsArray()
-      .map(({ name }) => metrics.getSingleMetricAsString(name).catch(() => ''));
-    return reply.type(metrics.contentType).send(`${(await Promise.all(readings)).join('\n\n')}\n`);
+    const readings = await Promise.all([readingsOf(metrics), jobThread?.readMetrics() ?? []]);
+    return reply.type(metrics.contentType).send(await AggregatorRegistry.aggregate(readings).metrics());
   });
   await listener.listen({ port, host: platform.settings.HOST });
   platform.onStop(() => listener.close());

@@ -4,7 +4,7 @@ import { MINUTE_MS } from '@/core/time';
 import { queryingThreads } from '@/server/grids/thread-database';
 import { Problem } from '@/server/http/problem';
 import type { Platform } from '@/server/platform/platform';
-import { createThreadPool } from '@/server/platform/threads';
+import { createThreadPool, GIVING_WAY } from '@/server/platform/threads';
 import type { BodyOf, MapOutcome, MapTask } from './map-tiles.worker';
 
 /** About a second's work. A map would rather ask again than wait behind a longer queue. */
@@ -18,6 +18,7 @@ export type Paint = <Task extends MapTask>(task: Task) => Promise<BodyOf<Task>>;
 export function createPainter(platform: Platform): Paint {
   const threads = createThreadPool<MapTask, MapOutcome>(import.meta.url, 'map-tiles', {
     ...queryingThreads(platform.settings),
+    ...GIVING_WAY,
     maxThreads: clamp(availableParallelism() - 1, 1, 3),
     concurrentTasksPerWorker: 4,
     // Pixels lie outside the heap, and are freed only as often as its young part fills.

@@ -11,7 +11,7 @@ const ADLER_MODULUS = 65521;
 
 const twoBytes = (value: number) => [value >> 8, value & 255];
 
-function chunk(type: string, ...parts: ArrayLike<number>[]): Buffer {
+export function chunk(type: string, ...parts: ArrayLike<number>[]): Buffer {
   const length = parts.reduce((sum, part) => sum + part.length, 0);
   const bytes = Buffer.allocUnsafe(length + 12);
   let at = bytes.writeUInt32BE(length) + bytes.write(type, 4, 'latin1');
@@ -24,6 +24,8 @@ function chunk(type: string, ...parts: ArrayLike<number>[]): Buffer {
 }
 
 const END = chunk('IEND', []);
+
+export const pngOf = (...chunks: Buffer[]): Buffer => Buffer.concat([SIGNATURE, ...chunks, END]);
 
 /** The chunks that list a palette, to be made once for all its pictures. */
 export function paletteChunks(colors: Rgba[]): Buffer {
@@ -94,5 +96,5 @@ function imageData(pixels: Uint8Array, size: number, table: Uint8Array): Buffer 
 export function encodePng(pixels: Uint8Array, size: number, indexTable: Uint8Array, palette: Buffer): Buffer {
   const side = [0, 0, ...twoBytes(size)];
   const header = chunk('IHDR', [...side, ...side, 8, INDEXED_COLOUR, 0, 0, 0]);
-  return Buffer.concat([SIGNATURE, header, palette, imageData(pixels, size, indexTable), END]);
+  return pngOf(header, palette, imageData(pixels, size, indexTable));
 }

@@ -7,7 +7,7 @@ import type { Grids } from '@/server/grids/grids';
 import { RADAR_REGIONS, type RadarRegion } from '@/server/grids/products';
 import { framesByProduct, stackAt } from '@/server/grids/stacks';
 import type { Platform } from '@/server/platform/platform';
-import { createThreadPool } from '@/server/platform/threads';
+import { createThreadPool, GIVING_WAY } from '@/server/platform/threads';
 import { FUTURE_LEADS_MIN, pickHistory } from './history';
 import { modelShareAt } from './kernels/handover';
 import type { InputFrame, NowcastResult, NowcastTask } from './nowcast.worker';
@@ -24,6 +24,7 @@ export function scheduleNowcast(platform: Platform, grids: Grids, store: RunStor
   const { clock, jobs, log } = platform;
   // Letting the thread end gives its memory back between runs.
   const thread = createThreadPool<NowcastTask, NowcastResult>(import.meta.url, 'nowcast', {
+    ...GIVING_WAY,
     minThreads: 0,
     maxThreads: 1,
     idleTimeout: SECOND_MS,

@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+import pLimit from 'p-limit';
 import { createLocator, type Locator } from '@/server/grids/geometry';
 import { RADAR_REGIONS, type RadarRegion } from '@/server/grids/products';
 import type { Platform } from '@/server/platform/platform';
@@ -13,12 +14,22 @@ export interface HeldRun extends NowcastRun {
 
 export type RunStore = ReturnType<typeof createRunStore>;
 
+const RUN_STORED = 'nowcast-stored';
+
 /** Runs live in the database. A process that is asked for minutes holds the newest of each region in memory. */
 export function createRunStore({ db, signals }: Platform) {
   const held = new Map<RadarRegion, HeldRun>();
   let loading: Promise<HeldRun[]> | undefined;
   const forget = () => void (loading = undefined);
-  signals.on(NOWCAST_UPDATED, forget);
+  const inTurn = pLimit(1);
+  signals.on(RUN_STORED, () => inTurn(replaceHeld));
+
+  /** Requests go on with the last run while the next is unpacked. */
+  async function replaceHeld() {
+    const next = loading?.then(load, load);
+    await next?.then(() => void (loading = next), forget);
+    await signals.deliver(NOWCAST_UPDATED);
+  }
 
   const listStored = () =>
     db.select({ region: nowcastRuns.region, inputs: nowcastRuns.inputs }).from(nowcastRuns);
@@ -35,7 +46,6 @@ export function createRunStore({ db, signals }: Platform) {
   }
 
   async function read(region: RadarRegion): Promise<HeldRun | undefined> {
-    held.delete(region);
     const [row] = await db.select().from(nowcastRuns).where(eq(nowcastRuns.region, region));
     if (!row) return undefined;
     const unpacked = await unpackRun(row);
@@ -57,7 +67,7 @@ export function createRunStore({ db, signals }: Platform) {
         .insert(nowcastRuns)
         .values({ region, ...set })
         .onConflictDoUpdate({ target: nowcastRuns.region, set });
-      await signals.send(NOWCAST_UPDATED);
+      await signals.send(RUN_STORED);
     },
   };
 }

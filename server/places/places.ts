@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
 import type { Coordinates } from '@/core/geo';
 import { positionNameSchema, type FoundPlace, type SearchResults } from '@/core/search';
 import type { Database } from '@/server/db/connection';
@@ -22,6 +23,9 @@ export interface Places {
 /** Alone, or ending an address whose state or country is written in short: "Boston, MA 02108-1234". */
 const ZIP_CODE = /(?:^|\b[a-z]{2},?\s+)(\d{5})(?:[-\s]?\d{4})?(?:,?\s*USA?)?$/i;
 
+const SEARCH_CACHE_BYTES = 8 * 2 ** 20;
+const BYTES_A_PLACE = 300;
+
 async function placesWithZip(db: Database, code: string): Promise<FoundPlace[]> {
   const found = await db.select().from(zipCodes).where(eq(zipCodes.code, code));
   return found.map(({ name, area, lat, lon }) => ({
@@ -37,6 +41,12 @@ export async function createPlaces({ db, api, locks, migrate }: Platform): Promi
   await migrate('places');
   await locks.waitFor('fill-place-index', () => fillIndexIfEmpty(db));
   const { nearestTown, nameOf } = createNearbyTowns(db);
+  const townsCalled = new LRUCache<string, FoundPlace[]>({
+    maxSize: SEARCH_CACHE_BYTES,
+    sizeCalculation: (found) => (found.length + 1) * BYTES_A_PLACE,
+    fetchMethod: (text) => searchTowns(db, text),
+    ignoreFetchAbort: true,
+  });
 
   const schema = {
     summary: 'The name and time zone of a position',
@@ -61,7 +71,7 @@ export async function createPlaces({ db, api, locks, migrate }: Platform): Promi
       const zip = ZIP_CODE.exec(text.normalize('NFKC').trim())?.[1];
       const byZip = zip ? await placesWithZip(db, zip) : [];
       // Any other postcode beside a name is passed over.
-      const places = byZip.length > 0 ? byZip : await searchTowns(db, text.replace(/\d{4,}/g, ' '));
+      const places = byZip.length > 0 ? byZip : await townsCalled.forceFetch(text.replace(/\d{4,}/g, ' '));
       return {
         places,
         notice: zip && places.length === 0 ? `${zip} is not a US ZIP code. Try the town's name.` : null,

@@ -1,4 +1,5 @@
-import { Agent, request } from 'undici';
+import { EventEmitter } from 'node:events';
+import { Agent } from 'undici';
 import * as z from 'zod';
 import { androidChannelId } from '@/core/push/message';
 import { clamp } from '@/core/numbers';
@@ -56,18 +57,25 @@ function resultOf(status: number, fault: unknown, retryAfter: unknown): SendResu
 export function createFcmSender({ url, account }: FcmOptions, clock: Clock) {
   const dispatcher = new Agent({ connections: CONNECTIONS, keepAliveTimeout: MINUTE_MS });
   const access = createGoogleAccess(account, dispatcher);
-  const endpoint = new URL(`/v1/projects/${encodeURIComponent(account.project_id)}/messages:send`, url);
+  const { origin } = new URL(url);
+  const path = `/v1/projects/${encodeURIComponent(account.project_id)}/messages:send`;
+
+  async function exchange(body: string, token: string) {
+    // `AbortSignal.timeout` would keep every push in memory until its time was up.
+    const signal = new EventEmitter();
+    const timer = setTimeout(() => signal.emit('abort'), SEND_TIMEOUT_MS);
+    const headers = { authorization: `Bearer ${token}`, 'content-type': 'application/json' };
+    try {
+      const reply = await dispatcher.request({ origin, path, method: 'POST', signal, headers, body });
+      return { reply, answer: await reply.body.json().catch(() => null) };
+    } finally {
+      clearTimeout(timer);
+    }
+  }
 
   async function post(body: string, mayRenew: boolean): Promise<SendResult> {
     const token = await access.token();
-    const reply = await request(endpoint, {
-      dispatcher,
-      method: 'POST',
-      signal: AbortSignal.timeout(SEND_TIMEOUT_MS),
-      headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
-      body,
-    });
-    const answer: unknown = await reply.body.json().catch(() => null);
+    const { reply, answer } = await exchange(body, token);
     if (reply.statusCode !== 401 || !mayRenew)
       return resultOf(reply.statusCode, answer, reply.headers['retry-after']);
     access.discard(token);

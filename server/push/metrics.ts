@@ -8,6 +8,7 @@ export function createPushMetrics({ db, metrics }: Platform) {
   new Gauge({
     name: 'petrel_outbox_depth',
     help: 'Pushes waiting to be sent',
+    aggregator: 'first',
     registers,
     async collect() {
       this.set(await db.$count(pushOutbox));

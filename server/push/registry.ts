@@ -21,8 +21,7 @@ const REPLACED_DEVICE_KEPT_MS = 30 * DAY_MS;
 
 const digest = (secret: string) => hash('sha256', secret, 'buffer');
 
-const takeTurn = (tx: Transaction, name: string) =>
-  tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`);
+const turnFor = (name: string) => sql`pg_advisory_xact_lock(hashtextextended(${name}, 0))`;
 
 /** The stored device, if there is one. Refuses anyone but the holder of its secret. */
 export async function findOwnDevice(db: Database | Transaction, { id, secret }: Credentials) {
@@ -91,8 +90,7 @@ export function saveRegistration(db: Database, owner: Credentials, given: Regist
   const { id } = owner;
   const rows = rowsFor(owner, given, nowMs);
   return db.transaction(async (tx) => {
-    await takeTurn(tx, id);
-    await takeTurn(tx, given.deviceToken);
+    await tx.execute(sql`select ${turnFor(id)}, ${turnFor(given.deviceToken)}`);
     const earlier = await findOwnDevice(tx, owner);
     const added = given.places.filter(
       (place) => !earlier?.registration.places.some((old) => old.id === place.id),
@@ -101,10 +99,11 @@ export function saveRegistration(db: Database, owner: Credentials, given: Regist
     await takeOverToken(tx, id, given.deviceToken, given.places);
     await tx.insert(devices).values(rows.device).onConflictDoUpdate({ target: devices.id, set: rows.device });
 
-    const before = await tx.delete(devicePlaces).where(eq(devicePlaces.deviceId, id)).returning();
+    const before =
+      earlier && (await tx.delete(devicePlaces).where(eq(devicePlaces.deviceId, id)).returning());
     const places = rows.places.map((place) => ({
       ...place,
-      zones: before.find(({ lat, lon }) => lat === place.lat && lon === place.lon)?.zones,
+      zones: before?.find(({ lat, lon }) => lat === place.lat && lon === place.lon)?.zones,
     }));
     if (places.length > 0) await tx.insert(devicePlaces).values(places);
     await scheduleReviews(tx, [{ deviceId: id, dueAt: nowMs }]);

@@ -13,9 +13,10 @@ export function simplifyOutline({ coordinates }: Polygons, toleranceDeg: number)
   const decimals = Math.ceil(-Math.log10(toleranceDeg / 2));
   // As a line, since Turf refuses the degenerate rings of real perimeters.
   const simplifyRing = (ring: LonLat[]) =>
-    simplify({ type: 'LineString' as const, coordinates: ring }, { tolerance: toleranceDeg }).coordinates.map(
-      ([lon, lat]): LonLat => [roundTo(lon, decimals), roundTo(lat, decimals)],
-    );
+    simplify(
+      { type: 'LineString' as const, coordinates: [...ring] },
+      { tolerance: toleranceDeg, mutate: true },
+    ).coordinates.map(([lon, lat]): LonLat => [roundTo(lon, decimals), roundTo(lat, decimals)]);
   return {
     type: 'MultiPolygon',
     coordinates: tidyPolygons(coordinates.map((rings) => rings.map(simplifyRing))),

@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { isOutdated, newerSnapshot } from '@/core/forecast/freshness';
 import { moonOn } from '@/core/forecast/moon';
 import { firstDisagreement } from '@/core/forecast/spread';
-import { isSunUp } from '@/core/forecast/sun';
+import { isSunUp, isSunUpAtEach } from '@/core/forecast/sun';
 import { hoursOfDay, weatherAt } from '@/core/forecast/timeline';
 import { localTime } from '@/core/format/zone';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, toIso } from '@/core/time';
@@ -210,4 +210,12 @@ describe('a snapshot read later', () => {
     expect(newerSnapshot(snapshot, issued(2), nowMs)).toEqual(issued(2));
     expect(newerSnapshot(null, issued(89), nowMs)).toEqual(issued(89));
   });
+});
+
+it('tells day from night for a week of hours as it does for each alone, anywhere and in any season', () => {
+  for (let lat = -90; lat <= 90; lat += 3) {
+    const point = { lat, lon: 2 * lat };
+    const hours = Array.from({ length: 168 }, (_, hour) => Date.UTC(2027, lat, 1, hour));
+    expect(isSunUpAtEach(point, hours)).toEqual(hours.map((timeMs) => isSunUp(point, timeMs)));
+  }
 });

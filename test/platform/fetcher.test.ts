@@ -146,7 +146,9 @@ describe('the shared fetcher', () => {
       clock.advance(1000);
       await first.get({ ...request, url }, read);
     }
+    const kept = () => Promise.all(urls.map((url) => first.peek(url, read)));
+    expect(await kept()).toEqual([{ value: 1 }, { value: 1 }]);
     await trimReplyCache(platforms[0].db, 800);
-    expect(await Promise.all(urls.map((url) => first.peek(url, read)))).toEqual([null, { value: 1 }]);
+    expect(await kept()).toEqual([null, { value: 1 }]);
   });
 });

@@ -10,7 +10,7 @@ export const squareAbove = ({ lat, lon }: Coordinates, side = 0.1) =>
     [0.5, 1],
     [-0.5, 1],
     [-0.5, 0],
-  ].map(([east, north]) => [lon + east * side, lat + north * side]);
+  ].map(([east = 0, north = 0]) => [lon + east * side, lat + north * side]);
 
 /** An entry of NHC's CurrentStorms.json. */
 export const listedStorm = (fields = {}) => ({

@@ -120,16 +120,24 @@ function packCodes(codes: number[], { geometry, packing = 'simple', pngFilter = 
 
 /** One GRIB2 message. */
 export function writeGrib(field: SampleField): Buffer {
-  const { geometry, values, decimals = 1, leadHours = 0 } = field;
+  const { values, decimals = 1 } = field;
   const scaled = Array.from(values, (value) => Math.round(value * 10 ** decimals));
   const reference = scaled.reduce((least, value) => (value < least ? value : least), Infinity);
   const packed = packCodes(
     scaled.map((value) => value - reference),
     field,
   );
-  const representation = section(5, 49, [[6, 4, values.length], [18, 2, decimals], ...packed.entries]);
+  return wrapInGrib(field, { ...packed, reference });
+}
+
+/** One GRIB2 message around values that are already packed. */
+export function wrapInGrib(
+  { geometry, decimals = 1, leadHours = 0 }: Omit<SampleField, 'values'>,
+  { reference, bitmap, ...packed }: { reference: number; entries: Entry[]; data: Buffer; bitmap?: Buffer },
+): Buffer {
+  const cells = geometry.columns * geometry.rows;
+  const representation = section(5, 49, [[6, 4, cells], [18, 2, decimals], ...packed.entries]);
   representation.writeFloatBE(reference, 11);
-  const bitmap = 'bitmap' in packed ? packed.bitmap : undefined;
   // prettier-ignore
   const message = Buffer.concat([
     Buffer.from('GRIB\0\0\0\x02\0\0\0\0\0\0\0\0'),

@@ -1,4 +1,5 @@
 import { gzipSync } from 'node:zlib';
+import type { Coordinates } from '@/core/geo';
 import { floorTo, HOUR_MS, MINUTE_MS, toIso, type Clock } from '@/core/time';
 import { HOME } from '@/test/support/devices';
 import type { Replay } from '@/test/support/feed-mirror';
@@ -39,34 +40,37 @@ const locationforecast = (nowMs: number) => ({
   })),
 });
 
-const csv = (row: object) => `${Object.keys(row)}\n${Object.values(row)}\n`;
+function csv(sites: Coordinates[], rowOf: (site: Coordinates, index: number) => object) {
+  const rows = sites.map(rowOf);
+  return `${[Object.keys(rows[0]!), ...rows.map(Object.values)].join('\n')}\n`;
+}
 
-const metars = (nowMs: number) =>
-  csv({
+export const metars = (nowMs: number, sites: Coordinates[] = [HOME]) =>
+  csv(sites, ({ lat, lon }, index) => ({
     raw_text: 'METAR KAAA',
-    station_id: 'KAAA',
+    station_id: `KAAA${index || ''}`,
     observation_time: toIso(nowMs - MINUTE_MS),
-    latitude: HOME.lat,
-    longitude: HOME.lon,
+    latitude: lat,
+    longitude: lon,
     elevation_m: 1600,
     temp_c: 18,
     'sky_cover,sky_cover': 'BKN,',
-  });
+  }));
 
-function airMonitors(nowMs: number) {
+export function airMonitors(nowMs: number, sites: Coordinates[] = [HOME]) {
   const [year, month, day, hour] = toIso(nowMs - HOUR_MS).split(/\D/);
-  return csv({
-    AQSID: 1,
+  return csv(sites, ({ lat, lon }, index) => ({
+    AQSID: index + 1,
     SiteName: 'City Park',
-    Latitude: HOME.lat,
-    Longitude: HOME.lon,
+    Latitude: lat,
+    Longitude: lon,
     ValidDate: `${month}/${day}/${year}`,
     ValidTime: `${hour}:00`,
     DataSource: 'State Air Board',
     OZONE_AQI: 31,
     PM25_AQI: 42,
     PM25: 7.6,
-  });
+  }));
 }
 
 /** Mild, wet forecasts for any place, and one station and one air monitor at home. */

@@ -4,13 +4,16 @@ import { incidentFeature, listedStorm, northOf, perimeterFeature, squareAbove } 
 import { HOME } from '@/test/support/devices';
 import type { Replay } from '@/test/support/feed-mirror';
 
-function smoke(nowMs: number) {
+export function smoke(nowMs: number, rings = [squareAbove(northOf(HOME, 200), 1)]) {
   const year = new Date(nowMs).getUTCFullYear();
   const day = `${year}${String(Math.floor((nowMs - Date.UTC(year, 0, 0)) / DAY_MS)).padStart(3, '0')}`;
   const time = `${day} ${toIso(nowMs).slice(11, 13)}00UTC`;
-  return `<kml><Placemark><description>Start Time: ${time} End Time: ${time} Density: Light</description>
-    <Polygon><outerBoundaryIs><LinearRing><coordinates>${squareAbove(northOf(HOME, 200), 1).join(' ')}</coordinates>
-    </LinearRing></outerBoundaryIs></Polygon></Placemark></kml>`;
+  const plumes = rings.map(
+    (ring) => `<Placemark><description>Start Time: ${time} End Time: ${time} Density: Light</description>
+      <Polygon><outerBoundaryIs><LinearRing><coordinates>${ring.join(' ')}</coordinates>
+      </LinearRing></outerBoundaryIs></Polygon></Placemark>`,
+  );
+  return `<kml>${plumes.join('')}</kml>`;
 }
 
 function tideTurns({ searchParams }: URL) {
@@ -55,7 +58,7 @@ export function hazardFeeds(clock: Clock, hazards: Hazards): Replay {
     Interagency_Perimeters: () => ({
       features: fireSites(hazards.fires).map((at) => perimeterFeature(at.id, squareAbove(at))),
     }),
-    hms_smoke: smoke,
+    hms_smoke: (nowMs) => smoke(nowMs),
     'webapi/stations.json': () => ({ stations: [TIDE_STATION] }),
     'interval=hilo': (_, url) => ({ predictions: tideTurns(url) }),
   };

@@ -8,8 +8,12 @@ import { explainDatabaseError } from './errors';
 export type Database = NodePgDatabase & { $client: Pool };
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 
+const SKIP_FLUSH = `set_config('synchronous_commit', 'off', true)`;
+
 /** For a write that a crash may lose. Returning this from it spares the wait behind other writers' disk work. */
-export const UNFLUSHED = { unflushed: sql`set_config('synchronous_commit', 'off', true)` };
+export const UNFLUSHED = { unflushed: sql.raw(SKIP_FLUSH) };
+/** The same for a write of many rows, as a condition that is tested once. */
+export const UNFLUSHED_CONDITION = `(select ${SKIP_FLUSH}) = 'off'`;
 
 /** The probes find out a server that has vanished without closing its connections. */
 export const connectionTo = (url: string): ClientConfig => ({

@@ -62,7 +62,9 @@ export default function runNowcast({ radar, model }: NowcastTask): NowcastResult
   const kindPlane = packFrame(observedAt, geometry, { precipKind: enlarge(kinds, seen) }).planes;
 
   const regrid = createRegridder(geometry, tiles.stride);
-  const frames = Array.from(futureFrames(field, FUTURE_LEADS_MIN), ({ leadMin, levels }) => {
+  // Each frame is packed before the next is drawn over it.
+  const canvas = new Uint8Array(seen.values.length);
+  const frames = Array.from(futureFrames(field, FUTURE_LEADS_MIN, canvas), ({ leadMin, levels }) => {
     const modelFrame = model.get(leadMin);
     const modelShare = modelShareAt(leadMin);
     if (modelFrame && modelShare > 0) fadeIntoModel(levels, regrid(modelFrame), modelShare);
@@ -87,6 +89,7 @@ function reportKinds({ rates, geometry }: InputFrame, kinds: Pack, radarGeometry
 function createRegridder(radarGeometry: GridGeometry, tileStride: number) {
   const radar = createLocator(radarGeometry);
   const meshes: Record<string, Mesh> = {};
+  const canvas = new Uint8Array(radarGeometry.columns * radarGeometry.rows);
   return ({ rates, geometry }: InputFrame): Uint8Array => {
     const locator = createLocator(geometry);
     const mesh = (meshes[JSON.stringify(geometry)] ??= moveMesh(flatMesh(radarGeometry, tileStride), (x, y) =>
@@ -95,6 +98,6 @@ function createRegridder(radarGeometry: GridGeometry, tileStride: number) {
     const levels = unpack(rates, geometry);
     const still = { leadMin: 0, levels, tiles: surveyTiles(levels, MODEL_TILE) };
     const step = strideFor(kmPerCellOf(geometry) / 2, kmPerCellOf(radarGeometry));
-    return warp(mesh, { from: still, to: still, share: 0 }, Math.min(step, tileStride));
+    return warp(mesh, { from: still, to: still, share: 0 }, Math.min(step, tileStride), canvas);
   };
 }

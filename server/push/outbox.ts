@@ -3,7 +3,7 @@ import { SEVERITIES, severityRank } from '@/core/alerts/severity';
 import type { PushMessage } from '@/core/push/message';
 import type { PushPlatform } from '@/core/push/registration';
 import { SECOND_MS, toIso } from '@/core/time';
-import type { Database, Transaction } from '@/server/db/connection';
+import { UNFLUSHED_CONDITION, type Database, type Transaction } from '@/server/db/connection';
 import { scheduleReviews } from './reviews';
 import { pushOutbox } from './tables';
 
@@ -69,6 +69,7 @@ export async function claim(db: Database, nowMs: number, most: number): Promise<
        update push_outbox set due_at = $2, attempts = attempts + 1
        where ctid = any(array(
          select ctid from push_outbox where due_at <= $1 order by precedence, id limit $3 for update skip locked))
+         and ${UNFLUSHED_CONDITION}
        returning *)
      select precedence, leased.id, device_id as "deviceId", message, attempts,
        md5(concat_ws(' ', key, rank, place_ids)) as "collapseId",
@@ -87,8 +88,10 @@ const isAmong = (rows: Claimed[]) => sql`
   precedence = any(${array([...new Set(rows.map((row) => row.precedence))])}::smallint[])
   and id = any(${array(rows.map((row) => row.id))}::bigint[])`;
 
+/** A crash may undo the last removals and leases. Each resend then replaces its twin on the phone. */
 export async function remove(db: Database, rows: Claimed[]): Promise<void> {
-  if (rows.length > 0) await db.execute(sql`delete from push_outbox where ${isAmong(rows)}`);
+  if (rows.length === 0) return;
+  await db.execute(sql`delete from push_outbox where ${isAmong(rows)} and ${sql.raw(UNFLUSHED_CONDITION)}`);
 }
 
 export async function postpone(db: Database, rows: Claimed[], dueAt: number): Promise<void> {

@@ -1,5 +1,5 @@
-import { and, between, desc, eq, getTableColumns, like, sql } from 'drizzle-orm';
-import { KM_PER_DEGREE, kmBetween, type Coordinates } from '@/core/geo';
+import { and, between, desc, eq, getTableColumns, gte, like, sql } from 'drizzle-orm';
+import { KM_PER_DEGREE, kmBetween, toRadians, type Coordinates } from '@/core/geo';
 import { roundTo } from '@/core/numbers';
 import { STATION_REACH_KM, type FoundStation, type TideStation } from '@/core/tides/station';
 import type { Database } from '@/server/db/connection';
@@ -13,7 +13,7 @@ const SAME_GAUGE_KM = 1;
 const { harmonics: _harmonics, words, provider: _provider, ...listedColumns } = getTableColumns(tideStations);
 
 /** The cosine of the angle to a point: greater is nearer, on either side of the date line. */
-const nearness = ({ lat, lon }: Coordinates) =>
+const nearness = ({ lat, lon }: Record<keyof Coordinates, unknown>) =>
   sql`sind(lat) * sind(${lat}) + cosd(lat) * cosd(${lat}) * cosd(lon - ${lon})`;
 
 const toFound = (rows: (TideStation & { noaa: string | null })[], from: Coordinates | null): FoundStation[] =>
@@ -24,16 +24,20 @@ const toFound = (rows: (TideStation & { noaa: string | null })[], from: Coordina
       distanceKm: from && roundTo(kmBetween(from, station), 2),
     }));
 
-/** Those within reach of a point, nearest first. */
-export async function reachableStations(db: Database, point: Coordinates): Promise<FoundStation[]> {
+/** Finds those within reach of a point, nearest first. */
+export function prepareReachableStations(db: Database): (point: Coordinates) => Promise<FoundStation[]> {
   const reachDeg = STATION_REACH_KM / KM_PER_DEGREE;
-  const rows = await db
+  const toPoint = nearness({ lat: sql.placeholder('lat'), lon: sql.placeholder('lon') });
+  const inBand = between(tideStations.lat, sql.placeholder('south'), sql.placeholder('north'));
+  const nearest = db
     .select(listedColumns)
     .from(tideStations)
-    .where(between(tideStations.lat, point.lat - reachDeg, point.lat + reachDeg))
-    .orderBy(desc(nearness(point)))
-    .limit(MOST_LISTED);
-  return toFound(rows, point).filter((station) => kmBetween(point, station) <= STATION_REACH_KM);
+    .where(and(inBand, gte(toPoint, Math.cos(toRadians(reachDeg)))))
+    .orderBy(desc(toPoint))
+    .limit(MOST_LISTED)
+    .prepare('reachable_tide_stations');
+  return async ({ lat, lon }) =>
+    toFound(await nearest.execute({ lat, lon, south: lat - reachDeg, north: lat + reachDeg }), { lat, lon });
 }
 
 /** By the starts of words. Names that begin with the text come first, and then the nearest. */

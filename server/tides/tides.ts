@@ -12,7 +12,7 @@ import { daysAt } from './days';
 import { createPredictor, pointsWithin } from './predict';
 import type { Span, TideSource } from './source';
 import { keepStationLists } from './station-lists';
-import { searchStations, stationById, reachableStations } from './stations';
+import { prepareReachableStations, searchStations, stationById } from './stations';
 
 export interface Tides {
   /** Null when none is within 100 km. */
@@ -47,13 +47,14 @@ export async function createTides(platform: Platform, { source }: { source: Tide
   const { api, clock, db } = platform;
   await platform.migrate('tides');
   const stationsReady = keepStationLists(platform, source);
+  const reachableFrom = prepareReachableStations(db);
   const predict = createPredictor(platform.feedHealth, source);
 
   api.get('/v1/tides/stations', { schema: stationsRoute }, async ({ query: { lat, lon, q } }) => {
     const point = lat === undefined || lon === undefined ? null : { lat, lon };
     await stationsReady();
     if (q) return { stations: await searchStations(db, q, point) };
-    if (point) return { stations: await reachableStations(db, point) };
+    if (point) return { stations: await reachableFrom(point) };
     throw new Problem(400, 'Give lat and lon, or q.');
   });
 
@@ -76,7 +77,7 @@ export async function createTides(platform: Platform, { source }: { source: Tide
   return {
     async nearestStation(point) {
       await stationsReady();
-      return (await reachableStations(db, point))[0] ?? null;
+      return (await reachableFrom(point))[0] ?? null;
     },
     async heights(stationId, span) {
       await stationsReady();

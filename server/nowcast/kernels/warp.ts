@@ -11,7 +11,7 @@ import { TUNING } from './tuning';
 const SAMPLE_SPACING = 0.75;
 
 /** The forecast on the radar's own grid at each lead time, which must rise. */
-export function* futureFrames(field: RainField, leadsMin: number[]) {
+export function* futureFrames(field: RainField, leadsMin: number[], canvas?: Uint8Array) {
   const { levels, tiles } = field.stages[0]!;
   const upstream = (from: Mesh, minutes: number) =>
     moveMesh(from, (x, y) => new Trail(field.motion, x, y).followTo(minutes));
@@ -26,7 +26,7 @@ export function* futureFrames(field: RainField, leadsMin: number[]) {
       strideFor(TUNING.blurKmPerMin * leadMin * SAMPLE_SPACING, field.kmPerCell),
       tiles.stride,
     );
-    yield { leadMin, levels: warp(mesh, momentAt(field, leadMin), step) };
+    yield { leadMin, levels: warp(mesh, momentAt(field, leadMin), step, canvas) };
   }
 }
 
@@ -34,10 +34,10 @@ export function* futureFrames(field: RainField, leadsMin: number[]) {
  * Draws a frame by sampling the source every `step` cells, a power of two, and interpolating between.
  * Tiles that are all dry or all unknown are not sampled.
  */
-export function warp(mesh: Mesh, source: Moment, step: number): Uint8Array {
+export function warp(mesh: Mesh, source: Moment, step: number, canvas?: Uint8Array): Uint8Array {
   const { tileStride, cornersAcross } = mesh;
   const { columns, rows } = mesh.frame;
-  const frame = new Uint8Array(columns * rows);
+  const frame = canvas ?? new Uint8Array(columns * rows);
   const band = new Band(cornersAcross - 1, tileStride, step);
   for (let top = 0, firstTile = 0; top < rows; top += tileStride, firstTile += cornersAcross) {
     band.draw(source, mesh, firstTile);

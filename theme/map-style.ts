@@ -38,8 +38,7 @@ const line = (color: string, width: ExpressionSpecification) =>
 const lettering = (colors: MapColors, color: string | ExpressionSpecification) => ({
   'text-color': color,
   'text-halo-color': colors.halo,
-  'text-halo-width': 1.2,
-  'text-halo-blur': 0.4,
+  'text-halo-width': 1.5,
 });
 
 const roads = (kind: string, minzoom: number) => ({

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@/core/time';
 import { expect, test } from './fixtures';
-import { SMALL_AND_STILL, tapBesidePlace } from './map-steps';
+import { skipPainting, SMALL_AND_STILL, tapBesidePlace } from './map-steps';
 import { offerFrames } from './map-trials';
 import {
   DENVER,
@@ -42,6 +42,7 @@ const titlesSent = async (control) =>
     .map(({ title }) => title);
 
 test.use(SMALL_AND_STILL);
+test.beforeEach(({ page }) => skipPainting(page));
 
 test('acceptance 7: a severe alert notifies once, and its notification opens it', async ({
   page,

@@ -2,9 +2,20 @@ import { positionAt, wholeTrack } from '@/core/storms/track';
 import { HOUR_MS } from '@/core/time';
 import { METRIC_UNITS } from '@/core/units/units';
 import { expect, test } from './fixtures';
-import { mapIsDrawn, scrubTo, SMALL_AND_STILL, tapBesidePlace, timelineOf } from './map-steps';
+import { mapIsDrawn, scrubTo, skipPainting, SMALL_AND_STILL, tapBesidePlace, timelineOf } from './map-steps';
 import { offerFrames } from './map-trials';
-import { DENVER, expectAccessible, MIAMI, NEW_YORK, openApp, openTab, returnToApp } from './steps';
+import {
+  back,
+  card,
+  DENVER,
+  expectAccessible,
+  MIAMI,
+  NEW_YORK,
+  openApp,
+  openTab,
+  returnToApp,
+  search,
+} from './steps';
 
 const GUAM = { name: 'Hagatna', lat: 13.47, lon: 144.75, timeZone: 'Pacific/Guam' };
 
@@ -16,8 +27,7 @@ const withCards = (...types) => ({
   },
 });
 const withOverlay = (id) => ({ map: { field: 'precipitation', overlays: [id], speed: 1 } });
-const button = (page, name) => page.getByRole('button', { name });
-const search = (page, text) => page.getByRole('textbox').fill(text);
+const buttonWith = (page, name) => page.getByRole('button', { name });
 
 async function track(page) {
   const registered = page.waitForResponse((reply) => /"thresholdKm"/.test(reply.request().postData() ?? ''));
@@ -26,13 +36,14 @@ async function track(page) {
 }
 
 test.use(SMALL_AND_STILL);
+test.beforeEach(({ page }) => skipPainting(page));
 
 test('acceptance 10: the nearest station shows alternating tides today, and the week is locked', async ({
   page,
 }) => {
   await openApp(page, { places: [NEW_YORK], stored: withCards('tides') });
-  await button(page, 'Tides details').click();
-  await button(page, 'Change station').click();
+  await buttonWith(page, 'Tides details').click();
+  await buttonWith(page, 'Change station').click();
   const nearest = page.getByRole('radio', { name: /km/ }).first();
   await expect(nearest).toBeChecked();
   await expectAccessible(page);
@@ -46,7 +57,7 @@ test('acceptance 10: the nearest station shows alternating tides today, and the 
   await expectAccessible(page);
 
   await page.getByRole('radio', { name: '7 days, Premium' }).click();
-  await expect(button(page, 'Unlock with Premium')).toBeVisible();
+  await expect(buttonWith(page, 'Unlock with Premium')).toBeVisible();
   await expect(page.getByTestId('tide-day')).toHaveCount(0);
 });
 
@@ -54,8 +65,8 @@ test('an inland place has no station until one is chosen, whose week is then rea
   page,
 }) => {
   await openApp(page, { premium: true, stored: withCards('tides') });
-  await page.getByTestId('card-tides').getByText('No station nearby within 100 km').click();
-  await button(page, 'Find a station').click();
+  await card(page, 'tides').getByText('No station nearby within 100 km').click();
+  await buttonWith(page, 'Find a station').click();
   await search(page, 'newlyn');
   await page.getByRole('radio', { name: 'Newlyn' }).click();
   await expect(page.getByText('above lowest astronomical tide')).toBeVisible();
@@ -63,7 +74,7 @@ test('an inland place has no station until one is chosen, whose week is then rea
   await page.route('**/v1/**', (route) => route.abort());
   await page.reload();
   await page.getByRole('radio', { name: '7 days' }).click();
-  await expect(button(page, 'Change station: Newlyn')).toBeVisible();
+  await expect(buttonWith(page, 'Change station: Newlyn')).toBeVisible();
   await expect(page.getByTestId('tide-day')).toHaveCount(7);
   await expectAccessible(page);
 });
@@ -96,7 +107,7 @@ test('a storm moves along its track with the timeline, and the timeline keeps it
     stored: withOverlay('storms'),
   });
   await mapIsDrawn(page);
-  const storm = button(page, 'Hurricane Marlowe');
+  const storm = buttonWith(page, 'Hurricane Marlowe');
   const before = await storm.boundingBox();
   await scrubTo(page, 4 * HOUR_MS);
   await expect
@@ -105,7 +116,7 @@ test('a storm moves along its track with the timeline, and the timeline keeps it
   await mapIsDrawn(page);
   await storm.click();
   await expect(page.getByText('not the storm’s size')).toBeVisible();
-  await button(page, 'Back').click();
+  await back(page);
   expect(Number(await timelineOf(page).getAttribute('aria-valuenow'))).toBeGreaterThan(180);
 });
 
@@ -116,7 +127,7 @@ test('acceptance 9: a tracked fire notifies when its perimeter moves to 20 km of
   await openApp(page, { path: '/search', premium: true, stored: withCards() });
   await search(page, 'elk hollow fire');
   await expect(page.getByRole('heading', { name: 'Active fires', exact: true })).toBeVisible();
-  await button(page, 'Elk Hollow Fire').click();
+  await buttonWith(page, 'Elk Hollow Fire').click();
   await track(page);
   await expect(page.getByRole('radio', { name: '25 km' })).toBeChecked();
   await expectAccessible(page);
@@ -137,12 +148,12 @@ test('a tracked storm notifies of a new category, and stays in the list once it 
   control,
 }) => {
   await openApp(page, { places: [MIAMI], premium: true, stored: withCards('tropical') });
-  await button(page, 'Hurricane Marlowe').click();
+  await buttonWith(page, 'Hurricane Marlowe').click();
   await expect(page.getByRole('img', { name: /^Miami, [\d,]+ kilometers/ })).toBeVisible();
   await track(page);
   await expect(page.getByRole('radio', { name: '200 km' })).toBeChecked();
   await expectAccessible(page);
-  await button(page, 'Back').click();
+  await back(page);
 
   await control('storms/set-category', { category: 5 });
   await expect(
@@ -151,13 +162,13 @@ test('a tracked storm notifies of a new category, and stays in the list once it 
 
   await control('storms/quiet-season');
   await returnToApp(page);
-  await expect(page.getByTestId('card-tropical')).toContainText('No active storms');
+  await expect(card(page, 'tropical')).toContainText('No active storms');
   await openTab(page, 'Search');
-  await expect(button(page, 'Hurricane Marlowe')).toContainText(/Category 5.*No longer listed/s);
+  await expect(buttonWith(page, 'Hurricane Marlowe')).toContainText(/Category 5.*No longer listed/s);
 });
 
 test('neither an outage nor a gap in coverage looks calm', async ({ page }) => {
-  const [tropical, fire] = ['tropical', 'fire'].map((type) => page.getByTestId(`card-${type}`));
+  const [tropical, fire] = ['tropical', 'fire'].map((type) => card(page, type));
   await page.route(/\/v1\/(storms|fires)/, (route) => route.fulfill({ status: 503 }));
   await openApp(page, { places: [GUAM], stored: withCards('tropical', 'fire') });
   await expect(tropical).toContainText('Storm reports are unavailable');

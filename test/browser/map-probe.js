@@ -1,8 +1,7 @@
-// Runs in the page before the app. It watches the map's WebGL from outside: what each picture holds, and
-// how many textures are alive.
+// Runs in the page before the app, and notes what each picture that the map draws holds.
 (() => {
   const SIDE = 24;
-  const probe = (window.mapProbe = { pictures: [], textures: 0 });
+  const probe = (window.mapProbe = { pictures: [] });
   const gl = WebGL2RenderingContext.prototype;
   const thumbnail = new OffscreenCanvas(SIDE, SIDE).getContext('2d', { willReadFrequently: true });
   let isDrawing = false;
@@ -32,17 +31,10 @@
     });
   }
 
-  function watch(method, react) {
-    const original = gl[method];
-    gl[method] = function (...args) {
-      react(this);
-      return original.apply(this, args);
-    };
-  }
-  watch('createTexture', () => probe.textures++);
-  watch('deleteTexture', () => probe.textures--);
-  watch('clear', ({ canvas }) => {
-    if (!isDrawing) queueMicrotask(() => look(canvas));
+  const { clear } = gl;
+  gl.clear = function (buffers) {
+    if (!isDrawing) queueMicrotask(() => look(this.canvas));
     isDrawing = true;
-  });
+    return clear.call(this, buffers);
+  };
 })();

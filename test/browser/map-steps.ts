@@ -7,6 +7,10 @@ export const SMALL_AND_STILL = {
   contextOptions: { reducedMotion: 'reduce' },
 } as const;
 
+/** For a trial that looks at no pixel: maps load, lay out and take taps as usual, but are never painted. */
+export const skipPainting = (page: Page) =>
+  page.addInitScript('WebGL2RenderingContext.prototype.drawElements = () => {}');
+
 /** Waits until the frame under the playhead is on the map. */
 export const mapIsDrawn = (page: Page) =>
   page.locator('[data-testid=map-timeline][aria-busy=false]').waitFor();

@@ -13,7 +13,7 @@ interface Picture {
   weather: number;
 }
 
-declare const mapProbe: { pictures: Picture[]; textures: number; latest?: unknown; bare?: unknown };
+declare const mapProbe: { pictures: Picture[]; latest?: unknown; bare?: unknown };
 
 export const WEATHER_TILES = /\/v1\/map\/tiles\//;
 const STILL_FRAMES = 30;
@@ -25,7 +25,6 @@ export const installProbe = (page: Page) =>
 /** What the map has drawn since this was last asked. */
 export const takePictures = (page: Page) => page.evaluate(() => mapProbe.pictures.splice(0));
 export const latestPicture = (page: Page) => page.evaluate(() => mapProbe.pictures.at(-1));
-export const liveTextures = (page: Page) => page.evaluate(() => mapProbe.textures);
 
 /** Waits until the browser has painted many times over without the map drawing. */
 export const mapRests = (page: Page) =>

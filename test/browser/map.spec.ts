@@ -2,7 +2,15 @@ import { kmBetween } from '@/core/geo';
 import { shifted } from '@/core/basemap/view';
 import { HOUR_MS, MINUTE_MS } from '@/core/time';
 import { expect, test } from './fixtures';
-import { chooseLayer, mapIsDrawn, scrubTo, SMALL_AND_STILL, tapBesidePlace, timelineOf } from './map-steps';
+import {
+  chooseLayer,
+  mapIsDrawn,
+  scrubTo,
+  skipPainting,
+  SMALL_AND_STILL,
+  tapBesidePlace,
+  timelineOf,
+} from './map-steps';
 import {
   installProbe,
   latestPicture,
@@ -12,12 +20,12 @@ import {
   WEATHER_TILES,
   workWhileHidden,
 } from './map-trials';
-import { DENVER, expectAccessible, openApp, openTab, returnToApp, storageKey } from './steps';
+import { button, card, DENVER, expectAccessible, openApp, openTab, returnToApp, storageKey } from './steps';
 
 const FIELD_ONLY = { map: { field: 'precipitation', overlays: [], speed: 2 } };
-const openMap = (page, install = {}) =>
+const openPaintedMap = (page, install = {}) =>
   openApp(page, { path: '/map', premium: true, stored: FIELD_ONLY, ...install });
-const button = (page, name) => page.getByRole('button', { name, exact: true });
+const openMap = (page, install) => skipPainting(page).then(() => openPaintedMap(page, install));
 const minutesAhead = async (page) => Number(await timelineOf(page).getAttribute('aria-valuenow'));
 
 const setVisibility = (page, value) =>
@@ -60,7 +68,7 @@ test('acceptance 6: the wind layer at +6 h loads that hour’s tiles and changes
 test('a late frame never blanks the loop, a second loop asks for nothing, and a hidden map rests', async ({
   page,
 }) => {
-  const loops = await playTwoLoops(page, () => openMap(page));
+  const loops = await playTwoLoops(page, () => openPaintedMap(page));
   expect(loops).toMatchObject({
     firstFrameAsked: 0,
     framesAsked: 12,
@@ -79,7 +87,7 @@ test('broken tiles turn grey with one toast, and mend by themselves', async ({ p
     const row = Number(/(\d+)\.png$/.exec(route.request().url())[1]);
     return row % 2 === 0 ? route.fulfill({ status: 404 }) : route.continue();
   });
-  await openMap(page);
+  await openPaintedMap(page);
   await expect(page.getByText('Part of this layer didn’t load')).toHaveCount(1);
   await expect.poll(greyShare).toBeGreaterThan(0.6);
   expect(await greyShare()).toBeLessThan(0.9);
@@ -189,7 +197,7 @@ test('offline, even a first opening shows the outline, and the weather returns w
 }) => {
   await installProbe(page);
   const screenCode = page.waitForResponse(/MapScreen/);
-  await openMap(page, { path: '/settings' });
+  await openPaintedMap(page, { path: '/settings' });
   await (await screenCode).finished();
   await context.setOffline(true);
   await openTab(page, 'Map');
@@ -212,11 +220,11 @@ test('the Radar card loops without MapLibre, and opens the Map on precipitation'
   const asked = [];
   page.on('request', (request) => asked.push(request.url()));
   await openApp(page, { premium: true, stored: { map: { ...FIELD_ONLY.map, field: 'wind' } } });
-  const card = page.getByTestId('card-radar');
-  await card.scrollIntoViewIfNeeded();
-  const caption = card.getByText(/\d:\d\d [AP]M/);
+  const radar = card(page, 'radar');
+  await radar.scrollIntoViewIfNeeded();
+  const caption = radar.getByText(/\d:\d\d [AP]M/);
   await expect(caption).not.toHaveText(await caption.innerText());
-  await expect(card.getByText('Denver')).toBeVisible();
+  await expect(radar.getByText('Denver')).toBeVisible();
   expect(asked.filter((url) => /maplibre|Engine/.test(url))).toEqual([]);
 
   await button(page, 'Radar details').click();

@@ -50,8 +50,8 @@ export function AlertZonesOverlay({ timeMs, showCallout, setNotice }: OverlayPro
 
   const agenciesDown = joinWithAnd(data?.unavailable ?? []);
   useEffect(() => {
-    if (isError) setNotice('Alert zones are unavailable');
-    else if (agenciesDown) setNotice(`Alerts from ${agenciesDown} are unavailable`);
+    if (isError) setNotice('Alert zones are unavailable.');
+    else if (agenciesDown) setNotice(`Alerts from ${agenciesDown} are unavailable.`);
     return () => setNotice(null);
   }, [isError, agenciesDown, setNotice]);
 

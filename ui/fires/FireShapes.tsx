@@ -20,14 +20,18 @@ const ifWild = (wild: string, prescribed: string): ExpressionSpecification => [
 ];
 const FIRE_COLOR = ifWild(fireColors.wild, fireColors.prescribed);
 
+const edge = (id: string, color: string | ExpressionSpecification, width: number): MapLayer => ({
+  id,
+  type: 'line',
+  layout: { 'line-join': 'round' },
+  paint: { 'line-color': color, 'line-width': width },
+});
+
 const PERIMETER_LAYERS: MapLayer[] = [
   { id: 'fire-areas', type: 'fill', paint: { 'fill-color': FIRE_COLOR, 'fill-opacity': 0.3 } },
-  {
-    id: 'fire-edges',
-    type: 'line',
-    layout: { 'line-join': 'round' },
-    paint: { 'line-color': FIRE_COLOR, 'line-width': 1.75 },
-  },
+  // Dense smoke is nearly the fire's own colour.
+  edge('fire-edge-halos', fireColors.ink, 3.75),
+  edge('fire-edges', FIRE_COLOR, 2),
 ];
 
 /** A wildfire is a dot and a prescribed burn a ring. Close in, the perimeter shows the size and the dot the origin. */

@@ -25,7 +25,7 @@ import { MapNotice } from './chrome/MapNotice';
 import { ScaleBar } from './chrome/ScaleBar';
 import { MountedFrames } from './field/MountedFrames';
 import { useMapLink } from './links';
-import { Overlays } from './Overlays';
+import { Overlays, useOverlayNotice } from './Overlays';
 import { PlaceMarkers } from './places/PlaceMarkers';
 import { SpotCard, SpotMarker, type Spot } from './places/SpotCard';
 import { usePlayback } from './timeline/playback';
@@ -83,12 +83,7 @@ export function MapScreen() {
     else camera.recentre();
   });
 
-  const [notices, setNotices] = useState<Record<string, string | null>>({});
-  const setNotice = useCallback(
-    (overlay: string, notice: string | null) => setNotices((all) => ({ ...all, [overlay]: notice })),
-    [],
-  );
-  const overlayNotice = Object.values(notices).filter(Boolean).join(' ');
+  const [overlayNotice, setNotice] = useOverlayNotice();
 
   function panel() {
     if (!online)
@@ -150,7 +145,7 @@ export function MapScreen() {
           </View>
         </View>
         <View style={styles.panels}>
-          {overlayNotice !== '' && !spot && <MapNotice icon={WarningIcon} message={overlayNotice} />}
+          {overlayNotice !== null && !spot && <MapNotice icon={WarningIcon} message={overlayNotice} />}
           {spot && (
             <SpotCard
               key={`${spot.at.lat} ${spot.at.lon}`}

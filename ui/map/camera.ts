@@ -14,6 +14,7 @@ const WITHOUT_PLACE: Aim = { center: { lat: 38, lon: -96 }, zoom: 2.4 };
 const TIMELINE_HEIGHT = 150;
 /** How much of the clear space a linked area fills, so that the weather around it shows too. */
 const FITTED_SHARE = 0.6;
+const CLOSEST_FITTED_ZOOM = 8.4;
 /** On a shorter journey the current location's pin moves, and the map stays where the user put it. */
 const FOLLOW_FROM_KM = 25;
 
@@ -52,7 +53,7 @@ export function useCamera(map: RefObject<BaseMapHandle | null>, place: Place | n
     fit(bounds: Bounds) {
       const clearHeight = Math.max(height - top - bottom - TIMELINE_HEIGHT, TIMELINE_HEIGHT);
       const { center, zoom } = fitted(bounds, FITTED_SHARE * (width - left), FITTED_SHARE * clearHeight);
-      map.current?.moveTo(aimAt(center, zoom));
+      map.current?.moveTo(aimAt(center, Math.min(zoom, CLOSEST_FITTED_ZOOM)));
     },
     zoomBy(steps: number) {
       if (!viewport) return;

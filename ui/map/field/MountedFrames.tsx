@@ -22,7 +22,7 @@ export function MountedFrames({ playback, viewport }: { playback: Playback; view
   const hadGaps = useDelayed(hasGaps, hasGaps ? 0 : OUTAGE_OVER_MS);
   const isOutage = hasGaps || hadGaps;
   useEffect(() => {
-    if (isOutage) showToast('Part of this layer didn’t load. Grey areas will fill in when it does.');
+    if (isOutage) showToast('Part of this layer didn’t load. Gray areas will fill in when it does.');
   }, [isOutage]);
 
   return mounted.map((frame) => (

@@ -8,14 +8,13 @@ import { useApp } from '@/state/app';
 import { useUnits } from '@/state/layout';
 import { useReadings } from '@/state/map-data';
 import { selectPlace, useActivePlace, usePlaces } from '@/state/places';
-import { readableOn, mapColors } from '@/theme/map';
 import { radius, space } from '@/theme/metrics';
 import { MapMarker } from '@/ui/map/MapMarker';
 import { Text } from '@/ui/primitives/Text';
 import { useTheme } from '@/ui/primitives/theme';
 import { Dot, PulsingPin } from './PulsingPin';
 
-const BUBBLE_ROOM = { width: 76, height: 36 };
+const BUBBLE_ROOM = { width: 90, height: 36 };
 
 interface Moment {
   layer: LayerManifest | undefined;
@@ -24,17 +23,12 @@ interface Moment {
 
 function ValueBubble({ place, layer, timeMs }: Moment & { place: Place }) {
   const app = useApp();
-  const { palette, shadows, scheme } = useTheme();
+  const { palette, shadows } = useTheme();
   const units = useUnits();
   const readings = useReadings(layer, place);
   if (!layer || readings.length === 0) return null;
 
   const { figure, spoken, color } = describeReading(layer.id, readingAt(readings, timeMs), units);
-  const look = {
-    backgroundColor: color ?? palette.chrome,
-    borderColor: color ? mapColors[scheme].pinRing : palette.hairline,
-    boxShadow: shadows.card,
-  };
   return (
     <MapMarker
       at={place}
@@ -42,15 +36,14 @@ function ValueBubble({ place, layer, timeMs }: Moment & { place: Place }) {
       label={`${place.name}: ${spoken}`}
       onPress={() => selectPlace(app, place.id)}
     >
-      <View style={[styles.bubble, look]}>
-        <Text
-          variant="small"
-          weight="bold"
-          tabular
-          numberOfLines={1}
-          maxScale={1.3}
-          style={{ color: color ? readableOn(color) : palette.heading }}
-        >
+      <View
+        style={[
+          styles.bubble,
+          { backgroundColor: palette.chrome, borderColor: palette.hairline, boxShadow: shadows.card },
+        ]}
+      >
+        {color && <View style={[styles.swatch, { backgroundColor: color }]} />}
+        <Text variant="small" weight="bold" tone="heading" tabular numberOfLines={1} maxScale={1.3}>
           {figure}
         </Text>
       </View>
@@ -88,10 +81,14 @@ export function PlaceMarkers({ viewport, ...moment }: Moment & { viewport: MapVi
 
 const styles = StyleSheet.create({
   bubble: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 5,
     marginBottom: space.md,
     paddingHorizontal: 9,
     paddingVertical: 3,
     borderRadius: radius.pill,
-    borderWidth: 1.5,
+    borderWidth: 1,
   },
+  swatch: { width: 10, height: 10, borderRadius: radius.pill },
 });

@@ -1,6 +1,6 @@
 import { METRIC_UNITS } from '@/core/units/units';
 import { expect, test } from './fixtures';
-import { button, choose, conditions, expectAccessible, openApp, title } from './steps';
+import { button, choose, conditions, dragRow, expectAccessible, handleOf, openApp, title } from './steps';
 
 const shownCards = (within) =>
   within
@@ -10,20 +10,14 @@ const shownCards = (within) =>
 async function openEditor(page, install) {
   await openApp(page, install);
   await button(page, 'Edit').click();
-  await expect(page.getByRole('slider', { name: 'Reorder Hourly' })).toBeVisible();
+  await expect(handleOf(page, 'Hourly')).toBeVisible();
 }
 
 test('acceptance 3: hiding UV and dragging Wind to the top outlasts a relaunch', async ({ page }) => {
   await page.setViewportSize({ width: 390, height: 1100 });
   await openEditor(page);
-  const [top, wind] = ['Hourly', 'Wind'].map((name) => page.getByRole('slider', { name: `Reorder ${name}` }));
-  await wind.hover();
-  await page.mouse.down();
-  const { x, y } = await top.boundingBox();
-  await page.mouse.move(x + 20, y, { steps: 25 });
-  await expect.poll(async () => (await top.boundingBox()).y).toBeGreaterThan(y + 40);
-  await page.mouse.up();
-  await expect(wind).toHaveAttribute('aria-valuenow', '1');
+  await dragRow(page, 'Wind', 'Hourly');
+  await expect(handleOf(page, 'Wind')).toHaveAttribute('aria-valuenow', '1');
   await page.getByRole('switch', { name: 'Show UV' }).click();
   await button(page, 'Save').click();
   await expect(title(page, 'Denver')).toBeVisible();
@@ -68,7 +62,7 @@ test('a preset and Reset show in the preview and can be undone, and leaving asks
   const previewed = () => shownCards(page.getByTestId('preview'));
   await choose(page, 'Glance');
   await expect.poll(previewed).toEqual(['daily', 'precipitation', 'hourly']);
-  await page.getByRole('slider', { name: 'Reorder Precipitation' }).press('ArrowUp');
+  await handleOf(page, 'Precipitation').press('ArrowUp');
   await expectAccessible(page);
   await button(page, 'Reset to default').click();
   await expect(page.getByRole('radio', { name: 'Everyday' })).toBeChecked();

@@ -3,7 +3,9 @@ import {
   button,
   conditions,
   DENVER,
+  dragRow,
   expectAccessible,
+  handleOf,
   MIAMI,
   openApp,
   openTab,
@@ -115,19 +117,13 @@ test('a duplicate and a twenty-first place are refused, each with its reason', a
 test('places are reordered by drag or keyboard, and a deletion can be undone', async ({ page }) => {
   await openApp(page, { places: [DENVER, MIAMI, OSLO], path: '/search' });
   await button(page, 'Edit places').click();
-  const handle = (name) => page.getByRole('slider', { name: `Reorder ${name}` });
-  await expect(handle('Oslo')).toBeVisible();
+  await expect(handleOf(page, 'Oslo')).toBeVisible();
   await expectAccessible(page);
 
-  const last = await handle('Oslo').boundingBox();
-  await handle('Denver').hover();
-  await page.mouse.down();
-  await page.mouse.move(last.x + 20, last.y + 40, { steps: 20 });
-  await expect.poll(async () => (await handle('Oslo').boundingBox()).y).toBeLessThan(last.y - 40);
-  await page.mouse.up();
+  await dragRow(page, 'Denver', 'Oslo');
   await expect.poll(() => storedNames(page)).toEqual(['Miami', 'Oslo', 'Denver']);
 
-  await handle('Oslo').press('ArrowUp');
+  await handleOf(page, 'Oslo').press('ArrowUp');
   await expect.poll(() => storedNames(page)).toEqual(['Oslo', 'Miami', 'Denver']);
 
   await button(page, 'Delete Miami').click();

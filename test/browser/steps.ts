@@ -95,6 +95,23 @@ export const card = (page: Page, type: CardType) => page.getByTestId(`card-${typ
 
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true }).click();
 
+export const handleOf = (page: Page, name: string) => page.getByRole('slider', { name: `Reorder ${name}` });
+
+/** Drags a row to another's place. A list takes no drag until it has measured itself, so this may try again. */
+export async function dragRow(page: Page, name: string, ontoName: string) {
+  const target = handleOf(page, ontoName);
+  await expect(async () => {
+    await page.mouse.up();
+    await handleOf(page, name).hover();
+    const { x, y, width, height } = (await target.boundingBox())!;
+    await page.mouse.down();
+    await page.mouse.move(x + width / 2, y + height / 2, { steps: 12 });
+    const makesWay = async () => Math.abs((await target.boundingBox())!.y - y);
+    await expect.poll(makesWay, { timeout: 3000 }).toBeGreaterThan(height);
+  }).toPass();
+  await page.mouse.up();
+}
+
 /** The system's text size: 2 is 200%. */
 export const setTextScale = (page: Page, scale: number) =>
   page.addStyleTag({ content: `html { font-size: ${scale * 100}% }` });

@@ -4,13 +4,14 @@ import { timingSentence } from '@/core/precipitation/sentences';
 import type { PrecipitationTiming } from '@/core/precipitation/timing';
 import { placePath } from '@/core/links';
 import type { AlertMessage } from '@/core/push/message';
-import { hasPremium, namePlaces, type RegisteredPlace } from '@/core/push/registration';
+import { namePlaces, type RegisteredPlace } from '@/core/push/registration';
 import { floorTo, MINUTE_MS } from '@/core/time';
 import { NOWCAST_UPDATED, type Nowcast } from '@/server/nowcast/nowcast';
 import type { Platform } from '@/server/platform/platform';
 import type { Device } from '@/server/push/directory';
 import type { Notice } from '@/server/push/notice';
 import { minutesEastIn } from '@/server/push/phone-zone';
+import type { RegisteredPosition } from '@/server/push/positions';
 import { createPromptJob } from '@/server/push/prompt-job';
 import type { Push } from '@/server/push/push';
 
@@ -55,34 +56,37 @@ export function watchPrecipitation(platform: Platform, nowcast: Pick<Nowcast, 's
       rememberUntil: floorTo(now, RENEWAL_STEP_MS) + BETWEEN_SHOWERS_MS,
     };
 
-    for await (const devices of push.devicesWanting('precipitation', (positions) =>
-      positions.filter(isWetSoon),
-    )) {
-      if (stopping.aborted) return;
-      const starting: Notice[] = [];
-      const falling: Omit<Notice, 'compose'>[] = [];
-      for (const device of devices.filter((candidate) => hasPremium(candidate, now))) {
-        const wet = device.places.filter(isWetSoon).sort((a, b) => startAt(a) - startAt(b));
-        const due = wet.filter((place) => scan.timingAt(place).outlook === 'starts');
-        falling.push({
-          ...shower,
-          device,
-          places: wet.filter((place) => !due.includes(place)),
-          expiresAt: now,
-        });
-        if (due.length === 0) continue;
-        starting.push({
+    const isStarting = (point: Coordinates) => isWetSoon(point) && scan.timingAt(point).outlook === 'starts';
+
+    async function keepStarting(positions: RegisteredPosition[]) {
+      const wet = positions.filter(isWetSoon);
+      // A lull in rain that is already falling is not a new shower.
+      await push.markToldAt(
+        wet.filter((position) => !isStarting(position)),
+        shower,
+      );
+      return wet.filter(isStarting);
+    }
+
+    function noticesOf(device: Device): Notice[] {
+      const due = device.places.filter(isStarting).sort((a, b) => startAt(a) - startAt(b));
+      if (due.length === 0) return [];
+      return [
+        {
           ...shower,
           device,
           places: due,
           kind: 'precipitation',
-          expiresAt: Math.max(...due.map(startAt)) + MINUTE_MS,
+          premium: true,
+          expiresAt: startAt(due.at(-1)!) + MINUTE_MS,
           compose: (places) => messageOf(scan.timingAt(places[0]!), device, places, now),
-        });
-      }
-      await push.notify(starting);
-      // A lull in rain that is already falling is not a new shower.
-      await push.markTold(falling);
+        },
+      ];
+    }
+
+    for await (const devices of push.devicesWanting('precipitation', keepStarting)) {
+      if (stopping.aborted) return;
+      await push.notify(devices.flatMap(noticesOf));
     }
   }
 

@@ -4,7 +4,7 @@ import type { Registration } from '@/core/push/registration';
 import type { Database } from '@/server/db/connection';
 import type { Area } from '@/server/geometry/area';
 import { stripsOf } from '@/server/geometry/strips';
-import { FIRST_ID, positionsIn } from './positions';
+import { FIRST_ID, positionsIn, type RegisteredPosition } from './positions';
 
 export interface Device extends Omit<Registration, 'deviceToken'> {
   id: string;
@@ -29,7 +29,7 @@ export interface Directory {
 }
 
 /** Keeps the positions that matter. Neighbours come together. */
-type PlacesTest = <T extends Coordinates>(positions: T[]) => T[] | Promise<T[]>;
+type PlacesTest = (positions: RegisteredPosition[]) => RegisteredPosition[] | Promise<RegisteredPosition[]>;
 
 const BATCH = 500;
 const COORDINATE_SLACK = 1e-4;

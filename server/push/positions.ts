@@ -7,8 +7,12 @@ export const FIRST_ID = '00000000-0000-0000-0000-000000000000';
 const POSITIONS_A_PAGE = 5000;
 const LAYOUT = { lat: 0, lon: 8, deviceId: 16, size: 32 };
 
+export interface RegisteredPosition extends Coordinates {
+  readonly deviceId: string;
+}
+
 /** A registered place. Most are passed over, so its device's id is decoded only when asked for. */
-class Position implements Coordinates {
+class Position implements RegisteredPosition {
   readonly lat: number;
   readonly lon: number;
 

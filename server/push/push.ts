@@ -6,7 +6,8 @@ import { createDispatch } from './dispatch';
 import type { Notice } from './notice';
 import { queueNotices, recordsOf, type NotifyOutcome } from './notify';
 import { enqueue, expire, type Outgoing } from './outbox';
-import { writeRecords } from './records';
+import type { RegisteredPosition } from './positions';
+import { writeRecords, writeRecordsAt } from './records';
 import { forgetThePast } from './registry';
 import { createReviews, type Reviewer } from './reviews';
 import type { PushSenders } from './sender';
@@ -18,6 +19,8 @@ export interface Push extends Directory {
   notify(notices: Notice[]): Promise<NotifyOutcome[]>;
   /** Counts the notices as told without sending anything. */
   markTold(notices: Omit<Notice, 'compose'>[]): Promise<void>;
+  /** The same for the places at these positions, without reading their devices. */
+  markToldAt(positions: RegisteredPosition[], news: { key: string; rememberUntil: number }): Promise<void>;
   /** Straight into the outbox, with no gate or record: for silent updates of what the phone already shows. */
   send(outgoing: Outgoing[]): Promise<void>;
   /** Takes back what still waits under the keys. It counts as untold again, and its devices are reviewed. */
@@ -65,6 +68,7 @@ export async function createPush(platform: Platform, { senders }: { senders: Pus
       const records = notices.flatMap((notice) => recordsOf(notice, notice.places));
       if (records.length > 0) await writeRecords(db, records, clock.now());
     },
+    markToldAt: (positions, { key, rememberUntil }) => writeRecordsAt(db, positions, key, rememberUntil),
     withdraw: (keys) => expire(db, keys),
     onRegister: (listener) => void placesListeners.push(listener),
     onReview: (reviewer) => void reviewers.push(reviewer),

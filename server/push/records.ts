@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import { toIso } from '@/core/time';
 import type { Database, Transaction } from '@/server/db/connection';
+import type { RegisteredPosition } from './positions';
 
 export interface PushRecord {
   deviceId: string;
@@ -40,4 +41,23 @@ export async function writeRecords(
       returning device_id, key, place_id, told_in)
     select device_id || place_id || ' ' || key as name from written where told_in = ${call}`);
   return new Set(rows.map(({ name }) => name));
+}
+
+/** Writes or prolongs a record of the lowest rank for the place at each position. */
+export async function writeRecordsAt(
+  db: Database,
+  positions: RegisteredPosition[],
+  key: string,
+  forgetAt: number,
+): Promise<void> {
+  if (positions.length === 0) return;
+  const given = positions.map(({ deviceId, lat, lon }) => ({ id: deviceId, lat, lon }));
+  await db.execute(sql`
+    insert into push_records as known (device_id, key, place_id, rank, forget_at, told_in)
+    select distinct id, ${key}::text, place_id, 0, ${toIso(forgetAt)}::timestamptz, ${randomUUID()}::uuid
+    from json_to_recordset(${JSON.stringify(given)}) as given(id uuid, lat float8, lon float8)
+    join device_places place on (place.device_id, place.lat, place.lon) = (id, given.lat, given.lon)
+    order by 1, 2, 3
+    on conflict (device_id, key, place_id) do update set forget_at = excluded.forget_at
+    where excluded.forget_at > known.forget_at`);
 }

@@ -10,7 +10,7 @@ import { TUNING } from './tuning';
 /** As a share of the blur. */
 const SAMPLE_SPACING = 0.75;
 
-/** The forecast on the radar's own grid at each lead time, which must rise. */
+/** The forecast on the radar's own grid at each lead time, which must rise. All are drawn on `canvas` if given. */
 export function* futureFrames(field: RainField, leadsMin: number[], canvas?: Uint8Array) {
   const { levels, tiles } = field.stages[0]!;
   const upstream = (from: Mesh, minutes: number) =>

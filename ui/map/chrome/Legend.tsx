@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { capitalize } from '@/core/format/words';
 import { MAP_FIELDS } from '@/core/map/layers';
@@ -20,7 +20,9 @@ import { useTheme } from '@/ui/primitives/theme';
 
 const STRIP = { width: 10, height: 116, shortHeight: 58 };
 /** With less height above the panels, the legend shortens and then gives way. */
-const ROOM_FOR = { whole: 340, keysBelow: 270, short: 180 };
+const ROOM_FOR = { whole: 340, short: 180, eachKey: 22 };
+/** On a narrower screen, keys beside the strip would cover the place. */
+const KEYS_BESIDE_FROM = 480;
 const MOST_TEXT_SCALE = 1.2;
 
 /** From the top of the strip down. */
@@ -54,6 +56,7 @@ export const Legend = memo(function Legend({
   const { scheme, palette, textScale } = useTheme();
   const units = useUnits();
   const { showsPlumes } = useMapLayers();
+  const { width } = useWindowDimensions();
   const [main, ...others] = legend.ramps;
   if (!main || room < ROOM_FOR.short) return null;
 
@@ -62,13 +65,15 @@ export const Legend = memo(function Legend({
   const ticks = legendTicks(main, units).filter((_, index) => !isShort || index % 2 === 0);
   const unit = main.scale === 'aqi' ? 'AQI' : unitLabel(SCALES[main.scale].quantity, units);
   const opacity = FIELD_OPACITY[id];
+  const keyCount = others.length + Number(showsPlumes) + 1;
+  const keysFitBelow = room >= ROOM_FOR.short + keyCount * ROOM_FOR.eachKey;
   const halfLine = 8.5 * Math.min(textScale, MOST_TEXT_SCALE);
   return (
     <Glass
       accessible
       role="img"
       aria-label={`Legend: ${MAP_FIELDS[id].title}, from ${ticks[0]?.value} to ${ticks[ticks.length - 1]?.value} ${unit}`}
-      style={[styles.legend, room < ROOM_FOR.keysBelow && styles.sideBySide]}
+      style={[styles.legend, !keysFitBelow && styles.sideBySide]}
     >
       <View>
         <Text variant="caption" weight="bold" tone="heading" maxScale={MOST_TEXT_SCALE}>
@@ -91,7 +96,7 @@ export const Legend = memo(function Legend({
           ))}
         </View>
       </View>
-      <View>
+      <View style={!keysFitBelow && width < KEYS_BESIDE_FROM && styles.absent}>
         {others.map((ramp) => (
           <Key key={ramp.scale} label={capitalize(ramp.scale)}>
             <Ramp ramp={ramp} opacity={opacity} />
@@ -115,6 +120,7 @@ export const Legend = memo(function Legend({
 const styles = StyleSheet.create({
   legend: { paddingHorizontal: 9, paddingVertical: 7, borderRadius: radius.field, pointerEvents: 'none' },
   sideBySide: { flexDirection: 'row', alignItems: 'flex-end' },
+  absent: { display: 'none' },
   scale: { minWidth: 52, marginTop: space.sm, marginBottom: 10 },
   strip: { width: STRIP.width, borderRadius: STRIP.width / 2, overflow: 'hidden' },
   tick: { position: 'absolute', left: STRIP.width + 6 },

@@ -30,22 +30,23 @@ class Position implements RegisteredPosition {
 }
 
 /**
- * The places in a strip, or in the whole world, that have all the `kinds` bits. A page comes as one value,
+ * The places in a strip, or in the whole world, that have the `kind` bit if one is given. A page comes as one value,
  * since the driver's work on a row costs more than testing it. Pages follow by key: a cursor's snapshot
  * would keep the outbox's sent rows from being cleared.
  */
-export async function* positionsIn(pool: Pool, strip: Strip | null, kinds = 0): AsyncGenerator<Position[]> {
+export async function* positionsIn(pool: Pool, strip: Strip | null, kind = 0): AsyncGenerator<Position[]> {
   const last = [strip?.band ?? 90, strip?.east ?? 180];
   let after = [strip?.band ?? -90, strip?.west ?? -180, FIRST_ID, -90];
   for (;;) {
+    // The planner takes a test with `=` to match few rows, and would sort all that are left for each page.
     const { rows } = await pool.query<{ page: Buffer | null }>(
       `select string_agg(float8send(lat) || float8send(lon) || uuid_send(device_id), ''
                          order by band, lon, device_id, lat) as page
        from (select band, lon, device_id, lat from device_places
-             where (band, lon, device_id, lat) > ($1, $2, $3, $4) and kinds & $7 = $7
+             where (band, lon, device_id, lat) > ($1, $2, $3, $4) and ($7 = 0 or kinds & $7 <> 0)
                and ${strip ? 'band = $5 and lon >= $2' : 'band <= $5'} and lon <= $6
              order by band, lon, device_id, lat limit ${POSITIONS_A_PAGE}) places`,
-      [...after, ...last, kinds],
+      [...after, ...last, kind],
     );
     const page = rows[0]?.page;
     if (!page) return;

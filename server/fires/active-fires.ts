@@ -2,7 +2,7 @@ import { isLocated, NEARBY_FIRES_KM, type FireReach, type NearbyFire } from '@/c
 import { isLargeWildfire } from '@/core/fires/notable';
 import type { FireOutlines, FireOverlay } from '@/core/fires/overlay';
 import { reachOf } from '@/core/fires/reach';
-import { kmBetween, wrapLongitude, type Coordinates } from '@/core/geo';
+import { KM_PER_DEGREE, kmBetween, wrapLongitude, type Coordinates } from '@/core/geo';
 import { clamp, roundTo } from '@/core/numbers';
 import type { Bounds, Polygons } from '@/core/shapes';
 import { boundsOfPolygons } from '@/server/geometry/polygons';
@@ -37,11 +37,15 @@ export function prepareFire(record: FireRecord): ActiveFire | null {
   };
 }
 
-/** A cheap floor under the distance to a fire, which spares most places the walk round its perimeter. */
-export function kmToBox(place: Coordinates, [west, south, east, north]: Bounds): number {
-  const lon = west + wrapLongitude(place.lon - west);
-  return kmBetween(place, { lat: clamp(place.lat, south, north), lon: clamp(lon, west, east) });
+/** A cheap first test, which spares most places the walk round a fire's perimeter. */
+function isBoxWithin([west, south, east, north]: Bounds, km: number, place: Coordinates): boolean {
+  const lat = clamp(place.lat, south, north);
+  if (Math.abs(place.lat - lat) * KM_PER_DEGREE > km) return false;
+  return kmBetween(place, { lat, lon: clamp(west + wrapLongitude(place.lon - west), west, east) }) <= km;
 }
+
+export const isWithin = (fire: ActiveFire, km: number, place: Coordinates): boolean =>
+  isBoxWithin(fire.bounds, km, place) && fire.reachFrom(place).distanceKm <= km;
 
 export const overviewOf = (fires: ActiveFire[]): Omit<FireOverlay, 'checkedAt'> => ({
   fires: fires.map(({ incident: { id, name, kind, acres, lat, lon } }) => ({
@@ -68,7 +72,7 @@ export const perimetersWithin = (fires: ActiveFire[], [west, south, east, north]
  */
 export function firesNear(fires: ActiveFire[], place: Coordinates, alsoIds: string[]): NearbyFire[] {
   const measured = fires
-    .filter(({ id, bounds }) => alsoIds.includes(id) || kmToBox(place, bounds) <= NEARBY_FIRES_KM)
+    .filter(({ id, bounds }) => alsoIds.includes(id) || isBoxWithin(bounds, NEARBY_FIRES_KM, place))
     .map((fire) => ({ fire, reach: fire.reachFrom(place) }))
     .sort((a, b) => a.reach.distanceKm - b.reach.distanceKm);
   const near = measured.filter(({ reach }) => reach.distanceKm <= NEARBY_FIRES_KM);

@@ -4,7 +4,7 @@ import { formatQuantity } from '@/core/format/quantity';
 import { namePlaces, type RegisteredPlace } from '@/core/push/registration';
 import { describeReach } from '@/core/tracking/words';
 import type { Units } from '@/core/units/units';
-import { kmToBox, type ActiveFire } from '@/server/fires/active-fires';
+import { isWithin, type ActiveFire } from '@/server/fires/active-fires';
 import type { Hazard } from './hazard';
 
 function wordReach(fire: ActiveFire, place: RegisteredPlace | undefined, units: Units): string {
@@ -38,7 +38,7 @@ export function fireHazard(fire: ActiveFire): Hazard {
     id,
     kind: 'fire',
     kmFrom: (place) => fire.reachFrom(place).distanceKm,
-    isWithin: (km, place) => kmToBox(place, fire.bounds) <= km && fire.reachFrom(place).distanceKm <= km,
+    isWithin: (km, place) => isWithin(fire, km, place),
     wordCrossing: (places, { units }) => ({
       title: `${title} is near ${namePlaces(places)}`,
       body: wordNearness(fire, places, units),

@@ -3,7 +3,7 @@ import { fireTitle } from '@/core/fires/words';
 import { KM_PER_DEGREE, kmBetween, toRadians } from '@/core/geo';
 import { hasPremium, namePlaces } from '@/core/push/registration';
 import { DAY_MS } from '@/core/time';
-import type { ActiveFire } from '@/server/fires/active-fires';
+import { isWithin, type ActiveFire } from '@/server/fires/active-fires';
 import type { FireRecord } from '@/server/fires/tables';
 import type { Area } from '@/server/geometry/area';
 import type { Device } from '@/server/push/directory';
@@ -38,6 +38,7 @@ function firstIdOf(fire: ActiveFire, kept: FireRecord[]): string {
     ({ incident, firstSeenAt }) =>
       fire.firstSeenAt - firstSeenAt <= SAME_FIRE_WITHIN_MS &&
       isLocated(incident) &&
+      Math.abs(incident.lat - fire.incident.lat) * KM_PER_DEGREE <= SAME_NAME_KM &&
       kmBetween(incident, fire.incident) <=
         (incident.name === fire.incident.name ? SAME_NAME_KM : SAME_FIRE_KM),
   );
@@ -60,7 +61,7 @@ export function newFiresAmong(fires: ActiveFire[], kept: FireRecord[], nowMs: nu
       firstId: firstIdOf(fire, kept),
       expiresAt: beganMs(fire) + NEW_FOR_MS,
       boxes: [[west - lonMargin, south - latMargin, east + lonMargin, north + latMargin]],
-      contains: (place) => fire.reachFrom(place).distanceKm <= withinKm,
+      contains: (place) => isWithin(fire, withinKm, place),
     };
   });
 }

@@ -38,8 +38,16 @@ export async function createServer({
 async function start(platform: Platform, jobThread?: MetricSource): Promise<string> {
   const { HOST, PORT, ROLE, METRICS_PORT } = platform.settings;
   const explain = (setting: string, port: number) => (error: unknown) => {
-    if (errorCode(error) !== 'EADDRINUSE') throw error;
-    throw new StartupError(`Port ${port} is in use. Set ${setting} to a free one.`);
+    const code = errorCode(error);
+    if (code === 'EADDRINUSE')
+      throw new StartupError(`Port ${port} is in use. Set ${setting} to a free one.`);
+    if (code === 'EACCES')
+      throw new StartupError(`This user may not listen on port ${port}. Set ${setting} above 1023.`);
+    if (['EADDRNOTAVAIL', 'ENOTFOUND', 'EAI_AGAIN'].includes(code))
+      throw new StartupError(
+        `${HOST} is not an address of this machine. Set HOST to one that is, or to 0.0.0.0.`,
+      );
+    throw error;
   };
   if (METRICS_PORT)
     await serveMetrics(platform, METRICS_PORT, jobThread).catch(explain('METRICS_PORT', METRICS_PORT));

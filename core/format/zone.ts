@@ -25,11 +25,13 @@ function remember<T>(memory: Map<string, T>, key: string, make: () => T): T {
   return made;
 }
 
-/** Zones named since 2020, and an older one with the same clock. */
+/** Zones that some phones know only by an older name, or by another with the same clock. */
 const OLDER_NAMES: Record<string, string> = {
   'America/Ciudad_Juarez': 'America/Denver',
   'America/Coyhaique': 'America/Punta_Arenas',
   'America/Nuuk': 'America/Godthab',
+  'Asia/Kathmandu': 'Asia/Katmandu',
+  'Asia/Kolkata': 'Asia/Calcutta',
   'Europe/Kyiv': 'Europe/Kiev',
   'Pacific/Kanton': 'Pacific/Enderbury',
 };

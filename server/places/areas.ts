@@ -43,6 +43,13 @@ function areasCalled(words: string[]): string[] {
   return (exact.length > 0 ? exact : begun).map(({ area }) => area);
 }
 
+/** Most other regions are named after a town, which is then what is meant. */
+const COUNTRY_OR_STATE = /^(..|(US|CA|AU)\..*)$/;
+
+/** The countries and states with this whole name. */
+export const largeAreasCalled = (typed: string): string[] =>
+  areaKeys.filter(({ area, key }) => key === typed && COUNTRY_OR_STATE.test(area)).map(({ area }) => area);
+
 /** The regions (US.ME) and countries (FR) that words after a town's name may mean: one, or a region and its country. */
 export function areasMeantBy(words: string[]): string[] {
   const areas = areasCalled(words);

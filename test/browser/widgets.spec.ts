@@ -1,9 +1,8 @@
 import { METRIC_UNITS } from '@/core/units/units';
 import { expect, test } from './fixtures';
-import { DENVER, expectAccessible, openApp, OSLO } from './steps';
+import { back, DENVER, expectAccessible, openApp, OSLO } from './steps';
 
 const preview = (page, kind) => page.getByRole('img', { name: `${kind} widget:` });
-const back = (page) => page.getByRole('button', { name: 'Back' }).click();
 const openRow = (page, name) => page.getByRole('button', { name }).click();
 
 test('acceptance 4: every widget shows 20 °C as 68° once the unit is °F', async ({ page, control }) => {

@@ -17,6 +17,7 @@ describe('searching for a place', () => {
         'Denver',
         '  dENVER ',
         'denv',
+        'colorado',
         'Denver, CO',
         'denver colorado usa',
         'Denvr',
@@ -38,9 +39,10 @@ describe('searching for a place', () => {
     ['London, England', ['London', 'london uk', 'Лондон']],
     ['Paris, Texas', ['paris tx', 'Paris, Texas, United States']],
     ['Houston, Texas', ['Huston']],
-    ['Washington, District of Columbia', ['Washington DC', 'washington, d.c.']],
+    ['Washington, District of Columbia', ['Washington DC', 'washington, d.c.', 'DC', 'Washington']],
     ['Santa Fe, New Mexico', ['santa fe nm']],
-    ['Los Angeles, California', ['los ang', 'Los Angelos']],
+    ['Los Angeles, California', ['los ang', 'Los Angelos', 'L.A.', 'California']],
+    ['Tokyo, Tokyo', ['Japan']],
   ])('finds %s however it is typed', async (place, spellings) => {
     for (const spelling of spellings) expect.soft((await labels(spelling))[0], spelling).toBe(place);
   });

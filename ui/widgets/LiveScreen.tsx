@@ -15,6 +15,7 @@ import { useNow } from '@/state/now';
 import { useActivePlace } from '@/state/places';
 import { useCanUse } from '@/state/premium';
 import { useDataSetName } from '@/ui/chrome/DataSetBadge';
+import { ExampleShower } from '@/ui/nowcast/ExampleShower';
 import { Card } from '@/ui/primitives/Card';
 import { Lock } from '@/ui/primitives/Lock';
 import { Notice } from '@/ui/primitives/Notice';
@@ -82,6 +83,7 @@ export function LiveScreen() {
         </RowGroup>
       ) : (
         <Card>
+          <ExampleShower />
           <Lock feature="live-precipitation" />
         </Card>
       )}

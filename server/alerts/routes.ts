@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { alertDetailSchema, placeAlertsSchema, type AlertShapes } from '@/core/alerts/alert';
-import { prepareJson, sendPrepared, type PreparedJson } from '@/server/http/prepared-json';
+import { prepareLargeJson, sendPrepared, type PreparedJson } from '@/server/http/prepared-json';
 import { Problem } from '@/server/http/problem';
 import { pointQuery } from '@/server/http/query';
 import type { Platform } from '@/server/platform/platform';
@@ -58,7 +58,7 @@ export function serveAlerts(
     },
   );
 
-  let shapes: { situation: Situation; down: string; json: PreparedJson } | undefined;
+  let shapes: { situation: Situation; down: string; json: Promise<PreparedJson> } | undefined;
   api.get(
     '/v1/map/alerts',
     { compress: false, schema: { summary: 'The areas of all alerts in force, as GeoJSON' } },
@@ -73,9 +73,9 @@ export function serveAlerts(
           features: featuresOf(situation.pieces),
           unavailable,
         };
-        shapes = { situation, down: unavailable.join(), json: prepareJson(body) };
+        shapes = { situation, down: unavailable.join(), json: prepareLargeJson(body) };
       }
-      return sendPrepared(reply, shapes.json);
+      return sendPrepared(reply, await shapes.json);
     },
   );
 }

@@ -1,5 +1,5 @@
 import { expect, it, vi } from 'vitest';
-import { sliderSteps } from '@/ui/map/timeline/slider-steps';
+import { sliderSteps } from '@/ui/primitives/slider-steps';
 
 it('keeps a slider’s keys from scrolling the page, and leaves other keys to the browser', () => {
   const [stepBy, preventDefault] = [vi.fn(), vi.fn()];

@@ -3,12 +3,11 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clamp } from '@/core/numbers';
 import { useUnits } from '@/state/layout';
+import { sliderSteps } from '@/ui/primitives/slider-steps';
 import { CursorMark } from './CursorMark';
 import { pointsWithin, type LaidOutChart } from './geometry';
 import { readChart } from './reading';
 
-const STEPS: Record<string, number> = { increment: 1, decrement: -1, ArrowRight: 1, ArrowLeft: -1 };
-const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const DRAG_SLOP = 6;
 
 /** A press on the chart moves the cursor, and must not reach the card around it. */
@@ -53,12 +52,6 @@ export function Cursor({ chart, geometry, label }: LaidOutChart & { label: strin
   if (!stop) return null;
 
   const reading = readChart(chart, stop.timeMs, units);
-  function step(name: string) {
-    const by = STEPS[name];
-    if (by) setChosen(clamp(index + by, 0, stops.length - 1));
-    return Boolean(by);
-  }
-  const browserKeys = { onKeyDown: (event: KeyboardEvent) => step(event.key) && event.preventDefault() };
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
@@ -70,12 +63,10 @@ export function Cursor({ chart, geometry, label }: LaidOutChart & { label: strin
           aria-valuemax={stops.length - 1}
           aria-valuenow={index}
           aria-valuetext={reading.spoken}
-          accessibilityActions={ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName)}
           onPress={keepPress}
           onBlur={() => setChosen(null)}
           style={StyleSheet.absoluteFill}
-          {...browserKeys}
+          {...sliderSteps((steps) => setChosen(clamp(index + steps, 0, stops.length - 1)))}
         />
         {chosen !== null && <CursorMark x={stop.x} reading={reading} geometry={geometry} />}
       </View>

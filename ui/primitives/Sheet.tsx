@@ -1,12 +1,12 @@
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CARD_PADDING, space } from '@/theme/metrics';
 import { IconButton } from './Button';
 import { Card } from './Card';
 import { useIsWide } from './layout';
+import { ModalLayer } from './ModalLayer';
 import { Text } from './Text';
 import { useTheme } from './theme';
 
@@ -23,16 +23,7 @@ export function Sheet({ visible, title, onClose, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   const justifyContent = useIsWide() ? 'center' : 'flex-end';
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      animationType={useReducedMotion() ? 'none' : 'fade'}
-      aria-label={title}
-      visible={visible}
-      onRequestClose={onClose}
-    >
+    <ModalLayer visible={visible} label={title} onClose={onClose}>
       <View
         style={[StyleSheet.absoluteFill, { backgroundColor: palette.scrim }]}
         onStartShouldSetResponder={() => true}
@@ -54,7 +45,7 @@ export function Sheet({ visible, title, onClose, children }: SheetProps) {
           </ScrollView>
         </Card>
       </KeyboardAvoidingView>
-    </Modal>
+    </ModalLayer>
   );
 }
 

@@ -32,7 +32,7 @@ export function sampleFireSources(kit: StandInKit): FireSources {
       for (daysAgo = DAYS_OF_HISTORY; daysAgo > 0; daysAgo--) await poll(server);
     await Promise.all([poll(server), pollSmoke(server)]);
   });
-  controls.on('weatherMoved', pollSmoke);
+  controls.on('weatherMoved', (server) => Promise.all([poll(server), pollSmoke(server)]));
   controls.add({
     name: 'fires/move-perimeter',
     label: "Move a fire's perimeter to a distance from a place",

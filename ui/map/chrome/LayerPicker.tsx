@@ -1,8 +1,7 @@
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FIELD_LAYER_IDS, MAP_FIELDS } from '@/core/map/layers';
 import { useApp } from '@/state/app';
@@ -13,6 +12,7 @@ import { Divider } from '@/ui/primitives/Card';
 import { haptics } from '@/ui/primitives/haptics';
 import { Icon, type IconShape } from '@/ui/primitives/Icon';
 import { openPaywall } from '@/ui/primitives/Lock';
+import { ModalLayer } from '@/ui/primitives/ModalLayer';
 import { Text } from '@/ui/primitives/Text';
 import { useTheme } from '@/ui/primitives/theme';
 import { ToggleTrack } from '@/ui/primitives/Toggle';
@@ -63,16 +63,7 @@ export function LayerPicker({ visible, onClose }: { visible: boolean; onClose():
   const { top, right, bottom } = useSafeAreaInsets();
   const { field, overlays } = useMapLayers();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      animationType={useReducedMotion() ? 'none' : 'fade'}
-      aria-label="Map layers"
-      visible={visible}
-      onRequestClose={onClose}
-    >
+    <ModalLayer visible={visible} label="Map layers" onClose={onClose}>
       <Pressable role="button" aria-label="Close map layers" onPress={onClose} style={styles.backdrop} />
       <View style={[styles.stage, { paddingTop: top, paddingRight: right, paddingBottom: bottom }]}>
         <View
@@ -119,7 +110,7 @@ export function LayerPicker({ visible, onClose }: { visible: boolean; onClose():
           </ScrollView>
         </View>
       </View>
-    </Modal>
+    </ModalLayer>
   );
 }
 

@@ -1,5 +1,6 @@
 import * as native from '@maplibre/maplibre-react-native';
 import { createContext, use, useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 import { depthLayerId } from '@/core/basemap/style';
 import type { Coordinates } from '@/core/geo';
 import {
@@ -14,6 +15,7 @@ import { fetchTile } from './fetch-tile';
 
 const PADDING = { top: FIT_PADDING, right: FIT_PADDING, bottom: FIT_PADDING, left: FIT_PADDING };
 const MOST_REMEMBERED_TILES = 5000;
+const LONGEST_TAP_MS = 1500;
 
 const toLngLat = ({ lat, lon }: Coordinates): native.LngLat => [lon, lat];
 
@@ -32,6 +34,7 @@ function Canvas({
 }: CanvasProps) {
   const map = useRef<native.MapRef>(null);
   const camera = useRef<native.CameraRef>(null);
+  const touchedAt = useRef(-Infinity);
   const [awaiting] = useState(() => new Set<() => void>());
   useImperativeHandle(ref, () => ({
     moveTo: ({ center, zoom }, duration) =>
@@ -41,6 +44,12 @@ function Canvas({
 
   function report({ center: [lon, lat], zoom, bounds: [west, south, east, north] }: native.ViewState) {
     onViewport({ center: { lat, lon }, zoom, bounds: [west, south, east < west ? east + 360 : east, north] });
+  }
+
+  /** On iOS the library repeats an old tap when a marker that was once pressed is removed. */
+  function reportTap({ lngLat: [lon, lat], point }: native.PressEvent) {
+    if (Platform.OS !== 'ios' || performance.now() - touchedAt.current < LONGEST_TAP_MS)
+      onTap({ lat, lon }, ...point);
   }
 
   return (
@@ -63,7 +72,11 @@ function Canvas({
         onDidFinishLoadingStyle={() => void map.current?.getViewState().then(report)}
         onRegionDidChange={({ nativeEvent }) => report(nativeEvent)}
         onDidFinishRenderingFrameFully={() => awaiting.forEach((onLoaded) => onLoaded())}
-        onPress={({ nativeEvent: { lngLat, point } }) => onTap({ lat: lngLat[1], lon: lngLat[0] }, ...point)}
+        onTouchStart={() => (touchedAt.current = performance.now())}
+        onRegionWillChange={({ nativeEvent }) =>
+          nativeEvent.userInteraction && (touchedAt.current = -Infinity)
+        }
+        onPress={({ nativeEvent }) => reportTap(nativeEvent)}
       >
         <native.Camera
           ref={camera}

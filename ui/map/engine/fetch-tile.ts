@@ -7,7 +7,8 @@ export async function fetchTile(url: string, method: 'GET' | 'HEAD', request: Ab
   const timer = setTimeout(() => request.abort(), TIMEOUT_MS);
   try {
     const response = await fetch(url, { method, signal: request.signal });
-    return response.ok ? await response.arrayBuffer() : null;
+    if (!response.ok) return null;
+    return method === 'HEAD' ? new ArrayBuffer(0) : await response.arrayBuffer();
   } catch {
     return null;
   } finally {

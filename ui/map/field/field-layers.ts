@@ -62,11 +62,22 @@ const arrows = ({ id, visible, scheme }: FrameLook): MapLayer[] => [
   },
 ];
 
+/** Spelled out, because MapLibre on iOS throws on `number-format`. */
+function withDecimals(value: ExpressionSpecification, decimals: number): ExpressionSpecification {
+  const scale = 10 ** decimals;
+  const scaled: ExpressionSpecification = ['round', ['*', value, scale]];
+  if (decimals === 0) return ['to-string', scaled];
+  const digits = Array.from({ length: decimals }, (_, place): ExpressionSpecification => [
+    'to-string',
+    ['%', ['floor', ['/', scaled, scale / 10 ** (place + 1)]], 10],
+  ]);
+  return ['concat', ['to-string', ['floor', ['/', scaled, scale]]], '.', ...digits];
+}
+
 function isobars({ id, visible, scheme, units }: FrameLook): MapLayer[] {
   const { ink, halo, city } = mapColors[scheme];
   const { decimals } = displayUnit('pressure', units);
   const shown: ExpressionSpecification = ['*', ['get', 'pressureMb'], toDisplay('pressure', 1, units)];
-  const digits = { locale: 'en-US', 'min-fraction-digits': decimals, 'max-fraction-digits': decimals };
   return [
     {
       id: `${id}-isobars`,
@@ -82,7 +93,7 @@ function isobars({ id, visible, scheme, units }: FrameLook): MapLayer[] {
       layout: {
         'symbol-placement': 'line',
         'symbol-spacing': 260,
-        'text-field': decimals === 0 ? ['to-string', ['round', shown]] : ['number-format', shown, digits],
+        'text-field': withDecimals(shown, decimals),
         'text-font': MAP_FONTS.bold,
         'text-size': 11.5,
         // Or the labels of hidden frames would crowd out those of the visible one.

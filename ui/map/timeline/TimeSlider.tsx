@@ -13,12 +13,12 @@ import type { TimedReading } from '@/core/timeline/reading';
 import { MOTION_MS, radius, space, TOUCH_TARGET } from '@/theme/metrics';
 import { Icon } from '@/ui/primitives/Icon';
 import { openPaywall } from '@/ui/primitives/Lock';
+import { sliderSteps } from '@/ui/primitives/slider-steps';
 import { Text } from '@/ui/primitives/Text';
 import { useTheme } from '@/ui/primitives/theme';
 import { Touchable } from '@/ui/primitives/Touchable';
 import { Curve } from './Curve';
 import type { Playback } from './playback';
-import { sliderSteps } from './slider-steps';
 
 const CURVE_HEIGHT = 46;
 export const SCRUBBER_HEIGHT = CURVE_HEIGHT + 28;

@@ -32,7 +32,9 @@ export function precipitationLine(snapshot: ForecastSnapshot, units: Units, atMs
   const { outlook, kind, changesAt, knownUntil, toTheMinute } = precipitationTiming(snapshot, atMs);
   if (!toTheMinute || !kind) {
     const falling = conditionOf(weatherAt(snapshot, atMs).current?.condCode ?? null)?.falls;
-    if (falling) return `${KIND_NAMES[falling]} now`;
+    const radarSawItStop =
+      toTheMinute && atMs < knownUntil && snapshot.minutely.some((minute) => minute.kind);
+    if (falling && !radarSawItStop) return `${KIND_NAMES[falling]} now`;
     if (kind) return `${KIND_NAMES[kind]} possible soon`;
     return hourlyOutlook(snapshot, units, toTheMinute ? knownUntil : atMs);
   }

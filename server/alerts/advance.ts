@@ -19,7 +19,8 @@ const replaces = (later: Bulletin, earlier: Bulletin) => later.references.includ
 
 /** What is left of a part after a later bulletin. */
 function remainder(part: Part, later: Bulletin): Part | null {
-  if (!replaces(later, part) && later.sentAt <= part.sentAt) return part;
+  const speaksOfIt = later.eventKey === part.eventKey || later.mayBeReissue;
+  if (!replaces(later, part) && (later.sentAt <= part.sentAt || !speaksOfIt)) return part;
   if (part.zones.length === 0 || later.zones.length === 0) {
     return replaces(later, part) || later.eventKey !== null ? null : part;
   }

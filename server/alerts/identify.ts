@@ -26,6 +26,9 @@ const reusesKeyOf = (event: AlertEvent, bulletin: Bulletin) =>
 
 function isReissueOf(earlier: Bulletin, bulletin: Bulletin): boolean {
   if (earlier.event !== bulletin.event || earlier.endsAt + REISSUE_GAP_MS < bulletin.sentAt) return false;
+  const followsIt =
+    bulletin.eventKey !== null && earlier.endsAt > bulletin.sentAt && bulletin.onsetAt >= earlier.endsAt;
+  if (followsIt) return false;
   const repeatsText = bulletin.eventKey === null && earlier.description === bulletin.description;
   return (bulletin.mayBeReissue || repeatsText) && sharesZone(earlier, bulletin);
 }

@@ -1,6 +1,7 @@
 import { gunzipSync } from 'node:zlib';
 import { strToU8, zipSync } from 'fflate';
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { HOUR_MS, toIso } from '@/core/time';
 import { alertFeedChecks, officialAlertSources } from '@/server/alerts/official';
 import { createArea } from '@/server/geometry/area';
 import { simplifyForDrawing } from '@/server/geometry/polygons';
@@ -11,7 +12,7 @@ import { readZoneOutline } from '@/server/sources/nws/zones';
 import { startFeedMirror } from '@/test/support/feed-mirror';
 import { hasRecordings, readRecording } from '@/test/support/recordings';
 import { followEvents } from './follow';
-import { nwsAlert, square } from './nws-samples';
+import { nwsAlert, square, START } from './nws-samples';
 
 async function fetcherOn(replay) {
   const mirror = await startFeedMirror(replay);
@@ -83,6 +84,31 @@ it('an unrated NWS warning counts as severe, and one with a broken polygon falls
     bulletins: [{ severity: 'severe', polygons: null, zones: ['county/COC031'] }],
     skipped: 1,
   });
+});
+
+it("a gale renewed off Alaska replaces the old one and outlasts its cancellation, but tomorrow's is another", () => {
+  const poll = followEvents();
+  const gale = (code, hour, fields) =>
+    nwsAlert({
+      code,
+      zones: ['forecast/PKZ500'],
+      at: START + hour * HOUR_MS,
+      ends: START + 12 * HOUR_MS,
+      ...fields,
+    });
+  const inForce = (...features) =>
+    poll(readNwsAlerts(Buffer.from(JSON.stringify({ features }))).bulletins, START + 4 * HOUR_MS)
+      .filter(({ endedAt }) => endedAt === null)
+      .map(({ parts }) => parts.map(({ eventKey }) => eventKey.at(-1)).join());
+  const [first, renewed] = [gale('NEW.PAFC.GL.W.0001', 0), gale('NEW.PAFC.GL.W.0002', 1)];
+  const tomorrow = gale('NEW.PAFC.GL.W.0003', 3, {
+    onset: toIso(START + 24 * HOUR_MS),
+    ends: START + 36 * HOUR_MS,
+  });
+
+  expect(inForce(first, renewed)).toEqual(['2']);
+  expect(inForce(renewed, gale('CAN.PAFC.GL.W.0001', 2))).toEqual(['2']);
+  expect(inForce(renewed, tomorrow)).toEqual(['2', '3']);
 });
 
 describe('Environment Canada', () => {

@@ -140,6 +140,7 @@ test('a tap on an alert zone shows its headline, which opens the alert, until it
   const tapUntil = (headlines) =>
     expect(async () => {
       await tapBesidePlace(page, -30, -20);
+      await expect(page.getByTestId('map-spot')).toBeVisible({ timeout: 500 });
       await expect(page.getByTestId('map-spot').getByText(/Flood Watch|has ended/)).toHaveCount(headlines, {
         timeout: 500,
       });

@@ -20,6 +20,7 @@ test('the Next hour card opens its figures, counts down with no network, and adm
 }) => {
   await page.clock.install();
   await control('nowcast/rain');
+  const setAt = Date.now();
   await openApp(page, { premium: true, stored: atLevel('expanded') });
   await expect(nextHour(page)).toContainText('Rain starts in 12 min');
   await expect(nextHour(page).getByRole('img', { name: /^Moving from the west, 38/ })).toBeVisible();
@@ -35,6 +36,7 @@ test('the Next hour card opens its figures, counts down with no network, and adm
   await back(page);
 
   await page.route('**/v1/**', (route) => route.abort());
+  await page.clock.setSystemTime(setAt);
   await page.clock.fastForward(5 * MINUTE_MS);
   await expect(nextHour(page)).toContainText('Rain starts in 7 min');
   await page.clock.fastForward(19 * MINUTE_MS);

@@ -65,6 +65,14 @@ describe('the widget payload', () => {
     expect(after(payloadOf({ ...DRY, popPct: 25, precipMm }), 180).precipitation).toBe('Rain now');
   });
 
+  it('does not say that it rains once radar has seen it stop', () => {
+    const payload = payloadOf(
+      { ...DRY, popPct: 80, precipMm: 2 },
+      { nextHour: hourWithShowers(NOON, [[0, 20]]) },
+    );
+    expect(after(payload, 30).precipitation).not.toBe('Rain now');
+  });
+
   it('locks every kind but the free one, and leads from the lock to the Paywall', () => {
     const payload = payloadOf(DRY, { unlocked: ['medium'] });
     expect(WIDGET_KINDS.map((kind) => after(payload, 0, kind).url)).toEqual([

@@ -80,9 +80,7 @@ function bulletinOf(feature: unknown, known: Map<string, Bulletin>): Bulletin {
   );
 }
 
-/** Outlines are most of the work, so those in the `earlier` list are not read again. */
 async function listAllPages(fetcher: Fetcher, earlier?: Listing): Promise<Listing> {
-  const known = new Map(earlier?.bulletins.map((bulletin) => [bulletin.id, bulletin]));
   const features: unknown[] = [];
   let url = FIRST_PAGE;
   for (let pages = 0; pages < MOST_PAGES; pages++) {
@@ -93,7 +91,7 @@ async function listAllPages(fetcher: Fetcher, earlier?: Listing): Promise<Listin
     features.push(...page.features);
     const next = page.links.find(({ rel }) => rel === 'next');
     if (!next || page.features.length === 0)
-      return listingOf(features, (feature) => bulletinOf(feature, known), page.timeStamp);
+      return { ...listingOf(features, bulletinOf, earlier), issuedAt: page.timeStamp };
     const { pathname, search } = new URL(next.href, url);
     url = `${ORIGIN}/${pathname.slice(1)}${search}`;
   }

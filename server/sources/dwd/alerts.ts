@@ -1,3 +1,4 @@
+import { basename } from 'node:path';
 import { strFromU8, unzipSync } from 'fflate';
 import { capitalize } from '@/core/format/words';
 import { DAY_MS, SECOND_MS } from '@/core/time';
@@ -73,14 +74,14 @@ function bulletinOf(file: Uint8Array): Bulletin | null {
   };
 }
 
-/** A file is named after its message, which never changes, so those in the `earlier` list stay packed. */
+/** Each file is named after its message. */
 export function readDwdAlerts(zip: Buffer, earlier?: Listing): Listing {
-  const known = new Map(earlier?.bulletins.map((bulletin) => [`${bulletin.id}.xml`, bulletin]));
-  const names: string[] = [];
-  const files = unzipSync(zip, {
-    filter: ({ name }) => name.endsWith('.xml') && names.push(name) > 0 && !known.has(name),
-  });
-  return listingOf(names, (name) => known.get(name) ?? bulletinOf(files[name]!), null);
+  const files = unzipSync(zip, { filter: ({ name }) => name.endsWith('.xml') });
+  return listingOf(
+    Object.entries(files),
+    ([name, file], known) => known.get(basename(name, '.xml')) ?? bulletinOf(file),
+    earlier,
+  );
 }
 
 export function dwdAlerts(fetcher: Fetcher): AlertSource {

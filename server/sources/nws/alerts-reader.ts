@@ -102,7 +102,8 @@ function bulletinOf(feature: unknown): Bulletin | null {
     references: given.references.map(({ identifier }) => identifier),
     role: ends ? 'ends' : opens ? 'opens' : 'continues',
     // A second evacuation order for a county may well be a new emergency.
-    mayBeReissue: !polygons && (vtec ? zones.every(isAlaskanWater) : !isTimeSensitive(rating.severity)),
+    mayBeReissue:
+      !polygons && (vtec ? opens && zones.every(isAlaskanWater) : !isTimeSensitive(rating.severity)),
     threat: THREATS.find(([parameter, value]) => given.parameters[parameter]?.includes(value))?.[2] ?? null,
     headline: given.headline || given.event,
     description: given.description ?? '',
@@ -121,15 +122,13 @@ const readCollection = readJson(z.object({ features: z.array(z.unknown()), updat
 
 const identitySchema = z.object({ properties: z.object({ id: z.string() }) });
 
-/** A message never changes under its id, so those in the `earlier` list are not read again. */
 export function readNwsAlerts(body: Buffer, earlier?: Listing): Listing {
   const { features, updated } = readCollection(body);
-  const known = new Map(earlier?.bulletins.map((bulletin) => [bulletin.id, bulletin]));
-  const read = (feature: unknown) =>
-    known.get(identitySchema.parse(feature).properties.id) ?? bulletinOf(feature);
-  const listing = listingOf(features, read, null);
-  // The remembered ones would hide a format that has changed for all.
-  if (earlier && listing.skipped > earlier.skipped) return readNwsAlerts(body);
+  const listing = listingOf(
+    features,
+    (feature, known) => known.get(identitySchema.parse(feature).properties.id) ?? bulletinOf(feature),
+    earlier,
+  );
   const newest = (at: number) => Math.max(at, ...listing.bulletins.map(({ sentAt }) => sentAt));
   return { ...listing, issuedAt: updated === null ? null : newest(updated) };
 }

@@ -1,10 +1,11 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './dev/chromium';
 
 export default defineConfig({
   testDir: 'test/browser',
   globalSetup: './test/support/seeded-template.ts',
-  workers: '50%',
+  workers: Math.min(availableParallelism(), 3),
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 const wholeServerTests = 'test/**/*.system.test.ts';
@@ -7,6 +8,8 @@ export default defineConfig({
   test: {
     execArgv: ['--import', './scripts/typescript.js'],
     setupFiles: 'test/support/seed-properties.ts',
+    // Many tests wait on PostgreSQL, whose default 100 connections allow about four servers' worth at once.
+    maxWorkers: Math.min(availableParallelism() + 1, 4),
     testTimeout: 60_000,
     hookTimeout: 120_000,
     projects: [

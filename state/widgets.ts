@@ -1,6 +1,5 @@
 import * as z from 'zod';
 import { OFFICIAL_DATA_SET } from '@/core/data-set';
-import type { Place } from '@/core/places/place';
 import { placeOrFirst } from '@/core/places/place-list';
 import { WIDGET_KINDS, type WidgetContent } from '@/core/widgets/payload';
 import { widgetPayload } from '@/core/widgets/timeline';

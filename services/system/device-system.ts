@@ -2,8 +2,8 @@ import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { openSettings, openURL } from 'expo-linking';
 import { getCalendars, getLocales } from 'expo-localization';
-import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { AppState, Platform } from 'react-native';
+import { onNetworkChange } from './network';
 import type { Region, System } from './system';
 
 function readRegion(): Region {
@@ -33,15 +33,5 @@ export const deviceSystem: System = {
     const subscription = AppState.addEventListener('change', (state) => listener(state !== 'background'));
     return () => subscription.remove();
   },
-  onNetworkChange(listener) {
-    const report = ({ isConnected }: NetworkState) => listener(isConnected !== false);
-    const look = () => getNetworkStateAsync().then(report, () => report({}));
-    void look();
-    const subscriptions = [
-      addNetworkStateListener(report),
-      // Android denies a dozing app its network, and sends no event when it gives it back.
-      AppState.addEventListener('change', (state) => state === 'active' && look()),
-    ];
-    return () => subscriptions.forEach((subscription) => subscription.remove());
-  },
+  onNetworkChange,
 };

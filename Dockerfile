@@ -5,7 +5,7 @@ RUN npm ci && npm run build
 
 FROM node:20.20-slim
 WORKDIR /petrel
-ENV NODE_ENV=production HOST=0.0.0.0
+ENV NODE_ENV=production HOST=0.0.0.0 MALLOC_MMAP_THRESHOLD_=1048576
 COPY package.json package-lock.json .npmrc ./
 COPY server/package.json server/
 COPY dev/package.json dev/

@@ -53,13 +53,15 @@ export function ConditionsHeader({ place, snapshot }: { place: Place; snapshot: 
   const feelsLike: ReadingProps = { label: 'Feels like', value: degrees(current?.feelsC), tone: 'heading' };
   const high: ReadingProps = { label: 'High', value: degrees(today?.maxC), tone: 'highText' };
   const low: ReadingProps = { label: 'Low', value: degrees(today?.minC), tone: 'lowText' };
+  // A new server has no record of the afternoon.
+  const range = today?.maxC === null && today.minC !== null ? [low] : [high, low];
   const comparison = compareWithYesterday(snapshot, nowMs, units);
   const basis = current
     ? describeBasis(current, snapshot.issuedAt, nowMs, units)
     : 'The saved forecast has run out. Connect to get a new one.';
   const spoken = [
     `Now ${temperature.spoken}, ${condition}`,
-    [feelsLike, high, low].map(({ label, value }) => `${label} ${value.spoken}`).join(', '),
+    [feelsLike, ...range].map(({ label, value }) => `${label} ${value.spoken}`).join(', '),
     comparison,
     basis,
     dataSetName,
@@ -95,8 +97,9 @@ export function ConditionsHeader({ place, snapshot }: { place: Place; snapshot: 
           >
             <Reading {...feelsLike} />
           </Touchable>
-          <Reading {...high} />
-          <Reading {...low} />
+          {range.map((reading) => (
+            <Reading key={reading.label} {...reading} />
+          ))}
         </View>
         <Divider />
         <View style={styles.notes}>

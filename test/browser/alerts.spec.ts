@@ -139,7 +139,7 @@ test('a tap on an alert zone shows its headline, which opens the alert, until it
   const headline = page.getByRole('button', { name: /Flood Watch for Greater Kansas City/ });
   const tapUntil = (headlines) =>
     expect(async () => {
-      await tapBesidePlace(page, -30, -20);
+      await tapBesidePlace(page, -30, 10);
       await expect(page.getByTestId('map-spot')).toBeVisible({ timeout: 500 });
       await expect(page.getByTestId('map-spot').getByText(/Flood Watch|has ended/)).toHaveCount(headlines, {
         timeout: 500,

@@ -1,8 +1,8 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { observedSmokeSchema, smokeDensitySchema, type SmokeSighting } from '@/core/fires/smoke';
 import type { Coordinates } from '@/core/geo';
-import { boundsOf } from '@/core/shapes';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toIso } from '@/core/time';
+import { boundsOfPolygons } from '@/server/geometry/polygons';
 import { prepareLargeJson, sendPrepared } from '@/server/http/prepared-json';
 import type { Platform } from '@/server/platform/platform';
 import { simplifyOutline } from '@/server/sources/outlines';
@@ -18,7 +18,7 @@ const TOLERANCE_DEG = 0.002;
 const SAME_ANALYSIS_MS = 1.5 * HOUR_MS;
 const CONTINENTAL_FROM_DEG = 35;
 
-const extentOf = (plumes: Plume[]) => boundsOf(plumes.flatMap(({ outline }) => outline.coordinates.flat(2)));
+const extentOf = (plumes: Plume[]) => boundsOfPolygons(plumes.flatMap(({ outline }) => outline.coordinates));
 
 /** A day's file holds several analyses. Each replaces the earlier ones, but a regional one only in its region. */
 export function latestAnalysis(plumes: Plume[]): Plume[] {

@@ -14,6 +14,7 @@ const serverAnswers = () =>
 export const onNetworkChange: System['onNetworkChange'] = (listener) => {
   let last: boolean | undefined;
   async function look() {
+    // The network may come back while a probe is failing.
     const online = navigator.onLine || (await serverAnswers()) || navigator.onLine;
     if (online !== last) listener((last = online));
   }

@@ -22,7 +22,7 @@ import { LayerTitle } from './chrome/LayerTitle';
 import { Legend } from './chrome/Legend';
 import { MapButtons } from './chrome/MapButtons';
 import { MapNotice } from './chrome/MapNotice';
-import { ScaleBar } from './chrome/ScaleBar';
+import { DistanceScale } from './chrome/DistanceScale';
 import { MountedFrames } from './field/MountedFrames';
 import { useMapLink } from './links';
 import { Overlays, useOverlayNotice } from './Overlays';
@@ -138,7 +138,7 @@ export function MapScreen() {
             {online && <LayerTitle field={field} />}
             {layer && playback.wanted && <Legend layer={layer} room={room} />}
           </View>
-          {viewport && room >= ROOM_FOR_SCALE && <ScaleBar viewport={viewport} style={styles.scale} />}
+          {viewport && room >= ROOM_FOR_SCALE && <DistanceScale viewport={viewport} style={styles.scale} />}
           <View style={styles.buttons}>
             <MapButtons camera={camera} placeName={place?.name} room={room} />
             <Credits layer={layer} />

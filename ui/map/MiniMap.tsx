@@ -13,7 +13,7 @@ import { Text } from '@/ui/primitives/Text';
 import { Touchable } from '@/ui/primitives/Touchable';
 import { BaseMap } from './base/BaseMap';
 import { CornerCredit } from './base/CornerCredit';
-import { ScaleBar } from './chrome/ScaleBar';
+import { DistanceScale } from './chrome/DistanceScale';
 import { showOnMap, type MapSubject } from './links';
 
 interface MiniMapProps {
@@ -59,7 +59,7 @@ export function MiniMap({ bounds, label, height = 260, subject, children }: Mini
         <BaseMap key={bounds.join()} initialCamera={{ bounds }} label={label} onViewport={setViewport}>
           {children}
         </BaseMap>
-        {viewport && <ScaleBar viewport={viewport} style={styles.scale} />}
+        {viewport && <DistanceScale viewport={viewport} style={styles.scale} />}
         <CornerCredit />
       </View>
       {subject && <MapLink subject={subject} bounds={bounds} />}

@@ -8,7 +8,7 @@ import { useTheme } from '@/ui/primitives/theme';
 
 const MOST_POINTS = 90;
 
-export function ScaleBar({ viewport, style }: Pick<ViewProps, 'style'> & { viewport: MapViewport }) {
+export function DistanceScale({ viewport, style }: Pick<ViewProps, 'style'> & { viewport: MapViewport }) {
   const { city, halo } = mapColors[useTheme().scheme];
   const { label, points } = scaleBar(kmPerPoint(viewport), MOST_POINTS, useUnits());
   return (

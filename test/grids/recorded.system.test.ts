@@ -2,7 +2,7 @@ import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import { FIELD_LAYER_IDS } from '@/core/map/layers';
 import { mapManifestSchema } from '@/core/map/manifest';
 import { layerSeriesSchema } from '@/core/map/point-series';
-import { toIso } from '@/core/time';
+import { MINUTE_MS, toIso } from '@/core/time';
 import { createThrowawayDatabase } from '@/test/support/database';
 import { startFeedMirror } from '@/test/support/feed-mirror';
 import { recordedModels, recordedRadar } from '@/test/support/recorded-grids';
@@ -27,7 +27,7 @@ describe.skipIf(!hasRecordings)('the production server on recorded radar and mod
 
   beforeAll(async () => {
     const radar = recordedRadar({ newestMinute: 2 });
-    const { hrrr, gfs, aqm, gefsAerosols } = recordedModels({ hoursAhead: -1 });
+    const { hrrr, gfs, aqm, gefsAerosols } = recordedModels({ until: Date.now() });
     newestRadar = toIso(radar.timeOf(2));
     const [mirror, database] = await Promise.all([
       startFeedMirror(radar.replay, hrrr, gfs, aqm, gefsAerosols),
@@ -48,10 +48,10 @@ describe.skipIf(!hasRecordings)('the production server on recorded radar and mod
           expect(feeds).toContainEqual(expect.objectContaining({ feed, lastError: null }));
         }
       },
-      { timeout: 110_000, interval: 500 },
+      { timeout: 4 * MINUTE_MS, interval: 500 },
     );
     await worker.stop();
-  });
+  }, 5 * MINUTE_MS);
 
   afterAll(async () => {
     for (const step of cleanUp) await step();

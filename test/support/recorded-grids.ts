@@ -83,8 +83,8 @@ const GFS_SET: Record<string, [message: number, decimals: number]> = {
 const QUARTER_DEGREE = latLonGrid({ west: 0, east: 360, south: -90, north: 90 }, 0.25);
 
 interface ModelOptions {
-  /** Steps further ahead are not published, which keeps a test short. Point forecasts need whole runs. */
-  hoursAhead?: number;
+  /** Steps after this time are not published, which keeps a test short. Point forecasts need whole runs. */
+  until?: number;
   /** Enlarges the recorded one-degree GFS to the quarter degree of the real feed. */
   fullSize?: boolean;
   folder?: string;
@@ -96,11 +96,10 @@ interface ModelOptions {
  * temperature and hourly total; and dust stands in for GEFS-Aerosols' fine particles.
  */
 export function recordedModels({
-  hoursAhead = Infinity,
+  until = Infinity,
   fullSize,
   folder = recordingPath(''),
 }: ModelOptions = {}) {
-  const now = Date.now();
   const read = (file: string, message = 1) =>
     readMessages(readFileSync(join(folder, `grib/${file}.grib2`)))[message - 1]!.bytes;
   const fromGfs = (parameter: string, geometry?: GridGeometry) => {
@@ -138,8 +137,7 @@ export function recordedModels({
   const dust = read('gefs/20260904.t00z.chem.f000.dust-pm10');
   const fineParticles = read('aqm/20240516.t12z.pm25.conus');
 
-  const isOut = (runAt: number, leadHours: number) =>
-    runAt + leadHours * HOUR_MS <= now + hoursAhead * HOUR_MS;
+  const isOut = (runAt: number, leadHours: number) => runAt + leadHours * HOUR_MS <= until;
   const publish = (
     files: Parameters<typeof modelFiles>[0],
     fieldsAt: (lead: number, runAt: number) => ModelFields,

@@ -19,6 +19,8 @@ export interface ApnsOptions {
 const EXPIRED_SIGNATURE = 'ExpiredProviderToken';
 /** The phone's token may be sound and our host or bundle id wrong, so these never drop it. */
 const FINAL_STATUSES = [400, 413];
+/** With these, the fault is the connection's or our bundle id's, and the message is sound. */
+const PASSING_REASONS = ['IdleTimeout', 'BadTopic', 'TopicDisallowed'];
 
 /** expo-notifications hands the app what stands under `body`. */
 function envelopeOf(message: PushMessage, bundleId: string) {
@@ -53,7 +55,7 @@ function resultOf({ status, response, error }: apn.ResponseFailure): SendResult 
   const reason = `APNs: ${response?.reason ?? error?.message}`;
   if (status === 410)
     return { outcome: 'dead-token', reason, since: Number(response?.timestamp) || undefined };
-  if (FINAL_STATUSES.includes(Number(status)) && response?.reason !== 'IdleTimeout') {
+  if (FINAL_STATUSES.includes(Number(status)) && !PASSING_REASONS.includes(response?.reason ?? '')) {
     return { outcome: 'refused', reason };
   }
   return { outcome: 'retry', reason, notBeforeMs: status === 403 ? MINUTE_MS : undefined };

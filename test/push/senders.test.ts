@@ -5,6 +5,7 @@ import { createApnsSender } from '@/server/push/apns';
 import { createConfiguredSenders } from '@/server/push/configured-senders';
 import { withCoolOff } from '@/server/push/cool-off';
 import { createFcmSender } from '@/server/push/fcm';
+import { createSenderThread } from '@/server/push/sender-thread';
 import { startApnsServer } from '@/test/support/apns-server';
 import { startFcmServer } from '@/test/support/fcm-server';
 import { newEcKeys, newRsaKeys } from '@/test/support/key-files';
@@ -81,6 +82,7 @@ describe('APNs', () => {
   it.each([
     [410, 'Unregistered', { outcome: 'dead-token', since: 1234 }],
     [400, 'BadDeviceToken', { outcome: 'refused' }],
+    [400, 'TopicDisallowed', { outcome: 'retry' }],
     [429, 'TooManyRequests', { outcome: 'retry' }],
     [500, 'InternalServerError', { outcome: 'retry' }],
     [503, 'ServiceUnavailable', { outcome: 'retry' }],
@@ -183,6 +185,17 @@ it('both services accept any text, however long, and keep its beginning', async 
     }),
     { numRuns: 30, examples: [[['\u0000"\\', 3000]]] },
   );
+});
+
+it("a sender's thread gives each push of a batch its own result", async () => {
+  const ios = createSenderThread({ apns: apns.options });
+  onTestFinished(ios.close);
+  const [dead, alive] = ['de', 'a1'].map((byte) => byte.repeat(32));
+  script.mockImplementation(({ token }) =>
+    token === dead ? { status: 410, reason: 'Unregistered' } : undefined,
+  );
+  const results = await Promise.all([alive, dead, alive].map((token) => ios.send(deliveryOf({}, token))));
+  expect(results.map(({ outcome }) => outcome)).toEqual(['sent', 'dead-token', 'sent']);
 });
 
 describe('settings', () => {

@@ -3,7 +3,7 @@ import { DAY_MS, floorTo, MINUTE_MS } from '@/core/time';
 /** An IANA zone, or minutes east of UTC for a caller whose zone rules are newer than the runtime's. */
 export type Zone = string | number;
 
-interface LocalTime {
+export interface LocalTime {
   /** "2026-06-27" */
   date: string;
   /** 0 is Sunday. */

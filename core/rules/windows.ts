@@ -1,9 +1,9 @@
 import type { TimeSpan } from '@/core/cards/series';
 import type { ForecastSnapshot } from '@/core/forecast/snapshot';
-import { localTime, type Zone } from '@/core/format/zone';
+import { localTime, type LocalTime, type Zone } from '@/core/format/zone';
 import { wrapLongitude } from '@/core/geo';
 import { waterAt, type TidePoint } from '@/core/tides/curve';
-import { HOUR_MS } from '@/core/time';
+import { HOUR_MS, MINUTE_MS } from '@/core/time';
 import type { RuleMetricId } from './metrics';
 import { EVERY_DAY, type RuleCondition, type RuleTerms } from './rule';
 
@@ -17,7 +17,7 @@ export interface RuleHours {
   count: number;
   isDay(hour: number): boolean;
   valueOf(metric: RuleMetricId, hour: number): number | null;
-  clockAt(hour: number): { weekday: number; hour: number };
+  clockAt(hour: number): LocalTime;
 }
 
 export function ruleHoursOf(
@@ -53,31 +53,38 @@ function holds({ test, value: threshold }: RuleCondition, value: number | null):
 }
 
 /** Hours past midnight belong to the day on which their span began. */
-function isInSchedule({ days, fromHour, toHour }: RuleTerms, hours: RuleHours, index: number): boolean {
-  if (fromHour === toHour)
-    return days.length === EVERY_DAY.length || days.includes(hours.clockAt(index).weekday);
-  const { weekday, hour } = hours.clockAt(index);
+function isInSchedule({ days, fromHour, toHour }: RuleTerms, { weekday, hour }: LocalTime): boolean {
+  if (fromHour === toHour) return days.includes(weekday);
   const isWithin = (hour - fromHour + 24) % 24 < (toHour - fromHour + 24) % 24;
   return isWithin && days.includes(hour < fromHour ? (weekday + 6) % 7 : weekday);
 }
 
-const matches = (rule: RuleTerms, hours: RuleHours, index: number) =>
+/** All of an hour or none, except in a half-hour zone, where the clock's hour turns within it. */
+function scheduledPart(rule: RuleTerms, hours: RuleHours, index: number): TimeSpan {
+  const fromMs = hours.startMs + index * HOUR_MS;
+  const toMs = fromMs + HOUR_MS;
+  if (rule.fromHour === rule.toHour && rule.days.length === EVERY_DAY.length) return { fromMs, toMs };
+  const turnMs = toMs - hours.clockAt(index).minute * MINUTE_MS;
+  return {
+    fromMs: isInSchedule(rule, hours.clockAt(index)) ? fromMs : turnMs,
+    toMs: turnMs < toMs && isInSchedule(rule, hours.clockAt(index + 1)) ? toMs : turnMs,
+  };
+}
+
+const hasTheWeather = (rule: RuleTerms, hours: RuleHours, index: number) =>
   (rule.light === 'any' || hours.isDay(index) === (rule.light === 'day')) &&
-  rule.conditions.every((condition) => holds(condition, hours.valueOf(condition.metric, index))) &&
-  isInSchedule(rule, hours, index);
+  rule.conditions.every((condition) => holds(condition, hours.valueOf(condition.metric, index)));
 
 /** The runs of matching hours that are long enough and have not ended. */
 export function windowsOf(rule: RuleTerms, hours: RuleHours, nowMs: number): TimeSpan[] {
-  const windows: TimeSpan[] = [];
-  let first = 0;
-  for (let index = 0; index <= hours.count; index++) {
-    if (index < hours.count && matches(rule, hours, index)) continue;
-    const toMs = hours.startMs + index * HOUR_MS;
-    if (index - first >= rule.shortestHours && toMs > nowMs)
-      windows.push({ fromMs: hours.startMs + first * HOUR_MS, toMs });
-    first = index + 1;
+  const runs: TimeSpan[] = [];
+  for (let index = 0; index < hours.count; index++) {
+    if (!hasTheWeather(rule, hours, index)) continue;
+    const [last, part] = [runs[runs.length - 1], scheduledPart(rule, hours, index)];
+    if (last?.toMs === part.fromMs) last.toMs = part.toMs;
+    else if (part.fromMs < part.toMs) runs.push(part);
   }
-  return windows;
+  return runs.filter(({ fromMs, toMs }) => toMs - fromMs >= rule.shortestHours * HOUR_MS && toMs > nowMs);
 }
 
 /** The rule's metric whose forecast ends first, and when. Past that, having no window says nothing. */

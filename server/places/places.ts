@@ -21,20 +21,23 @@ export interface Places {
 }
 
 /** Alone, or ending an address whose state or country is written in short: "Boston, MA 02108-1234". */
-const ZIP_CODE = /(?:^|\b[a-z]{2},?\s+)(\d{5})(?:[-\s]?\d{4})?(?:,?\s*USA?)?$/i;
+const ZIP_CODE = /(?:^|(?:^|[\s,])([a-z]{2}),?\s+)(\d{5})(?:[-\s]?\d{4})?(?:,?\s*USA?)?$/i;
 
 const SEARCH_CACHE_BYTES = 8 * 2 ** 20;
 const BYTES_A_PLACE = 300;
 
-async function placesWithZip(db: Database, code: string): Promise<FoundPlace[]> {
+/** Other countries have five digits too, so an area typed before the code must be its own. */
+async function placesWithZip(db: Database, code: string, typedArea = 'US'): Promise<FoundPlace[]> {
   const found = await db.select().from(zipCodes).where(eq(zipCodes.code, code));
-  return found.map(({ name, area, lat, lon }) => ({
-    name,
-    ...describeArea(area),
-    lat,
-    lon,
-    timeZone: timeZoneAt({ lat, lon }),
-  }));
+  return found
+    .filter(({ area }) => area.split('.').includes(typedArea.toUpperCase()))
+    .map(({ name, area, lat, lon }) => ({
+      name,
+      ...describeArea(area),
+      lat,
+      lon,
+      timeZone: timeZoneAt({ lat, lon }),
+    }));
 }
 
 export async function createPlaces({ db, api, locks, migrate }: Platform): Promise<Places> {
@@ -68,13 +71,16 @@ export async function createPlaces({ db, api, locks, migrate }: Platform): Promi
         };
       }
 
-      const zip = ZIP_CODE.exec(text.normalize('NFKC').trim())?.[1];
-      const byZip = zip ? await placesWithZip(db, zip) : [];
+      const [, area, zip] = ZIP_CODE.exec(text.normalize('NFKC').trim()) ?? [];
+      const byZip = zip ? await placesWithZip(db, zip, area) : [];
       // Any other postcode beside a name is passed over.
       const places = byZip.length > 0 ? byZip : await townsCalled.forceFetch(text.replace(/\d{4,}/g, ' '));
       return {
         places,
-        notice: zip && places.length === 0 ? `${zip} is not a US ZIP code. Try the town's name.` : null,
+        notice:
+          zip && places.length === 0
+            ? `${zip} is not a US ZIP code${area ? ` in ${area}` : ''}. Try the town's name.`
+            : null,
       };
     },
   };

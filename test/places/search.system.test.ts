@@ -33,6 +33,8 @@ describe('searching for a place', () => {
     ['São Paulo, São Paulo', ['São Paulo', 'sao paulo', 'Sa\u0303o Paulo, Brazil']],
     ['Helsingør, Capital Region', ['Helsingør', 'helsingor denmark']],
     ['Munich, Bavaria', ['Munich', 'München', 'muenchen', '80331 München']],
+    ['Köln, North Rhine-Westphalia', ['Köln 50667']],
+    ['Paris, Île-de-France', ['Paris, FR 75001']],
     ['Fort Worth, Texas', ['Fort Worth', 'ft. worth']],
     ["Coeur d'Alene, Idaho", ['Coeur d’Alene', 'coeur dalene']],
     ['London, Ontario', ['London, ON', 'london canada', 'london ont']],

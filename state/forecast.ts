@@ -48,15 +48,20 @@ export async function refreshForecasts(
   return results.every(({ status }) => status === 'fulfilled');
 }
 
-/** While the app stays open, each minute renews the forecasts on screen that have aged or failed. */
+/** While the app stays open, each minute renews the forecasts on screen that have aged, failed or lost a day. */
 export function keepForecastsFresh(app: App): void {
+  const hasLostADay = (snapshot?: ForecastSnapshot) =>
+    Date.parse(snapshot?.daily[0]?.endsAt ?? '') <= app.services.clock.now();
   nowStore(app).subscribe(() => {
     if (!app.services.system.isInForeground()) return;
     void app.queries.refetchQueries(
       {
         queryKey: [SUBJECT],
         type: 'active',
-        predicate: (query) => query.state.status === 'error' || query.isStaleByTime(FORECAST_FRESH_MS),
+        predicate: (query) =>
+          query.state.status === 'error' ||
+          query.isStaleByTime(FORECAST_FRESH_MS) ||
+          hasLostADay(query.state.data as ForecastSnapshot | undefined),
       },
       { cancelRefetch: false },
     );

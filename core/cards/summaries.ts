@@ -86,13 +86,16 @@ export function dayFacts(outlook: Outlook, day: Day): Fact[] {
     day.windDeg !== null && `from the ${compassWord(day.windDeg)}`,
     day.gustKph !== null && `gusts to ${sayValue(outlook, 'gustKph', day.gustKph)}`,
   ];
+  const isUnderWay = Date.parse(day.startsAt) <= Date.parse(outlook.snapshot.current.time);
+  const note = (...parts: (string | false)[]) =>
+    capitalize([isUnderWay && 'rest of the day', ...parts].filter(Boolean).join(', ')) || undefined;
   return [
-    ...(day.snowMm ? [{ label: 'Snow', value: value('snowMm') }] : []),
+    ...(day.snowMm ? [{ label: 'Snow', value: value('snowMm'), note: note() }] : []),
     {
       label: day.snowMm ? 'As water' : 'Precipitation',
       value: value('precipMm'),
-      note: day.popPct === null ? undefined : `${sayValue(outlook, 'popPct', day.popPct)} chance`,
+      note: note(day.popPct !== null && `${sayValue(outlook, 'popPct', day.popPct)} chance`),
     },
-    { label: 'Strongest wind', value: value('windKph'), note: capitalize(wind.filter(Boolean).join(', ')) },
+    { label: 'Strongest wind', value: value('windKph'), note: note(...wind) },
   ];
 }

@@ -26,7 +26,7 @@ const currentSchema = hourSchema.extend({
   /** The change over the last three hours, or the next three where the past is unknown. */
   pressureTrendMb: reading,
   basis: basisSchema,
-  /** The report that "now" rests on. Null when it is modelled. */
+  /** The report that "now" is drawn to: the whole way when it is measured. */
   station: stationSchema.extend({ observedAt: time }).nullable(),
 });
 export type Current = z.infer<typeof currentSchema>;
@@ -145,7 +145,7 @@ export const snapshotSchema = coordinatesSchema.extend({
   current: currentSchema,
   /** 24 hours, from the one under way. */
   hourly: z.array(hourSchema),
-  /** Every hour of `daily`, today's past ones included. Read it with `hoursOf`. */
+  /** Every hour of `daily`, and at least the last eleven. Read it with `hoursOf`. */
   week: hourColumnsSchema,
   /** Seven days, from today at the place. */
   daily: z.array(daySchema),

@@ -8,17 +8,18 @@ const SUNRISE_ALTITUDE_DEG = -0.35;
 
 const MOST_DEG_AN_HOUR = 16;
 
-const clearanceDeg = ({ lat, lon }: Coordinates, timeMs: number) =>
+/** Of its upper edge. */
+export const sunHeightDeg = ({ lat, lon }: Coordinates, timeMs: number) =>
   getPosition(new Date(timeMs), lat, lon).altitude - SUNRISE_ALTITUDE_DEG;
 
-export const isSunUp = (point: Coordinates, timeMs: number): boolean => clearanceDeg(point, timeMs) > 0;
+export const isSunUp = (point: Coordinates, timeMs: number): boolean => sunHeightDeg(point, timeMs) > 0;
 
 /** The same for many times in order. The sun is not looked for again until it could have reached the horizon. */
 export function isSunUpAtEach(point: Coordinates, timesMs: number[]): boolean[] {
   let [clearance, holdsUntil] = [0, -Infinity];
   return timesMs.map((timeMs) => {
     if (timeMs >= holdsUntil) {
-      clearance = clearanceDeg(point, timeMs);
+      clearance = sunHeightDeg(point, timeMs);
       holdsUntil = timeMs + (Math.abs(clearance) / MOST_DEG_AN_HOUR) * HOUR_MS;
     }
     return clearance > 0;

@@ -25,18 +25,24 @@ export function describeMeasurement(
   site: { name: string; distanceKm: number; observedAt: string },
   nowMs: number,
   units: Units,
+  how = 'Measured',
 ): string {
   const distance = formatQuantity('distance', site.distanceKm, units).text;
-  return `Measured ${formatAge(Date.parse(site.observedAt), nowMs)} at ${site.name}, ${distance} away`;
+  return `${how} ${formatAge(Date.parse(site.observedAt), nowMs)} at ${site.name}, ${distance} away`;
 }
 
 /** Whether "now" was measured or modelled, where, and how long ago. */
 export function describeBasis(
-  { station }: Pick<Current, 'station'>,
+  { basis, station }: Pick<Current, 'basis' | 'station'>,
   issuedAt: string,
   nowMs: number,
   units: Units,
 ): string {
   if (!station) return `Modelled for this spot, issued ${formatAge(Date.parse(issuedAt), nowMs)}`;
-  return describeMeasurement(station, nowMs, units);
+  return describeMeasurement(
+    station,
+    nowMs,
+    units,
+    basis === 'measured' ? 'Measured' : 'Estimated from a report',
+  );
 }

@@ -1,5 +1,6 @@
-import { SECOND_MS, type Clock } from '@/core/time';
-import type { Database } from '@/server/db/connection';
+import { LRUCache } from 'lru-cache';
+import { floorTo, MINUTE_MS, SECOND_MS, type Clock } from '@/core/time';
+import { UNFLUSHED, type Database } from '@/server/db/connection';
 import { isDatabaseUnavailable } from '@/server/db/errors';
 import { describeError, type Logger } from '@/server/platform/log';
 import { feedHealth } from '@/server/platform/tables';
@@ -11,6 +12,8 @@ export interface FeedHealth {
   /** Runs a call to a source and records how it went. The outcome passes through. */
   watch<T>(feed: string, call: () => Promise<T>): Promise<T>;
   list(): Promise<FeedStatus[]>;
+  /** As of this minute's start, so that it is cheap to ask often. */
+  lastSuccessOf(feed: string): Promise<number | undefined>;
 }
 
 /** A busy feed's unchanged outcome is written no more often than this. */
@@ -22,6 +25,12 @@ const isOurOwn = (error: unknown) =>
 
 export function createFeedHealth(db: Database, clock: Clock, log: Logger): FeedHealth {
   const written = new Map<string, { at: number; failed: boolean }>();
+  const list = () => db.select().from(feedHealth).orderBy(feedHealth.feed).execute();
+  const listByMinute = new LRUCache<number, FeedStatus[]>({
+    max: 1,
+    fetchMethod: list,
+    ignoreFetchAbort: true,
+  });
 
   async function record(feed: string, lastError?: string) {
     const at = clock.now();
@@ -35,6 +44,7 @@ export function createFeedHealth(db: Database, clock: Clock, log: Logger): FeedH
       .insert(feedHealth)
       .values({ feed, ...outcome })
       .onConflictDoUpdate({ target: feedHealth.feed, set: outcome })
+      .returning(UNFLUSHED)
       .catch((err: unknown) => log.warn({ err, feed }, "a feed's health could not be saved"));
   }
 
@@ -49,6 +59,10 @@ export function createFeedHealth(db: Database, clock: Clock, log: Logger): FeedH
         throw error;
       }
     },
-    list: () => db.select().from(feedHealth).orderBy(feedHealth.feed),
+    list,
+    async lastSuccessOf(name) {
+      const statuses = await listByMinute.forceFetch(floorTo(clock.now(), MINUTE_MS));
+      return statuses.find(({ feed }) => feed === name)?.lastSuccessAt ?? undefined;
+    },
   };
 }

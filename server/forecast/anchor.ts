@@ -32,8 +32,8 @@ const REPORTED_WEATHER_STANDS_MS = 70 * MINUTE_MS;
 /** A report this far from the forecast comes from a broken sensor. */
 export const GROSS_ERROR = { tempC: 20, dewC: 25, windKph: 90 };
 
-export function isBelievable({ values }: StationReport, blend: HourlySeries, nowMs: number): boolean {
-  const errorC = (values.tempC ?? NaN) - (valueAt(blend, 'tempC', nowMs) ?? NaN);
+export function isBelievable({ values }: StationReport, blend: HourlySeries, timeMs: number): boolean {
+  const errorC = (values.tempC ?? NaN) - (valueAt(blend, 'tempC', timeMs) ?? NaN);
   return !(Math.abs(errorC) >= GROSS_ERROR.tempC);
 }
 
@@ -82,15 +82,14 @@ export function stationCorrections(outlook: Outlook, report: StationReport, trus
   return [...corrections, { metric: 'feelsC' as const, offset, atMs, fadeHours: FADE_HOURS.tempC }];
 }
 
-export function reportedCode({ condCode }: Pick<StationReport, 'condCode'>, values: Readings): number | null {
-  const reported = conditionOf(condCode);
-  return reported?.falls ? reported.code : dryCode(values, reported);
+export function reportedCode({ condCode }: Pick<StationReport, 'condCode'>, moment: Moment): number | null {
+  const reported = conditionOf(condCode === undefined ? moment.condCode : condCode);
+  return reported?.falls ? reported.code : dryCode(moment.values, reported);
 }
 
 /** Gives "now" the station's weather, and its readings of whatever no source forecasts. */
 export function followStation(now: Moment, report: StationReport): void {
   for (const metric of STATION_METRICS) now.values[metric] ??= report.values[metric] ?? null;
   reconcile(now.values);
-  if (now.timeMs - report.observedAt <= REPORTED_WEATHER_STANDS_MS)
-    now.condCode = reportedCode(report, now.values);
+  if (now.timeMs - report.observedAt <= REPORTED_WEATHER_STANDS_MS) now.condCode = reportedCode(report, now);
 }

@@ -1,14 +1,24 @@
 import { wrapLongitude, type Coordinates } from '@/core/geo';
-import { roundTo } from '@/core/numbers';
 
-/** A hundredth of a degree, about a kilometre: as fine as the radar, and finer than any model. */
+/** A hundredth of a degree, about a kilometre: one of the radar's own cells, and finer than any model. */
 export interface Cell extends Coordinates {
   key: string;
 }
 
+const PER_DEGREE = 100;
+/** Keeps a position typed with two decimals from falling just short of its cell. */
+const SLACK = 1e-6;
+const NORTHERNMOST = 90 - 0.5 / PER_DEGREE;
+
+const middleOf = (degrees: number) => (Math.floor(degrees * PER_DEGREE + SLACK) + 0.5) / PER_DEGREE;
+
+export const cellMiddle = ({ lat, lon }: Coordinates): Coordinates => ({
+  lat: Math.min(middleOf(lat), NORTHERNMOST),
+  lon: wrapLongitude(middleOf(lon)),
+});
+
 /** Positions in one cell share one forecast. */
 export function forecastCell(point: Coordinates): Cell {
-  const lat = roundTo(point.lat, 2);
-  const lon = wrapLongitude(roundTo(point.lon, 2));
+  const { lat, lon } = cellMiddle(point);
   return { lat, lon, key: `${lat},${lon}` };
 }

@@ -1,16 +1,19 @@
-import { conditionOf } from '@/core/forecast/conditions';
+import { conditionOf, type Condition } from '@/core/forecast/conditions';
 import { dewPointFrom, feelsLikeC, humidityFrom } from '@/core/forecast/formulas';
 import type { MetricId } from '@/core/forecast/metrics';
+import type { PrecipitationKind } from '@/core/precipitation/minutes';
 import { HOUR_MS } from '@/core/time';
 import { columnOf, type HourlySeries } from './series';
 
 /** Millimetres of snow from one of water, where a source gives no depth. */
-export const SNOW_RATIO = { snow: 10, mixed: 3, rain: 0 };
+const SNOW_RATIO = { snow: 10, mixed: 3, rain: 0 };
+
+export const snowPerWater = (kind: PrecipitationKind, reported: Condition | null): number =>
+  reported?.id === 'freezingRain' ? 0 : SNOW_RATIO[kind];
 
 function snowDepthMm(precipMm: number, condCode: number, tempC: number): number {
   const condition = conditionOf(condCode);
-  if (condition?.id === 'freezingRain') return 0 * precipMm;
-  return precipMm * SNOW_RATIO[condition?.falls ?? (tempC <= 0 ? 'snow' : 'rain')];
+  return precipMm * snowPerWater(condition?.falls ?? (tempC <= 0 ? 'snow' : 'rain'), condition);
 }
 
 /** Works out what a source leaves out from what it gives. Its own values are never replaced. */

@@ -3,6 +3,7 @@ import { hourOfColumns } from '@/core/forecast/timeline';
 import type { Coordinates } from '@/core/geo';
 import { roundTo } from '@/core/numbers';
 import type { NextHour } from '@/core/precipitation/minutes';
+import { RULE_LIMITS } from '@/core/rules/rule';
 import { DAY_MS, floorTo, HOUR_MS, toIso } from '@/core/time';
 import { airCorrections, airQualityNow } from '@/server/air/air-now';
 import type { MeasuredAir } from '@/server/air/monitors';
@@ -28,6 +29,8 @@ interface SnapshotParts {
 }
 
 const TREND_MS = 3 * HOUR_MS;
+/** A rule's window may have begun before midnight. */
+const LEAST_PAST_MS = (RULE_LIMITS.shortestHours - 1) * HOUR_MS;
 
 function pressureTrendMb(outlook: Outlook, nowMs: number): number | null {
   const changeFrom = (fromMs: number) => changeBetween(outlook, 'pressureMb', fromMs, fromMs + TREND_MS);
@@ -37,7 +40,7 @@ function pressureTrendMb(outlook: Outlook, nowMs: number): number | null {
 
 function instrumentUses({ observations, air, nextHour, radarCredit }: SnapshotParts): SourceUse[] {
   const uses: SourceUse[] = [];
-  if (observations) {
+  if (observations?.isCurrent) {
     const { credit, report } = observations;
     const metrics = STATION_METRICS.filter((metric) => metric in report.values);
     uses.push(sourceUse(credit, report.observedAt, ['current'], metrics));
@@ -56,11 +59,12 @@ function instrumentUses({ observations, air, nextHour, radarCredit }: SnapshotPa
 
 /** This minute's snapshot: the blend, drawn to what stations, air monitors and radar see. */
 export function composeSnapshot(parts: SnapshotParts): ForecastSnapshot {
-  const { point, nowMs, outlook, observations, nextHour } = parts;
+  const { point, nowMs, outlook, nextHour } = parts;
+  const observations = parts.observations?.isCurrent ? parts.observations : null;
   const { blend, answers } = outlook;
   const days = outlook.days.filter(({ endMs }) => endMs > nowMs).slice(0, FORECAST_DAYS);
   const thisHourMs = floorTo(nowMs, HOUR_MS);
-  const weekStartMs = floorTo(days[0]?.startMs ?? nowMs, HOUR_MS);
+  const weekStartMs = floorTo(Math.min(days[0]?.startMs ?? nowMs, nowMs - LEAST_PAST_MS), HOUR_MS);
 
   const aqi = airQualityNow(parts.air.readings, blend, nowMs);
   const corrections = [
@@ -76,9 +80,9 @@ export function composeSnapshot(parts: SnapshotParts): ForecastSnapshot {
   if (observations) followStation(now, observations.report);
   followRadar(now, ahead, nextHour, observations?.report);
 
-  const past = pastMoments(blend, observations, nowMs);
-  const earlierToday = past.filter(({ timeMs }) => timeMs >= weekStartMs);
-  const hours = [...earlierToday, ...ahead];
+  const past = pastMoments(blend, parts.observations, nowMs);
+  const hoursGone = past.filter(({ timeMs }) => timeMs >= weekStartMs);
+  const hours = [...hoursGone, ...ahead];
   const week = asColumns(hours, weekStartMs, point);
   const recentRuns = answers.flatMap(({ series }) =>
     blend.issuedAt - series.issuedAt < DAY_MS ? series : [],
@@ -95,13 +99,13 @@ export function composeSnapshot(parts: SnapshotParts): ForecastSnapshot {
     current: {
       ...asHour(now, point),
       pressureTrendMb: pressureTrendMb(outlook, nowMs),
-      basis: observations ? 'measured' : 'modelled',
+      basis: observations?.trust === 1 ? 'measured' : 'modelled',
       station: observations && {
         ...describeStation(observations),
         observedAt: toIso(observations.report.observedAt),
       },
     },
-    hourly: ahead.slice(0, 24).map((_, hour) => hourOfColumns(week, earlierToday.length + hour)),
+    hourly: ahead.slice(0, 24).map((_, hour) => hourOfColumns(week, hoursGone.length + hour)),
     week,
     daily: days.map((day) => summariseDay(day, hours, now, recentRuns)),
     aqi,

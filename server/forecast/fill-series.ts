@@ -1,4 +1,6 @@
 import { between, isPlausible, type MetricId } from '@/core/forecast/metrics';
+import { sunHeightDeg } from '@/core/forecast/sun';
+import { toRadians, type Coordinates } from '@/core/geo';
 import { HOUR_MS } from '@/core/time';
 import { columnOf, hoursWithin, indexAt, type HourlySeries, type Span } from './series';
 
@@ -17,6 +19,22 @@ export function hold(series: HourlySeries, field: MetricId | 'condCode', span: S
 /** Divides a span's total evenly among its hours. */
 export function shareOut(series: HourlySeries, metric: MetricId, span: Span, total: Reported): void {
   hold(series, metric, span, ((total ?? NaN) * HOUR_MS) / (span.endMs - span.startMs));
+}
+
+/** Under an even sky, the UV index follows this power of the sine of the sun's height. */
+const UV_POWER = 2.42;
+
+/** Gives a span's hours the UV that follows the sun and has this mean. A line between means would flatten noon. */
+export function shapeUv(series: HourlySeries, point: Coordinates, span: Span, mean: Reported): void {
+  if (!isUsable('uv', mean)) return;
+  const hours = hoursWithin(series, columnOf(series, 'uv'), span).fill(0);
+  if (mean === 0) return;
+  const strengths = Array.from({ length: hours.length + 1 }, (_, hour) => {
+    const heightDeg = Math.max(0, sunHeightDeg(point, span.startMs + hour * HOUR_MS));
+    return Math.sin(toRadians(heightDeg)) ** UV_POWER;
+  });
+  const dose = strengths.reduce((sum, strength) => sum + strength) - (strengths[0]! + strengths.at(-1)!) / 2;
+  if (dose > 0) hours.set(hours.map((_, hour) => (mean * hours.length * strengths[hour]!) / dose));
 }
 
 /** Draws a line through steps that are up to six hours apart, oldest first. */

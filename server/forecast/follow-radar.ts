@@ -1,30 +1,30 @@
-import { conditionOf } from '@/core/forecast/conditions';
-import { WET_MM_HR, type Minute, type NextHour } from '@/core/precipitation/minutes';
+import { conditionOf, type Condition } from '@/core/forecast/conditions';
+import { WET_MM_HR, type Minute, type NextHour, type PrecipitationKind } from '@/core/precipitation/minutes';
 import { HOUR_MS, MINUTE_MS } from '@/core/time';
-import { SNOW_RATIO } from './complete';
+import { snowPerWater } from './complete';
 import { conditionCode, dryCode, wetCode } from './condition';
 import type { Moment } from './moments';
 import type { StationReport } from './source';
 
-type KnownMinute = Pick<Minute, 'chancePct' | 'kind'> & { timeMs: number; mmHr: number };
+type KnownMinute = Pick<Minute, 'chancePct'> & { timeMs: number; mmHr: number; kind: PrecipitationKind };
 
 /** This many wet minutes make an hour's glyph wet. */
 const WET_MINUTES = 10;
 
 const WITNESS_STANDS_MS = 30 * MINUTE_MS;
 
-/** Drizzle, snow and ice often form beneath the radar's beam. */
-function seesBelowTheBeam(report: StationReport | undefined, nowMs: number): boolean {
-  if (!report || nowMs - report.observedAt > WITNESS_STANDS_MS) return false;
-  const { id, falls = 'rain' } = conditionOf(report.condCode) ?? {};
-  return id === 'drizzle' || falls !== 'rain';
+/** Drizzle, snow and ice often form beneath the radar's beam, so a station's word on them stands. */
+function seenBelowTheBeam(report: StationReport | undefined, nowMs: number): Condition | null {
+  if (!report || nowMs - report.observedAt > WITNESS_STANDS_MS) return null;
+  const seen = conditionOf(report.condCode ?? null);
+  return seen?.id === 'drizzle' || (seen?.falls ?? 'rain') !== 'rain' ? seen : null;
 }
 
 const sumOf = (minutes: KnownMinute[], valueOf: (minute: KnownMinute) => number) =>
   minutes.reduce((sum, minute) => sum + valueOf(minute), 0);
 
 /** The radar speaks for the minutes that it covers, and the blend for the rest of those still to come. */
-function followInHour(hour: Moment, minutes: KnownMinute[], nowMs: number): void {
+function followInHour(hour: Moment, minutes: KnownMinute[], nowMs: number, seen: Condition | null): void {
   const endMs = hour.timeMs + HOUR_MS;
   const covered = minutes.filter(({ timeMs }) => timeMs >= hour.timeMs && timeMs < endMs);
   if (covered.length === 0) return;
@@ -36,8 +36,9 @@ function followInHour(hour: Moment, minutes: KnownMinute[], nowMs: number): void
   const isTold = (modelled: number | null) => modelled !== null || uncoveredShare === 0 || wet.length > 0;
   const rest = (modelled: number | null) => (modelled ?? 0) * uncoveredShare;
 
+  const reported = seen ?? conditionOf(hour.condCode);
   const waterMm = sumOf(wet, ({ mmHr }) => mmHr / 60);
-  const snowMm = sumOf(wet, ({ mmHr, kind }) => (mmHr / 60) * SNOW_RATIO[kind ?? 'rain']);
+  const snowMm = sumOf(wet, ({ mmHr, kind }) => (mmHr / 60) * snowPerWater(kind, reported));
   const chances = covered.map(({ chancePct, mmHr }) => chancePct ?? (mmHr >= WET_MM_HR ? 100 : 0));
   if (isTold(values.precipMm)) values.precipMm = waterMm + rest(values.precipMm);
   if (isTold(values.snowMm)) values.snowMm = snowMm + rest(values.snowMm);
@@ -45,7 +46,7 @@ function followInHour(hour: Moment, minutes: KnownMinute[], nowMs: number): void
 
   hour.condCode =
     wet.length >= Math.min(WET_MINUTES, toCome / 2)
-      ? wetCode(wet[0]?.kind ?? 'rain', (waterMm * 60) / wet.length, conditionOf(hour.condCode))
+      ? wetCode(wet[0]?.kind ?? 'rain', (waterMm * 60) / wet.length, reported)
       : conditionCode(values, hour.condCode);
 }
 
@@ -57,21 +58,21 @@ export function followRadar(
   report?: StationReport,
 ): void {
   if (minutelyBasis.source !== 'radar') return;
+  const seen = seenBelowTheBeam(report, now.timeMs);
   const minutes = minutely.flatMap(({ time, intensityMmHr: mmHr, chancePct, kind }) => {
     const timeMs = Date.parse(time);
     const isUsable = mmHr !== null && timeMs + MINUTE_MS > now.timeMs;
-    return isUsable ? { timeMs, mmHr, chancePct, kind } : [];
+    return isUsable ? { timeMs, mmHr, chancePct, kind: seen?.falls ?? kind ?? 'rain' } : [];
   });
-  for (const hour of hours.slice(0, 2)) followInHour(hour, minutes, now.timeMs);
+  for (const hour of hours.slice(0, 2)) followInHour(hour, minutes, now.timeMs, seen);
 
   const [present] = minutes;
   if (!present || present.timeMs > now.timeMs + MINUTE_MS) return;
   const isWet = present.mmHr >= WET_MM_HR;
-  if (!isWet && seesBelowTheBeam(report, now.timeMs)) return;
-  const kind = present.kind ?? 'rain';
+  if (!isWet && seen) return;
   const reported = conditionOf(now.condCode);
   now.values.precipMm = isWet ? present.mmHr : 0;
-  now.values.snowMm = now.values.precipMm * SNOW_RATIO[kind];
+  now.values.snowMm = now.values.precipMm * snowPerWater(present.kind, reported);
   now.values.popPct = hours[0]?.values.popPct ?? null;
-  now.condCode = isWet ? wetCode(kind, present.mmHr, reported) : dryCode(now.values, reported);
+  now.condCode = isWet ? wetCode(present.kind, present.mmHr, reported) : dryCode(now.values, reported);
 }

@@ -55,7 +55,7 @@ const forecastQuery = pointQuery.extend({
 export async function createForecasts(platform: Platform, needs: Needs): Promise<Forecasts> {
   const { api, clock, signals } = platform;
   await platform.migrate('forecast');
-  const sources = [...needs.sources.points, ...modelSources(needs.grids, needs.sources.creditGrid)];
+  const sources = [...needs.sources.points, ...modelSources(platform, needs.grids, needs.sources.creditGrid)];
   const radarCredit = needs.sources.creditGrid('radar', PRODUCTS['radar-conus']);
   const credits = sources.map(({ credit }) => credit);
   const stations = await createStations(platform, needs.sources.stations);
@@ -95,7 +95,9 @@ export async function createForecasts(platform: Platform, needs: Needs): Promise
 
   async function observe(cell: Cell, { blend }: Outlook) {
     const observations = await stations.observationsAt(cell, blend.elevationM);
-    return observations && isBelievable(observations.report, blend, clock.now()) ? observations : null;
+    if (!observations) return null;
+    const { report, isCurrent } = observations;
+    return isBelievable(report, blend, isCurrent ? clock.now() : report.observedAt) ? observations : null;
   }
 
   async function compose(point: Cell, outlook: Outlook): Promise<ForecastSnapshot> {

@@ -46,9 +46,10 @@ export function gather(
     const sourceId = source.credit.id;
     const read = () => source.forecast(point);
     const series = await (source.spendsBudget ? feedHealth.watch(sourceId, read) : read());
+    const fetchedAt = (await source.lastFetchedAt?.()) ?? clock.now();
     unanswered -= 1;
     if (series && series.issuedAt >= (answers.get(sourceId)?.series.issuedAt ?? -Infinity))
-      answers.set(sourceId, { sourceId, fetchedAt: clock.now(), series: complete(series) });
+      answers.set(sourceId, { sourceId, fetchedAt, series: complete(series) });
   }
 
   const asks = sources.map((source) =>

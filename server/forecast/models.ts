@@ -5,10 +5,11 @@ import { addAirIndex } from '@/server/air/modelled-index';
 import type { Grids } from '@/server/grids/grids';
 import type { PointSeries } from '@/server/grids/point-series';
 import { PRODUCTS, type SeriesProductId } from '@/server/grids/products';
+import type { Platform } from '@/server/platform/platform';
 import { ESTIMATED_CHANCE_WEIGHT } from './blend';
 import { estimateChance } from './complete';
 import { wetCode } from './condition';
-import { hold, shareOut, trace } from './fill-series';
+import { hold, shapeUv, shareOut, trace } from './fill-series';
 import { emptySeries, indexAt, type HourlySeries } from './series';
 import type { ForecastSource, ForecastSources } from './source';
 
@@ -36,7 +37,10 @@ const LEVELS = [
   'pm25',
 ] as const;
 
-export function modelSeries({ runAt, terrainM, steps }: PointSeries): HourlySeries | null {
+export function modelSeries(
+  { runAt, terrainM, steps }: PointSeries,
+  point: Coordinates,
+): HourlySeries | null {
   const [first, last] = [steps[0], steps.at(-1)];
   if (!first || !last) return null;
   const series = { ...emptySeries(runAt, { startMs: first.time, endMs: last.time + HOUR_MS }), terrainM };
@@ -51,6 +55,7 @@ export function modelSeries({ runAt, terrainM, steps }: PointSeries): HourlySeri
     ozonePpb.fill(step.ozonePpb ?? NaN, from, to);
     nearbyPct.fill(step.precipNearbyPct ?? NaN, from, to);
     shareOut(series, 'precipMm', span, precipMm);
+    if (to - from > 1) shapeUv(series, point, span, step.uvMean);
     if (precipMm && precipKind)
       hold(series, 'condCode', span, wetCode(precipKind, precipMm / (to - from), null));
   }
@@ -62,6 +67,7 @@ export function modelSeries({ runAt, terrainM, steps }: PointSeries): HourlySeri
 
 /** The models in our own grid store, as sources of the blend. */
 export function modelSources(
+  { feedHealth }: Platform,
   grids: Pick<Grids, 'seriesAt'>,
   credit: ForecastSources['creditGrid'],
 ): ForecastSource[] {
@@ -72,11 +78,12 @@ export function modelSources(
     spendsBudget: false,
     weight: WEIGHTS[model],
     metricWeights: { popPct: ESTIMATED_CHANCE_WEIGHT },
+    lastFetchedAt: () => feedHealth.lastSuccessOf(model),
     async forecast(point) {
       const read = reads.get(point) ?? grids.seriesAt(point, MODELS).finally(() => reads.delete(point));
       reads.set(point, read);
       const found = (await read)[model];
-      return found ? modelSeries(found) : null;
+      return found ? modelSeries(found, point) : null;
     },
   }));
 }

@@ -16,7 +16,10 @@ interface NetworkOptions<Reading extends SiteReading> {
   name: string;
   source: SiteSource<Reading>;
   everyMs: number;
+  /** A file with no newer reading is a failure. */
   freshForMs: number;
+  /** How long a site's last reading is still found. By default, while it is fresh. */
+  keptForMs?: number;
   onRead?(readings: Reading[]): Promise<void>;
 }
 
@@ -26,17 +29,18 @@ const BANDS_PER_DEGREE = 4;
 
 const bandOf = (lat: number) => Math.floor(lat * BANDS_PER_DEGREE);
 
-/** Reads a network of instruments on a schedule, and finds its fresh readings around a point, nearest first. */
+/** Reads a network of instruments on a schedule, and finds its last readings around a point, nearest first. */
 export function followNetwork<Reading extends SiteReading>(
   { db, clock, jobs, signals, feedHealth }: Platform,
-  { name, source, everyMs, freshForMs, onRead }: NetworkOptions<Reading>,
+  { name, source, everyMs, freshForMs, keptForMs = freshForMs, onRead }: NetworkOptions<Reading>,
 ): (point: Coordinates, withinKm: number) => Promise<Nearby<Reading>[]> {
   let byLatitude: Promise<Map<number, Reading[]>> | undefined;
   signals.on(name, () => (byLatitude = undefined));
 
   const hasHappened = ({ observedAt }: Reading) => observedAt <= clock.now() + EARLIEST_STAMP_MS;
-  const isFresh = (reading: Reading) =>
-    hasHappened(reading) && clock.now() - reading.observedAt <= freshForMs;
+  const isWithin = (ageMs: number) => (reading: Reading) =>
+    hasHappened(reading) && clock.now() - reading.observedAt <= ageMs;
+  const [isFresh, isKept] = [isWithin(freshForMs), isWithin(keptForMs)];
 
   async function stored(): Promise<Reading[]> {
     const [row] = await db.select().from(siteReadings).where(eq(siteReadings.network, name));
@@ -62,9 +66,9 @@ export function followNetwork<Reading extends SiteReading>(
 
   jobs.every(name, everyMs, async () => {
     const arrived = await feedHealth.watch(source.credit.id, readNetwork);
-    // A site that one file leaves out keeps its last reading while that is fresh.
+    // A site that one file leaves out keeps its last reading.
     const oldestFirst = [...(await stored()), ...arrived]
-      .filter(isFresh)
+      .filter(isKept)
       .sort((a, b) => a.observedAt - b.observedAt);
     const readings = [...new Map(oldestFirst.map((reading) => [reading.id, reading])).values()];
     await db
@@ -88,7 +92,7 @@ export function followNetwork<Reading extends SiteReading>(
       for (const reading of bands.get(band) ?? []) {
         if (Math.abs(wrapLongitude(reading.lon - point.lon)) > reachLonDeg) continue;
         const distanceKm = kmBetween(point, reading);
-        if (distanceKm <= withinKm && isFresh(reading)) found.push({ reading, distanceKm });
+        if (distanceKm <= withinKm && isKept(reading)) found.push({ reading, distanceKm });
       }
     }
     return found.sort((a, b) => a.distanceKm - b.distanceKm);

@@ -17,6 +17,8 @@ export interface ForecastSource {
   appliesTo?(point: Coordinates): boolean;
   /** Null where it turns out to have nothing. A failure throws. */
   forecast(point: Coordinates): Promise<HourlySeries | null>;
+  /** For one that is read from our own store: when the feed behind it last answered. */
+  lastFetchedAt?(): Promise<number | undefined>;
 }
 
 /** What an instrument somewhere read. */
@@ -30,8 +32,8 @@ export interface StationReport extends SiteReading {
   elevationM: number | null;
   /** `precipMm` fell in the hour before the report. */
   values: Partial<Record<MetricId, number>>;
-  /** What is falling or hiding the view. Null when nothing is. */
-  condCode: number | null;
+  /** What is falling or hiding the view. Null when nothing is, and absent when the station cannot tell. */
+  condCode?: number | null;
 }
 
 /** One pollutant at one monitor, with the index as its agency published it. */

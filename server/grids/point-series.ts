@@ -25,6 +25,8 @@ export interface SeriesStep {
   visKm: number | null;
   /** Under the forecast cloud. */
   uv: number | null;
+  /** The same over the span that starts at `time`, where the product has means. */
+  uvMean: number | null;
   smokeUgM3: number | null;
   pm25: number | null;
   ozonePpb: number | null;

@@ -31,12 +31,12 @@ function uvBefore({ steps }: StoredSeries, { valueAt }: CellSeries, index: numbe
   const earlierMean = valueAt('uvMean', index - 1);
   if (earlierMean === null) return null;
   const dose = mean * (step.validAt - periodStart) - earlierMean * (earlier.validAt - periodStart);
-  return dose / (step.validAt - earlier.validAt);
+  return Math.max(0, dose) / (step.validAt - earlier.validAt);
 }
 
 function uvFromMeans(series: StoredSeries, cell: CellSeries, index: number): number | null {
   const [before, after] = [uvBefore(series, cell, index), uvBefore(series, cell, index + 1)];
-  return before === null || after === null ? null : roundTo(Math.max(0, (before + after) / 2), 1);
+  return before === null || after === null ? null : roundTo((before + after) / 2, 1);
 }
 
 /** A cell's stored variables, as the weather of each step. */
@@ -66,6 +66,7 @@ export function stepsOf(series: StoredSeries, cell: CellSeries): SeriesStep[] {
       gustKph: valueAt('gustKph', index),
       visKm: valueAt('visKm', index),
       uv: valueAt('uv', index) ?? uvFromMeans(series, cell, index),
+      uvMean: uvBefore(series, cell, index + 1),
       smokeUgM3: valueAt('smokeUgM3', index),
       pm25: valueAt('pm25', index),
       ozonePpb: valueAt('ozonePpb', index),

@@ -16,18 +16,14 @@ interface PastMoment extends Moment {
 }
 
 /** A report gives the readings at its own hour, and the rain of the hour before it. */
-function withReports(
-  { timeMs, values, condCode }: Moment,
-  atStart?: HourReport,
-  atEnd?: HourReport,
-): PastMoment {
+function withReports(moment: Moment, atStart?: HourReport, atEnd?: HourReport): PastMoment {
+  const { timeMs, values, condCode } = moment;
   const measured: MetricId[] = [];
   const fellMm = atEnd?.values.precipMm;
   if (fellMm !== undefined) {
     const snowPerWater = values.snowMm !== null && values.precipMm ? values.snowMm / values.precipMm : null;
     values.snowMm = fellMm === 0 ? 0 : snowPerWater && snowPerWater * fellMm;
     values.precipMm = fellMm;
-    values.popPct = null;
     measured.push('precipMm');
   }
   if (!atStart) return { timeMs, values, condCode, measured };
@@ -36,7 +32,7 @@ function withReports(
     const value = measuredValue(atStart, metric, values);
     if (value === undefined) continue;
     values[metric] = value;
-    measured.push(metric);
+    if (value === atStart.values[metric]) measured.push(metric);
   }
   reconcile(values);
   if (measured.includes('tempC')) {
@@ -44,7 +40,7 @@ function withReports(
     if (values.feelsC !== null) measured.push('feelsC');
     if (measured.includes('dewC')) measured.push('humidity');
   }
-  return { timeMs, values, condCode: reportedCode(atStart, values), measured };
+  return { timeMs, values, condCode: reportedCode(atStart, moment), measured };
 }
 
 /** The 48 hours before this one: as observed, else as modelled, else unknown. */
@@ -95,6 +91,10 @@ export function historyOf(
 ): History {
   const hours = pastMoments(blend, observations, nowMs)
     .filter(({ values }) => Object.values(values).some((value) => value !== null))
-    .map((moment) => ({ ...asHour(moment, point), measured: moment.measured }));
+    .map((moment) => ({
+      ...asHour(moment, point),
+      ...(moment.measured.includes('precipMm') && { popPct: null }),
+      measured: moment.measured,
+    }));
   return { station: observations && describeStation(observations), hours };
 }

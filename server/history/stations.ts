@@ -34,6 +34,8 @@ interface CloseStation {
 
 export interface Observations extends CloseStation {
   credit: Credit;
+  /** False when every close station has paused: this one then tells only of the past. */
+  isCurrent: boolean;
   /** By the whole hour that each is nearest to. */
   hours: Map<number, HourReport>;
 }
@@ -63,6 +65,10 @@ function chooseStation(nearby: Nearby<StationReport>[], elevationM: number | nul
   return candidates.sort((a, b) => b.trust - a.trust)[0] ?? null;
 }
 
+/** A report with the hour's rain beats a special one that came nearer to the routine time. */
+const misfitOf = (row: string) =>
+  sql.raw(`(${row}.report #> '{values,precipMm}' is null, ${row}.minutes_off)`);
+
 async function recordHours(db: Database, reports: StationReport[], nowMs: number): Promise<void> {
   const rows = reports.map(({ id, observedAt, values, condCode }) => {
     const hour = floorTo(observedAt + HOUR_MS / 2, HOUR_MS);
@@ -72,10 +78,10 @@ async function recordHours(db: Database, reports: StationReport[], nowMs: number
   await db.execute(sql`
     insert into station_hours
     select distinct on (station_id, hour) *
-    from jsonb_populate_recordset(null::station_hours, ${JSON.stringify(rows)})
-    order by station_id, hour, minutes_off
+    from jsonb_populate_recordset(null::station_hours, ${JSON.stringify(rows)}) given
+    order by station_id, hour, ${misfitOf('given')}
     on conflict (station_id, hour) do update set minutes_off = excluded.minutes_off, report = excluded.report
-    where excluded.minutes_off <= station_hours.minutes_off and excluded.report <> station_hours.report`);
+    where ${misfitOf('excluded')} <= ${misfitOf('station_hours')} and excluded.report <> station_hours.report`);
   await db.delete(stationHours).where(lt(stationHours.hour, nowMs - (HISTORY_HOURS + 1) * HOUR_MS));
 }
 
@@ -90,6 +96,7 @@ export async function createStations(
     source,
     everyMs: 5 * MINUTE_MS,
     freshForMs: FRESH_MS,
+    keptForMs: HISTORY_HOURS * HOUR_MS,
     onRead: (reports) => recordHours(db, reports, clock.now()),
   });
 
@@ -104,17 +111,20 @@ export async function createStations(
   });
   signals.on(STATION_REPORTS, () => hoursByStation.clear());
 
-  const closeTo: Stations['closeTo'] = async (point, elevationM) =>
-    chooseStation(await reportsNear(point, FURTHEST_KM), elevationM);
+  const isFresh = ({ reading }: Nearby<StationReport>) => clock.now() - reading.observedAt <= FRESH_MS;
 
   return {
-    closeTo,
+    closeTo: async (point, elevationM) =>
+      chooseStation((await reportsNear(point, FURTHEST_KM)).filter(isFresh), elevationM),
     async observationsAt(point, elevationM) {
-      const station = await closeTo(point, elevationM);
+      const nearby = await reportsNear(point, FURTHEST_KM);
+      const current = chooseStation(nearby.filter(isFresh), elevationM);
+      const station = current ?? chooseStation(nearby, elevationM);
       return (
         station && {
           ...station,
           credit: source.credit,
+          isCurrent: current !== null,
           hours: await hoursByStation.forceFetch(station.report.id),
         }
       );

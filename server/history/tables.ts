@@ -2,7 +2,7 @@ import { index, jsonb, pgTable, primaryKey, smallint, text } from 'drizzle-orm/p
 import { instant } from '@/server/db/columns';
 import type { StationReport } from '@/server/forecast/source';
 
-/** One report for each station and hour: the one closest to the routine time. */
+/** One report for each station and hour: the routine one, or else the closest to its time. */
 export const stationHours = pgTable(
   'station_hours',
   {

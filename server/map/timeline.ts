@@ -4,6 +4,7 @@ import type { Catalog } from '@/server/grids/catalog';
 import type { Frame } from '@/server/grids/frame';
 import { framesByProduct, stackAt, timesOf } from '@/server/grids/stacks';
 import { RADAR_STEP_MS, spanning, thinRadar } from '@/server/grids/windows';
+import { isFresh } from '@/server/nowcast/run';
 import { LAYER_VARIABLES } from './layer-variables';
 
 /** One picture of a layer, and the stored frames that make it, finest first. */
@@ -22,9 +23,10 @@ const differsFromPrevious = ({ stack }: Scene, index: number, scenes: Scene[]) =
 
 /** Radar while it is there, then the nowcast, then the models. Each has the models beneath it. */
 function precipitationScenes(catalog: Catalog, modelScenes: Scene[], now: number): Scene[] {
-  const [radars, nowcasts, models] = (['radar', 'nowcast', 'model'] as const).map((role) =>
+  const [radars, everyNowcast, models] = (['radar', 'nowcast', 'model'] as const).map((role) =>
     framesByProduct(catalog, role, 'precipMmHr'),
   ) as [Frame[][], Frame[][], Frame[][]];
+  const nowcasts = everyNowcast.filter((frames) => frames.some(({ runAt }) => isFresh(runAt, now)));
   const since = floorTo(now - MAP_PAST_MS, RADAR_STEP_MS);
   const observed = thinRadar(timesOf(radars).filter((time) => time >= since && time <= now));
   const lastObserved = observed.at(-1) ?? now;

@@ -1,12 +1,14 @@
 import { MINUTE_MS } from '@/core/time';
 import { createLocator, type GridGeometry } from '@/server/grids/geometry';
+import { UNKNOWN_LEVEL } from '@/server/grids/levels';
 import type { Pack } from '@/server/grids/pack';
 import { packFrame, type PackedFrame } from '@/server/grids/packed-frame';
 import { unpackPlane } from '@/server/grids/plane';
 import { highestCode } from '@/server/grids/pyramid';
+import { KIND_CODES } from '@/server/grids/variables';
 import { FUTURE_LEADS_MIN, withoutRepeats } from './history';
 import { buildField } from './kernels/field';
-import { fadeIntoModel, modelShareAt } from './kernels/handover';
+import { fadeIntoModel, modelShareAt, unseenStretches } from './kernels/handover';
 import { enlarge, mapKinds, type KindReport } from './kernels/kinds';
 import { flatMesh, moveMesh, type Mesh } from './kernels/mesh';
 import { pyramidOf, rasterOf, reshaped, strideFor, type Levels } from './kernels/raster';
@@ -52,22 +54,30 @@ export default function runNowcast({ radar, model }: NowcastTask): NowcastResult
   const { levels: seen, tiles } = field.stages[0]!;
 
   const modelFrames = [...model.values()];
-  const sightings = [radar.find(({ kinds }) => kinds), modelFrames[0], modelFrames.at(-1)];
+  const [flagged, present, later] = [
+    radar.find(({ kinds }) => kinds),
+    modelFrames[0],
+    modelFrames.at(-1),
+  ].map((frame) => frame?.kinds && reportKinds(frame, frame.kinds, geometry));
+  // Radar flags only rain or snow, so the model's sleet and ice come before it.
+  const icy = present && { ...present, only: KIND_CODES.mixed };
   const kindShape = reshaped(seen, strideFor(KIND_CELL_KM, field.kmPerCell));
   const kinds = mapKinds(
     kindShape,
-    sightings.flatMap((frame) => (frame?.kinds ? reportKinds(frame, frame.kinds, geometry) : [])),
+    [icy, flagged, present, later].flatMap((report) => report ?? []),
     KIND_REACH_KM / (kindShape.stride * field.kmPerCell),
   );
   const kindPlane = packFrame(observedAt, geometry, { precipKind: enlarge(kinds, seen) }).planes;
 
   const regrid = createRegridder(geometry, tiles.stride);
+  const unseen = unseenStretches(seen.values);
   // Each frame is packed before the next is drawn over it.
   const canvas = new Uint8Array(seen.values.length);
   const frames = Array.from(futureFrames(field, FUTURE_LEADS_MIN, canvas), ({ leadMin, levels }) => {
     const modelFrame = model.get(leadMin);
     const modelShare = modelShareAt(leadMin);
     if (modelFrame && modelShare > 0) fadeIntoModel(levels, regrid(modelFrame), modelShare);
+    for (const [from, to] of unseen) levels.fill(UNKNOWN_LEVEL, from, to);
     const frame = packFrame(observedAt + leadMin * MINUTE_MS, geometry, { precipMmHr: levels });
     return { ...frame, planes: { ...frame.planes, ...kindPlane } };
   });

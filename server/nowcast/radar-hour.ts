@@ -7,6 +7,7 @@ import {
   type PrecipitationKind,
 } from '@/core/precipitation/minutes';
 import { MINUTE_MS, toIso } from '@/core/time';
+import { cellMiddle } from '@/server/forecast/cell';
 import { UNKNOWN_LEVEL } from '@/server/grids/levels';
 import { KINDS_BY_CODE } from '@/server/grids/variables';
 import { nearestLevel, type Position } from './kernels/raster';
@@ -24,9 +25,9 @@ export const isCovered = ({ field }: HeldRun, { x, y }: Position): boolean =>
 export const kindAt = ({ kinds }: HeldRun, { x, y }: Position): PrecipitationKind =>
   KINDS_BY_CODE[nearestLevel(kinds, x, y)] ?? 'rain';
 
-/** The middle of the point's radar cell, so that all who ask about one cell are told the same. */
+/** The middle of the radar cell that the point's forecast reads, so that minutes and forecast agree. */
 export function cellCentre({ locator }: HeldRun, point: Coordinates): Position {
-  const { x, y } = positionOn(locator, point);
+  const { x, y } = positionOn(locator, cellMiddle(point));
   return { x: Math.floor(x) + 0.5, y: Math.floor(y) + 0.5 };
 }
 

@@ -60,7 +60,7 @@ describe('where an alert applies', () => {
 
   it('with no outline, a place is matched by its zone code, and not called calm without one', async () => {
     const rig = await startRig();
-    rig.feed.points['39.74,-104.98'] = {
+    rig.feed.points['39.735,-104.985'] = {
       forecastZone: zoneLink('forecast/COZ038'),
       fireWeatherZone: zoneLink('fire/COZ238'),
     };

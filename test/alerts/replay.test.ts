@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { forecastCell } from '@/server/forecast/cell';
 import { hasRecordings } from '@/test/support/recordings';
 import { CAROLINA_PLACES, montana, newsIn, recorded, tornadoMoments } from './replay';
 import { alertRigs } from './rig';
@@ -46,8 +47,8 @@ describe.skipIf(!hasRecordings)('replaying the NWS on two workers', () => {
   it.each(['kalispell', 'bozeman'])('%s matches as the NWS itself matched it', async (town) => {
     const rig = await startRig();
     const { geometry, properties } = recorded(`${town}-points.json`);
-    const [lon, lat] = geometry.coordinates.map((degrees) => Number(degrees.toFixed(2)));
-    rig.feed.points[`${lat},${lon}`] = properties;
+    const [lon, lat] = geometry.coordinates;
+    rig.feed.points[forecastCell({ lat, lon }).key] = properties;
     rig.clock.set('2026-10-17T01:27Z');
     await rig.poll(...recorded('alerts-montana-active.json').features);
 

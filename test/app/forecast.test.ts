@@ -86,7 +86,8 @@ describe('the header', () => {
     const station = { name: 'City Airfield', distanceKm: 12, observedAt: toIso(NOON - 18 * MINUTE_MS) };
     const basis = (current) => describeBasis(current, toIso(NOON - 2 * HOUR_MS), NOON, METRIC_UNITS);
 
-    expect(basis({ station })).toBe('Measured 18 min ago at City Airfield, 12 km away');
+    expect(basis({ station, basis: 'measured' })).toBe('Measured 18 min ago at City Airfield, 12 km away');
+    expect(basis({ station, basis: 'modelled' })).toMatch(/^Estimated from a report 18 min ago at City/);
     expect(basis({ station: null })).toBe('Modelled for this spot, issued 2 h ago');
   });
 });

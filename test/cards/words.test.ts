@@ -4,7 +4,7 @@ import { disagreementSentence, pastSentence, shortForecastSentence } from '@/cor
 import { outlookOf } from '@/core/cards/outlook';
 import { describeScore, leadSpans, rankSources } from '@/core/cards/ranking';
 import { speakDay } from '@/core/cards/spoken';
-import { dailySentence, hourlySentence } from '@/core/cards/summaries';
+import { dailySentence, dayFacts, hourlySentence } from '@/core/cards/summaries';
 import { litMoonPath, sunArc, sunSentence } from '@/core/cards/sun';
 import { hasReadings, hourUnderWay, nightsOf, pastHours } from '@/core/cards/timeline';
 import { TOPICS } from '@/core/cards/topics';
@@ -40,9 +40,21 @@ describe("a card's sentence", () => {
     ],
     ['airQuality', { aqi: during(6, 12, 160, 30) }, 'A good time to be outside. Turning unhealthy by 6 PM.'],
     ['precipitation', { precipMm: during(72, 72, 5) }, 'Next is 0.20 in of rain on Saturday.'],
+    ['precipitation', { precipMm: 0, popPct: during(96, 99, 70) }, 'The chance reaches 70% on Sunday.'],
     ['precipitation', { precipMm: 0 }, 'None expected all week.'],
   ])('on %s says what matters and when', (topic, values, expected) => {
     expect(sentenceOf(topic, values)).toBe(expected);
+  });
+
+  it('does not expect a dry week while rain is falling', () => {
+    const outlook = { ...outlookWith({ precipMm: 0 }), current: outlookWith({ precipMm: 3 }).current };
+    expect(TOPICS.precipitation.sentence(outlook)).toBe('Some is falling now, with little more expected.');
+  });
+
+  it("says that today's amounts and wind leave out the hours gone", () => {
+    const outlook = outlookWith({ precipMm: 0, popPct: 10 });
+    const [today, tomorrow] = outlook.daily.map((day) => dayFacts(outlook, day)[0].note);
+    expect([today, tomorrow]).toEqual(['Rest of the day, 10% chance', '10% chance']);
   });
 
   it('says when rain starts or stops', () => {

@@ -2,11 +2,13 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { conditionOf, CONDITIONS } from '@/core/forecast/conditions';
 import { dewPointFrom, feelsLikeC, humidityFrom } from '@/core/forecast/formulas';
+import { sunHeightDeg } from '@/core/forecast/sun';
 import { hoursFrom, hoursOfDay } from '@/core/forecast/timeline';
+import { toRadians } from '@/core/geo';
 import { minutesFrom } from '@/core/precipitation/minutes';
 import { HOUR_MS, MINUTE_MS, toIso } from '@/core/time';
 import { modelSeries } from '@/server/forecast/models';
-import { NOON, observationsOf, reportOf, seriesOf, snapshotOf } from './builders';
+import { DENVER, NOON, observationsOf, reportOf, seriesOf, snapshotOf } from './builders';
 
 const temperatures = (snapshot) => hoursFrom(snapshot, NOON, 150).map(({ tempC }) => tempC);
 const largestStep = (values) =>
@@ -161,6 +163,14 @@ describe('a station report', () => {
   });
 });
 
+it("a station that cannot see what falls leaves the blend's rain alone", () => {
+  const under = (condCode) =>
+    snapshotOf([seriesOf({ tempC: 15, cloud: 100, precipMm: 9, popPct: 100 })], {
+      observations: observationsOf(reportOf({ tempC: 15 }, { condCode })),
+    }).current;
+  expect([looksLike(under(null)), looksLike(under(undefined))]).toEqual(['overcast', 'heavyRain']);
+});
+
 describe('the radar', () => {
   const radar = (nowMs, rateAt, source = 'radar') => ({
     minutely: minutesFrom(nowMs, (minute) => {
@@ -187,6 +197,20 @@ describe('the radar', () => {
     expect(sources.at(-1)).toMatchObject({ id: 'radar', parts: ['current', 'minutely'] });
   });
 
+  it.each([
+    ['freezingRain', 'freezingRain', 0],
+    ['wintryMix', 'wintryMix', 6],
+    ['lightSnow', 'snow', 20],
+  ])("takes a station's %s over its own word for what falls", (reported, shown, snowMm) => {
+    const report = reportOf({ tempC: -2 }, { observedAt: halfPast, condCode: CONDITIONS[reported].code });
+    const { current, hourly } = snapshotOf([seriesOf({ tempC: -2 })], {
+      nowMs: halfPast,
+      nextHour: radar(halfPast, () => 2),
+      observations: observationsOf(report),
+    });
+    expect([looksLike(current), looksLike(hourly[0]), current.snowMm]).toEqual([shown, shown, snowMm]);
+  });
+
   it('dries only the minutes that it covers', () => {
     const { current, hourly } = withRadar({ precipMm: 3, popPct: 80 }, () => 0);
     expect(looksLike(current)).toBe('overcast');
@@ -202,16 +226,27 @@ describe('the radar', () => {
 
 describe('a model from our own grids', () => {
   const threeHourly = (valuesAt) =>
-    modelSeries({
-      runAt: NOON,
-      terrainM: 2600,
-      steps: Array.from({ length: 60 }, (_, step) => ({
-        time: NOON + 3 * step * HOUR_MS,
-        spanMs: 3 * HOUR_MS,
-        tempC: 10,
-        ...valuesAt(step),
-      })),
-    });
+    modelSeries(
+      {
+        runAt: NOON,
+        terrainM: 2600,
+        steps: Array.from({ length: 60 }, (_, step) => ({
+          time: NOON + 3 * step * HOUR_MS,
+          spanMs: 3 * HOUR_MS,
+          tempC: 10,
+          ...valuesAt(step),
+        })),
+      },
+      DENVER,
+    );
+
+  it("keeps noon's UV when it has only three-hour means", () => {
+    const clearSky = (hour) =>
+      10 * Math.max(0, Math.sin(toRadians(sunHeightDeg(DENVER, NOON + hour * HOUR_MS)))) ** 2.5;
+    const meanFrom = (hour) => (clearSky(hour + 0.5) + clearSky(hour + 1.5) + clearSky(hour + 2.5)) / 3;
+    const { hourly } = snapshotOf([threeHourly((step) => ({ uvMean: meanFrom(3 * step) }))]);
+    expect(hourly.map(({ uv }) => uv)).toEqual(hourly.map((_, hour) => expect.closeTo(clearSky(hour), 0)));
+  });
 
   it('shares a three-hour total among its hours and estimates their chance', () => {
     const shower = { precipMm: 6, precipKind: 'snow', precipNearbyPct: 80 };

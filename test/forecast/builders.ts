@@ -49,6 +49,7 @@ export const observationsOf = (report, hours = []) => ({
   report,
   distanceKm: 3,
   trust: 1,
+  isCurrent: true,
   credit: creditOf('stations'),
   hours: new Map(hours.map(([timeMs, values]) => [timeMs, { values, condCode: null }])),
 });

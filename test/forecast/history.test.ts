@@ -44,12 +44,12 @@ describe('the station that anchors a place', () => {
 
   it('is the one at the same height rather than the nearest', async () => {
     await receive(report({ id: 'HILL', elevationM: 1740 }), report({ id: 'FLAT', lat: DENVER.lat + 0.05 }));
-    expect(await current()).toMatchObject({ tempC: 20, station: { id: 'FLAT', distanceKm: 5.6 } });
+    expect(await current()).toMatchObject({ tempC: 20, station: { id: 'FLAT', distanceKm: 5 } });
   });
 
-  it('counts for less the further off it is', async () => {
+  it('counts for less the further off it is, and then does not pass for a measurement', async () => {
     await receive(report({ lat: DENVER.lat + 0.2 }));
-    expect((await current()).tempC).toBe(15.8);
+    expect(await current()).toMatchObject({ tempC: 16, basis: 'modelled', station: { id: 'KAAA' } });
   });
 
   it('can be across the date line', async () => {
@@ -84,6 +84,34 @@ describe('history', () => {
     const at = (minutes, tempC) => reportOf({ tempC }, { observedAt: hoursAgo(1) + minutes * MINUTE_MS });
     for (const report of [at(-25, 11), at(-7, 12), at(14, 13)]) await receive(report);
     expect((await server.get('/v1/history')).hours).toMatchObject([{ tempC: 12 }]);
+  });
+
+  it("keeps the hour's rain when a special report comes nearer to the routine time", async () => {
+    const at = (minutes, values) => reportOf(values, { observedAt: hoursAgo(1) + minutes * MINUTE_MS });
+    await receive(at(-9, { tempC: 12, precipMm: 4 }));
+    await receive(at(-2, { tempC: 11 }));
+    expect((await server.get('/v1/history')).hours).toMatchObject([{ precipMm: 4 }, { tempC: 12 }]);
+  });
+
+  it('stays when its station closes for the night, while "now" turns to the model', async () => {
+    await receive(reportOf({ tempC: 15 }, { observedAt: clock.now() }));
+    clock.advance(5 * HOUR_MS);
+    await receive(reportOf({ tempC: 0 }, { id: 'ELSEWHERE', lat: 0, observedAt: clock.now() }));
+    expect((await server.get('/v1/history')).hours).toMatchObject([{ time: toIso(hoursAgo(5)), tempC: 15 }]);
+    expect((await server.get('/v1/forecast')).current).toMatchObject({ tempC: 10, station: null });
+  });
+
+  it("does not call the model's high cloud measured under a station's clear sky", async () => {
+    modelled.mockReturnValue({ tempC: 10, cloud: 55 });
+    await receive(reportOf({ tempC: 10, cloud: 0 }, { observedAt: clock.now() }));
+    await server.get('/v1/forecast');
+    clock.advance(HOUR_MS);
+    const [hour] = (await server.get('/v1/history')).hours;
+    expect([hour.cloud, hour.measured.includes('tempC'), hour.measured.includes('cloud')]).toEqual([
+      55,
+      true,
+      false,
+    ]);
   });
 
   it('reaches 48 hours back and no further, and sums up the last day', async () => {

@@ -5,6 +5,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, toIso } from '@/core/time';
 import { serveGlance } from '@/server/forecast/glance';
 import { createOutlookStore } from '@/server/forecast/outlook-store';
 import { outlooks } from '@/server/forecast/tables';
+import { feedHealth } from '@/server/platform/tables';
 import { stoppedClock } from '@/test/support/platform';
 import { DENVER, NOON, seriesOf, sourceOf, startForecasts } from './builders';
 
@@ -42,7 +43,7 @@ beforeEach(async () => {
 
 describe('GET /v1/forecast', () => {
   it('asks each source once for everyone in a cell, and again after ten minutes', async () => {
-    const replies = await Promise.all([0, 1, 2, 3].map((step) => forecast({ lat: 39.7385 + step / 1000 })));
+    const replies = await Promise.all([0, 1, 2, 3].map((step) => forecast({ lat: 39.74 + step * 0.003 })));
     expect(replies.map(({ current }) => current.tempC)).toEqual([15, 15, 15, 15]);
     clock.advance(9 * MINUTE_MS);
     expect((await forecast()).current.time).toBe(toIso(clock.now()));
@@ -95,6 +96,15 @@ describe('GET /v1/forecast', () => {
       current: { tempC: 15, time: toIso(clock.now()) },
     });
     expect([snapshot.hourly.length, isOutdated(snapshot, clock.now())]).toEqual([24, true]);
+  });
+
+  it('dates a stored model by when its feed last answered, however often it is read', async () => {
+    onTestFinished(() => server.platform.db.delete(feedHealth));
+    for (const source of [cool, warm]) source.mockImplementation(refuse);
+    seriesAt.mockResolvedValue(gfsAt(16));
+    await server.platform.feedHealth.watch('gfs', async () => {});
+    clock.advance(12 * HOUR_MS);
+    expect(await forecast()).toMatchObject({ fetchedAt: toIso(NOON), current: { tempC: 16 } });
   });
 
   it("keeps a source's newer run when it sends an old one", async () => {
@@ -193,5 +203,5 @@ it('the stored forecasts stay within their limit, oldest out first', async () =>
   const { db } = server.platform;
   const { rows } = await db.$client.query('select max(pg_column_size(body)) as bytes from outlooks');
   await createOutlookStore(db).trim(clock.now(), rows[0].bytes);
-  expect(await db.select({ cell: outlooks.cell }).from(outlooks)).toEqual([{ cell: '3,0' }]);
+  expect(await db.select({ cell: outlooks.cell }).from(outlooks)).toEqual([{ cell: '3.005,0.005' }]);
 });

@@ -73,7 +73,7 @@ describe('an NWS grid', () => {
 
   it("is found through the agency's own link, and is not asked for abroad", async () => {
     const replies = {
-      '/points/39.74,-104.98': {
+      '/points/39.745,-104.975': {
         properties: { forecastGridData: 'https://api.weather.gov/gridpoints/BOU/1,2' },
       },
       '/gridpoints/BOU/1,2': grid({}),
@@ -192,10 +192,20 @@ describe('a METAR', () => {
     ['-RASN', 'wintryMix'],
     ['+SN BLSN', 'heavySnow'],
     ['FZFG', 'fog'],
+    ['+VCTSRA', 'heavyRain'],
+    ['UP', 'wintryMix'],
+    ['FZUP', 'freezingRain'],
+    ['GR', 'thunderstorm'],
     ['BLSN', undefined],
     ['VCSH', undefined],
   ])('reads %s as %s', async (wx_string, id) => {
     expect(conditionOf((await read({ wx_string })).condCode)?.id).toBe(id);
+  });
+
+  it('tells weather that was not observed from none', async () => {
+    expect((await read({ raw_text: 'METAR KAAA AUTO 10SM OVC020 RMK AO2' })).condCode).toBeNull();
+    for (const rest of ['9999 // OVC020', '10SM RMK AO2 PWINO', '10SM RMK AO1'])
+      expect((await read({ raw_text: `METAR KAAA AUTO ${rest}` })).condCode).toBeUndefined();
   });
 
   it('is skipped and counted without a position or when cut short, and a file of none is a failure', async () => {

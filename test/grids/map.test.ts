@@ -15,6 +15,7 @@ import type { ProductId } from '@/server/grids/products';
 import type { GridSource } from '@/server/grids/source';
 import { KIND_CODES, type Variable } from '@/server/grids/variables';
 import { createMapLayers } from '@/server/map/map';
+import { scenesOf } from '@/server/map/timeline';
 import type { Platform } from '@/server/platform/platform';
 import { countFrom } from '@/server/sources/noaa-grids/stamps';
 import { createTestPlatform, stoppedClock } from '@/test/support/platform';
@@ -67,6 +68,7 @@ const sources = [
 ];
 
 let platform: Platform;
+let grids;
 let manifest: MapManifest;
 
 const get = (url: string) => platform.api.inject(url);
@@ -112,7 +114,7 @@ beforeAll(async () => {
   // Far fewer than the tiles asked for below, which have an allowance of their own.
   const environment = { REQUESTS_PER_MINUTE: '100' };
   platform = await createTestPlatform({ clock: stoppedClock(after(3)), dataSet: 'official', environment });
-  const grids = await createGrids(platform, { sources: [{ name: 'test', everyMs: HOUR_MS, sources }] });
+  grids = await createGrids(platform, { sources: [{ name: 'test', everyMs: HOUR_MS, sources }] });
   await createMapLayers(platform, { grids });
   await grids.ingest();
   const precipMmHr = new Uint8Array(radarGrid.columns * radarGrid.rows);
@@ -148,6 +150,12 @@ describe('the manifest', () => {
       ...['30 forecast Radar nowcast', '60 forecast Radar nowcast', '90 forecast Radar nowcast'],
       ...['120 forecast HRRR', '180 forecast HRRR', '360 forecast GFS'],
     ]);
+  });
+
+  it('turns to the models when the minutes do, once the nowcast is stale', async () => {
+    const scenes = scenesOf(await grids.catalog.current(), 'precipitation', after(20));
+    const ahead = scenes.filter(({ time }) => time > NOON && time <= after(120));
+    expect(ahead.map(({ stack }) => stack[0].product)).toEqual(['hrrr', 'hrrr']);
   });
 });
 

@@ -4,6 +4,7 @@ import type { Coordinates } from '@/core/geo';
 import { nextHourSchema } from '@/core/precipitation/minutes';
 import { precipitationTiming } from '@/core/precipitation/timing';
 import { MINUTE_MS } from '@/core/time';
+import { forecastCell } from '@/server/forecast/cell';
 import { createLocator } from '@/server/grids/geometry';
 import type { PackedFrame } from '@/server/grids/packed-frame';
 import { unpackPlane } from '@/server/grids/plane';
@@ -13,6 +14,7 @@ import { Trail } from '@/server/nowcast/kernels/trail';
 import { radarHour } from '@/server/nowcast/radar-hour';
 import { createScan } from '@/server/nowcast/scan';
 import type { HeldRun } from '@/server/nowcast/store';
+import { countFrom } from '@/server/sources/noaa-grids/stamps';
 import { after, NOW } from './hours';
 import {
   BAND,
@@ -115,6 +117,21 @@ describe('the minutes at a place', () => {
     expect(radarHour(run, placeAt(-60, 0), NOW)).toBeNull();
     expect(radarHour(run, placeAt(500, 0), NOW)).toBeNull();
   });
+
+  it('leave the ground downwind of coverage to the model, and so does the map', async () => {
+    const showers = moving(SCATTERED, 60);
+    const { run, frames } = await nowcastOf((x, y, minutes) => (x > 40 ? NaN : showers(x, y, minutes)));
+    expect([radarHour(run, placeAt(60, 0), NOW), readMap(frames[5])(placeAt(60, 0))]).toEqual([null, NaN]);
+  });
+
+  it("are the same for a place as for its forecast's cell", async () => {
+    const { run } = await nowcastOf(moving(SCATTERED, 60));
+    fc.assert(
+      fc.property(anyPlace, (place) => {
+        expect(radarHour(run, place, NOW)).toEqual(radarHour(run, forecastCell(place), NOW));
+      }),
+    );
+  });
 });
 
 describe('growth and decay', () => {
@@ -184,6 +201,16 @@ describe('the kind', () => {
     expect([HOME, placeAt(0, -60)].map((place) => minutesAt(run, place)[40].kind)).toEqual(['snow', 'rain']);
     expect(minutesAt(run)[0].kind).toBeNull();
     expect(readMap(frames[3], 'precipKind')(HOME)).toBe(KIND_CODES.snow);
+  });
+
+  it('is mixed where the model has ice, which radar cannot flag', async () => {
+    const iceStorm = modelOf(
+      () => 1,
+      () => KIND_CODES.mixed,
+    );
+    const { run } = await nowcastOf(BAND, { kinds: snowWhere(BAND, () => true), model: iceStorm });
+    const kinds = countFrom(-80, 0, 5).map((east) => minutesAt(run, placeAt(east, 0))[0].kind);
+    expect(new Set(kinds)).toEqual(new Set([null, 'mixed']));
   });
 
   it('comes from the model when the radar’s own is missing', async () => {

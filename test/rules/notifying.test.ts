@@ -86,7 +86,7 @@ describe('a rule on the server', () => {
     const { passAt, register, fromCaches } = await startRules();
     const rules = [frostRule('first'), frostRule('second')];
     await register({ rules });
-    await register({ rules, entitlement: LIFETIME, places: [{ ...HOME, lat: HOME.lat + 0.001 }] });
+    await register({ rules, entitlement: LIFETIME, places: [{ ...HOME, lat: HOME.lat - 0.001 }] });
     await passAt(0);
     fromCaches.mockClear();
     expect(await passAt(1, [8, 10])).toHaveLength(3);

@@ -8,7 +8,7 @@ import { readThreshold, writeThreshold } from '@/core/rules/threshold';
 import { ruleHoursOf, windowsOf } from '@/core/rules/windows';
 import { HOUR_MS } from '@/core/time';
 import { METRIC_UNITS, US_UNITS } from '@/core/units/units';
-import { NOON, seriesOf, snapshotOf } from '@/test/forecast/builders';
+import { NOON, observationsOf, reportOf, seriesOf, snapshotOf } from '@/test/forecast/builders';
 
 const ruleOf = (metric, test, value, rest = {}) => template('Test', [{ metric, test, value }], rest);
 
@@ -39,6 +39,26 @@ describe("a rule's windows", () => {
     expect(windowsIn({}, ruleOf('tempC', 'atLeast', 0, { days: [5], fromHour: 22, toHour: 2 }))).toEqual([
       [58, 62],
     ]);
+  });
+
+  it('keep to their hours in a half-hour zone, and test all of them', () => {
+    const commute = ruleOf('popPct', 'atMost', 20, { days: [4], fromHour: 7, toHour: 9, shortestHours: 2 });
+    const inMumbai = (popPct) => {
+      const snapshot = snapshotOf([seriesOf({ tempC: 30, popPct })], { point: { lat: 19.08, lon: 72.88 } });
+      return windowsOf(commute, ruleHoursOf(snapshot), NOON);
+    };
+    const at = (time) => Date.parse(`2026-07-02T${time}+05:30`);
+    expect(inMumbai(0)).toEqual([{ fromMs: at('07:00'), toMs: at('09:00') }]);
+    expect(inMumbai((_, timeMs) => (timeMs === at('06:30') ? 100 : 0))).toEqual([]);
+  });
+
+  it('stay while under way, past midnight and once a gauge has reported their first hour', () => {
+    const [ten, midnight, two] = [10, 12, 14].map((hour) => NOON + hour * HOUR_MS);
+    const popPct = (_, timeMs) => (timeMs >= ten && timeMs < two ? 0 : 100);
+    const observations = observationsOf(reportOf({ tempC: 10 }), [[midnight, { precipMm: 0 }]]);
+    const snapshot = snapshotOf([seriesOf({ tempC: 10, popPct })], { nowMs: midnight, observations });
+    const rule = ruleOf('popPct', 'atMost', 20, { shortestHours: 4 });
+    expect(windowsOf(rule, ruleHoursOf(snapshot), midnight)).toEqual([{ fromMs: ten, toMs: two }]);
   });
 
   it('find a low tide in daylight, and pass over the one at night', () => {

@@ -2,6 +2,7 @@ import { formatMetric } from '@/core/cards/metric-display';
 import { sayAround, sayDay, sayHours, sayValue, type Outlook } from '@/core/cards/outlook';
 import { highest, total, whileKnown } from '@/core/cards/series';
 import { peakFact, type Fact, type Topic } from '@/core/cards/topic';
+import { conditionOf } from '@/core/forecast/conditions';
 import { formatWeekday } from '@/core/format/time';
 import { capitalize } from '@/core/format/words';
 import { HOUR_MS } from '@/core/time';
@@ -36,6 +37,9 @@ function precipitationSentence(outlook: Outlook): string {
   if (snowMm) return `Heaviest ${when}. Some falls as snow, ${sayValue(outlook, 'snowMm', snowMm)} deep.`;
   if (waterMm !== null && waterMm >= TRACE_MM) return `Heaviest ${when}.`;
 
+  if (conditionOf(outlook.current?.condCode ?? null)?.falls)
+    return 'Some is falling now, with little more expected.';
+
   const likeliest = highest(hours, 'popPct');
   if (likeliest && likeliest.value >= WORTH_MENTIONING_PCT) {
     const chance = sayValue(outlook, 'popPct', likeliest.value);
@@ -50,6 +54,9 @@ function precipitationSentence(outlook: Outlook): string {
       : `${sayValue(outlook, 'precipMm', wetDay.precipMm)} of rain${wetDay.snowMm ? ' and snow' : ''}`;
     return `Next is ${amount} ${sayDay(outlook, wetDay.date)}.`;
   }
+  const chancyDay = later.find(({ popPct }) => popPct !== null && popPct >= WORTH_MENTIONING_PCT);
+  if (chancyDay)
+    return `The chance reaches ${sayValue(outlook, 'popPct', chancyDay.popPct)} ${sayDay(outlook, chancyDay.date)}.`;
   if (waterMm) return 'No more than a trace.';
   const isDryWeek = later.length >= 6 && later.every(({ precipMm }) => precipMm === 0);
   return isDryWeek ? 'None expected all week.' : `Dry for the next ${sayHours(hours.length)}.`;

@@ -18,3 +18,15 @@ export function fadeIntoModel(frame: Uint8Array, model: Uint8Array, modelShare: 
     frame[at] = ours + (theirs - ours) * (theirs > ours ? modelShare : fadingOut) + 0.5;
   }
 }
+
+/** The runs of cells beyond radar coverage. The model speaks for them at once, on the map as in the minute bars. */
+export function unseenStretches(observed: Uint8Array): [from: number, to: number][] {
+  const stretches: [number, number][] = [];
+  for (let from = observed.indexOf(UNKNOWN_LEVEL); from >= 0;) {
+    let to = from;
+    while (observed[to] === UNKNOWN_LEVEL) to++;
+    stretches.push([from, to]);
+    from = observed.indexOf(UNKNOWN_LEVEL, to);
+  }
+  return stretches;
+}

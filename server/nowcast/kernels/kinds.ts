@@ -9,6 +9,8 @@ import { blankLevels, type Levels, type Position, type Shape } from './raster';
 export interface KindReport {
   rates: Levels;
   kinds: Uint8Array;
+  /** The one kind to take from it. */
+  only?: number;
   /** Where its cell lies on the radar's grid. */
   positionOf(column: number, row: number): Position;
 }
@@ -26,10 +28,11 @@ export function mapKinds(shape: Shape, reports: KindReport[], reachCells: number
 /** Gives the cells that it filled. */
 function plant(
   { columns, rows, stride, values }: Levels,
-  { rates, kinds, positionOf }: KindReport,
+  { rates, kinds, only, positionOf }: KindReport,
 ): number[] {
   const filled: number[] = [];
   for (let at = 0; at < kinds.length; at++) {
+    if (only !== undefined && kinds[at] !== only) continue;
     if (rates.values[at] === 0 || rates.values[at] === UNKNOWN_LEVEL || kinds[at] === UNKNOWN_LEVEL) continue;
     const { x, y } = positionOf(at % rates.columns, Math.floor(at / rates.columns));
     const [column, row] = [Math.floor(x / stride), Math.floor(y / stride)];

@@ -21,17 +21,21 @@ const WEATHER: [RegExp, ConditionId][] = [
   [/\+\S*SN/, 'heavySnow'],
   [/-\S*SN|SG/, 'lightSnow'],
   [/SN/, 'snow'],
-  [/TS/, 'thunderstorm'],
+  [/TS|GR/, 'thunderstorm'],
   [/\+\S*RA/, 'heavyRain'],
   [/-\S*RA/, 'lightRain'],
   [/RA/, 'rain'],
   [/DZ/, 'drizzle'],
+  [/GS/, 'wintryMix'],
   [/FG/, 'fog'],
   [/FU/, 'smoke'],
   [/HZ|DU/, 'haze'],
 ];
-/** Groups for weather in the vicinity, in patches, or only lifted by the wind. */
-const NOT_OVERHEAD = /[+-]?\b(VC|MI|BC|PR|BL|DR)\S+/g;
+/** Weather in the vicinity, in patches, or only lifted by the wind. The rain of VCTSRA is overhead. */
+const NOT_OVERHEAD = /VCTS|\b(VC|MI|BC|PR|BL|DR)\S+/g;
+/** An automatic station whose weather sensor is blank, out of order or absent. */
+const WEATHER_UNOBSERVED = / \/\/ |\bPWINO\b|\bAUTO\b.*\bAO1\b/;
+const MAY_BE_FROZEN_C = 3;
 
 const rowSchema = z.object({
   raw_text: z.string().default(''),
@@ -54,10 +58,12 @@ const rowSchema = z.object({
 });
 type Row = z.output<typeof rowSchema>;
 
-function weatherCode({ wx_string }: Row): number | null {
-  const overhead = wx_string.replace(NOT_OVERHEAD, '');
+function weatherCode({ wx_string, raw_text, temp_c = NaN }: Row): StationReport['condCode'] {
+  const unidentified = temp_c <= MAY_BE_FROZEN_C ? 'RASN' : 'RA';
+  const overhead = wx_string.replace(NOT_OVERHEAD, '').replace('UP', unidentified);
   const id = WEATHER.find(([pattern]) => pattern.test(overhead))?.[1];
-  return id ? CONDITIONS[id].code : null;
+  if (id) return CONDITIONS[id].code;
+  return WEATHER_UNOBSERVED.test(raw_text) ? undefined : null;
 }
 
 /** A clear sky leaves the columns blank, as an unobserved one does, so only the raw report tells them apart. */

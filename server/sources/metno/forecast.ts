@@ -9,7 +9,7 @@ const MET_NORWAY: Agency = { id: 'met-norway', requestsPerMinute: 600, burst: 10
 
 export const locationforecastRequest = ({ lat, lon }: Coordinates): FeedRequest => ({
   agency: MET_NORWAY,
-  url: `https://api.met.no/weatherapi/locationforecast/2.0/complete?lat=${roundTo(lat, 2)}&lon=${roundTo(lon, 2)}`,
+  url: `https://api.met.no/weatherapi/locationforecast/2.0/complete?lat=${roundTo(lat, 3)}&lon=${roundTo(lon, 3)}`,
   purpose: 'person',
 });
 

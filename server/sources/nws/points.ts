@@ -1,9 +1,9 @@
 import * as z from 'zod';
 import type { Coordinates } from '@/core/geo';
-import { roundTo } from '@/core/numbers';
 import { DAY_MS } from '@/core/time';
 import { hasStatus } from '@/server/feeds/feed-error';
 import { readJson, type FeedRequest, type Fetcher } from '@/server/feeds/fetcher';
+import { forecastCell } from '@/server/forecast/cell';
 import { mayBeInNwsArea, NWS_ORIGIN, nwsRequest } from './agency';
 
 /** We follow these links, so one that leaves the agency's host counts as absent. */
@@ -21,7 +21,7 @@ export type NwsPoint = z.output<typeof pointSchema>;
 const readPoint = readJson(pointSchema);
 
 /** To about a kilometre, so that neighbours share one look-up and no exact position leaves the server. */
-const pointUrl = ({ lat, lon }: Coordinates) => `${NWS_ORIGIN}/points/${roundTo(lat, 2)},${roundTo(lon, 2)}`;
+const pointUrl = (point: Coordinates) => `${NWS_ORIGIN}/points/${forecastCell(point).key}`;
 
 /** Null outside the NWS's area. */
 export async function lookUpPoint(

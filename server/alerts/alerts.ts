@@ -45,7 +45,7 @@ export async function createAlerts(
   const board = createBoard(platform);
   const matcher = createMatcher(platform, board, push);
   const outlines = createOutlineFetcher(platform, board, sources, matcher.prompt);
-  const poll = createPoller(platform, board, () => Promise.all([matcher.prompt(), outlines.prompt()]));
+  const poll = createPoller(platform, board, push, () => Promise.all([matcher.prompt(), outlines.prompt()]));
   const lookUp = createLookUp(clock, board, sources, push);
 
   const pollJob = ({ id }: AlertSource) => `alerts-poll-${id}`;

@@ -1,10 +1,6 @@
 import { hash } from 'node:crypto';
-import { HOUR_MS } from '@/core/time';
-import { sharesZone, type AlertEvent } from './event';
+import { REISSUE_GAP_MS, sharesZone, type AlertEvent } from './event';
 import type { Bulletin } from './source';
-
-/** A daily alert is often renewed a little after the last one has run out. */
-const REISSUE_GAP_MS = HOUR_MS;
 
 const newEvent = (source: string, first: Bulletin): AlertEvent => ({
   id: `${source}-${hash('sha1', first.id).slice(0, 16)}`,
@@ -28,9 +24,11 @@ function isReissueOf(earlier: Bulletin, bulletin: Bulletin): boolean {
   if (earlier.event !== bulletin.event || earlier.endsAt + REISSUE_GAP_MS < bulletin.sentAt) return false;
   const followsIt =
     bulletin.eventKey !== null && earlier.endsAt > bulletin.sentAt && bulletin.onsetAt >= earlier.endsAt;
-  if (followsIt) return false;
-  const repeatsText = bulletin.eventKey === null && earlier.description === bulletin.description;
-  return (bulletin.mayBeReissue || repeatsText) && sharesZone(earlier, bulletin);
+  if (followsIt || !sharesZone(earlier, bulletin)) return false;
+  if (bulletin.eventKey !== null) return bulletin.mayBeReissue;
+  // One name covers many hazards, so new words replace neither a storm's own outline nor a longer alert.
+  const supersedesIt = bulletin.mayBeReissue && !earlier.polygons && bulletin.endsAt >= earlier.endsAt;
+  return supersedesIt || earlier.description === bulletin.description;
 }
 
 function sharesOutline(a: Bulletin, b: Bulletin): boolean {
@@ -94,4 +92,14 @@ export function sortIntoEvents(
     if (bulletin.eventKey !== null) byKey.set(bulletin.eventKey, event);
   }
   return listed;
+}
+
+/** The other events that this one's newest bulletins replace too, as when the DWD merges two warnings. */
+export function absorbedBy(event: AlertEvent, known: AlertEvent[], polledAt: number): AlertEvent[] {
+  const merging = event.parts.filter(
+    ({ seenAt, eventKey, references }) => seenAt === polledAt && eventKey === null && references.length > 1,
+  );
+  const isMerged = (part: Bulletin) =>
+    merging.some((update) => update.event === part.event && update.references.includes(part.id));
+  return merging.length > 0 ? known.filter(({ id, parts }) => id !== event.id && parts.some(isMerged)) : [];
 }

@@ -6,7 +6,7 @@ import { namePlaces, type RegisteredPlace } from '@/core/push/registration';
 import type { Device } from '@/server/push/directory';
 import type { Notice } from '@/server/push/notice';
 import { minutesEastIn, zoneLetters } from '@/server/push/phone-zone';
-import { dangerRank, type Part } from './event';
+import type { Part } from './event';
 import type { Piece } from './situation';
 
 /** On the phone's clock, and naming its zone, since the place may lie in another. */
@@ -30,11 +30,11 @@ export function noticesFor(
     return text;
   }
 
-  const noticeOf = (device: Device, { event, part }: Piece): Notice => ({
+  const noticeOf = (device: Device, { event, part, newsRank }: Piece): Notice => ({
     device,
     places: [],
     key: event.id,
-    rank: dangerRank(part),
+    rank: newsRank,
     kind: part.kind,
     severity: part.severity,
     expiresAt: part.endsAt,
@@ -53,9 +53,7 @@ export function noticesFor(
     for (const place of device.places) {
       for (const piece of piecesAt(place, device.zones?.get(place.id))) {
         if (device.mutedEvents.includes(piece.part.event) && piece.part.severity !== 'extreme') continue;
-        let notice = notices.find(
-          ({ key, rank }) => key === piece.event.id && rank === dangerRank(piece.part),
-        );
+        let notice = notices.find(({ key, rank }) => key === piece.event.id && rank === piece.newsRank);
         if (!notice) notices.push((notice = noticeOf(device, piece)));
         notice.places.push(place);
       }

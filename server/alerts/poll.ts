@@ -2,8 +2,10 @@ import { lt, sql } from 'drizzle-orm';
 import { Gauge } from 'prom-client';
 import { DAY_MS, HOUR_MS } from '@/core/time';
 import type { Platform } from '@/server/platform/platform';
+import type { Push } from '@/server/push/push';
 import { changedEvents, type Poll } from './advance';
 import type { Board } from './board';
+import { absorbedBy } from './identify';
 import type { AlertSource, Listing } from './source';
 import { alertEvents, alertPolls } from './tables';
 
@@ -19,7 +21,7 @@ function faultOf({ bulletins, issuedAt, skipped }: Listing, at: number): string 
 }
 
 /** Gives the function that polls one source. `onChange` follows a poll that made or changed events. */
-export function createPoller(platform: Platform, board: Board, onChange: () => Promise<unknown>) {
+export function createPoller(platform: Platform, board: Board, push: Push, onChange: () => Promise<unknown>) {
   const { db, clock, feedHealth, metrics } = platform;
   const unreadable = new Gauge({
     name: 'petrel_alert_records_skipped',
@@ -33,6 +35,11 @@ export function createPoller(platform: Platform, board: Board, onChange: () => P
     const known = situation.events.filter(({ source }) => source === poll.source);
     const changed = changedEvents(known, poll);
     if (changed.length > 0) {
+      await push.carryOver(
+        changed.flatMap((event) =>
+          absorbedBy(event, known, poll.at).map(({ id }) => ({ from: id, to: event.id })),
+        ),
+      );
       await db
         .insert(alertEvents)
         .values(changed.map((event) => ({ id: event.id, event, endedAt: event.endedAt })))

@@ -2,7 +2,7 @@ import Flatbush from 'flatbush';
 import type { Coordinates } from '@/core/geo';
 import { createArea, type Area } from '@/server/geometry/area';
 import { simplifyForDrawing, type Polygon } from '@/server/geometry/polygons';
-import { dangerRank, type AlertEvent, type Part } from './event';
+import { dangerRank, newsRank, type AlertEvent, type Part } from './event';
 
 export interface Shape extends Area {
   drawn(): Polygon[];
@@ -20,6 +20,7 @@ export interface Piece {
   zone: string | null;
   /** Null for a zone whose outline has not arrived. */
   shape: Shape | null;
+  newsRank: number;
 }
 
 const ownShapes = new WeakMap<Polygon[], Shape>();
@@ -27,10 +28,16 @@ const ownShapes = new WeakMap<Polygon[], Shape>();
 function piecesOf(event: AlertEvent, outlines: Map<string, Shape>): Piece[] {
   return event.parts.flatMap((part): Piece[] => {
     if (!part.polygons)
-      return part.zones.map((zone) => ({ event, part, zone, shape: outlines.get(zone) ?? null }));
+      return part.zones.map((zone) => ({
+        event,
+        part,
+        zone,
+        shape: outlines.get(zone) ?? null,
+        newsRank: newsRank(event, part, [zone]),
+      }));
     const shape = ownShapes.get(part.polygons) ?? shapeOf(part.polygons);
     ownShapes.set(part.polygons, shape);
-    return [{ event, part, zone: null, shape }];
+    return [{ event, part, zone: null, shape, newsRank: newsRank(event, part, part.zones) }];
   });
 }
 

@@ -3,7 +3,7 @@ import { DAY_MS, floorTo } from '@/core/time';
 import type { Platform } from '@/server/platform/platform';
 import { audienceOf, type Audience, type Notice } from './notice';
 import { enqueue, type Outgoing } from './outbox';
-import { recordName, writeRecords, type PushRecord } from './records';
+import { prolongRecords, recordName, writeRecords, type PushRecord } from './records';
 import { scheduleReviews } from './reviews';
 
 /** `held`: kept back by quiet hours. `skipped`: told before, or not wanted. */
@@ -47,6 +47,11 @@ export async function queueNotices({ db, clock }: Platform, notices: Notice[]): 
     heldUntil === null ? [] : { deviceId: notice.device.id, dueAt: heldUntil },
   );
   await scheduleReviews(db, holds);
+  // An episode that goes on through quiet hours is not news again when they end.
+  const lasting = cases.flatMap(({ notice, heldUntil }) =>
+    heldUntil !== null && notice.rememberUntil ? recordsOf(notice, notice.places) : [],
+  );
+  await prolongRecords(db, lasting, now);
 
   const queued = new Map<Case, Outgoing>();
   const records = cases.flatMap((entry) => entry.records);

@@ -7,7 +7,7 @@ import type { Notice } from './notice';
 import { queueNotices, recordsOf, type NotifyOutcome } from './notify';
 import { enqueue, expire, type Outgoing } from './outbox';
 import type { RegisteredPosition } from './positions';
-import { writeRecords, writeRecordsAt } from './records';
+import { copyRecords, writeRecords, writeRecordsAt, type Renaming } from './records';
 import { forgetThePast } from './registry';
 import { createReviews, type Reviewer } from './reviews';
 import type { PushSenders } from './sender';
@@ -21,6 +21,8 @@ export interface Push extends Directory {
   markTold(notices: Omit<Notice, 'compose'>[]): Promise<void>;
   /** The same for the places at these positions, without reading their devices. */
   markToldAt(positions: RegisteredPosition[], news: { key: string; rememberUntil: number }): Promise<void>;
+  /** Counts whoever has heard one key as told of another. */
+  carryOver(renamings: Renaming[]): Promise<void>;
   /** Straight into the outbox, with no gate or record: for silent updates of what the phone already shows. */
   send(outgoing: Outgoing[]): Promise<void>;
   /** Takes back what still waits under the keys. It counts as untold again, and its devices are reviewed. */
@@ -69,6 +71,7 @@ export async function createPush(platform: Platform, { senders }: { senders: Pus
       if (records.length > 0) await writeRecords(db, records, clock.now());
     },
     markToldAt: (positions, { key, rememberUntil }) => writeRecordsAt(db, positions, key, rememberUntil),
+    carryOver: (renamings) => copyRecords(db, renamings),
     withdraw: (keys) => expire(db, keys),
     onRegister: (listener) => void placesListeners.push(listener),
     onReview: (reviewer) => void reviewers.push(reviewer),

@@ -43,6 +43,35 @@ export async function writeRecords(
   return new Set(rows.map(({ name }) => name));
 }
 
+/** Prolongs those of the records that are still remembered, and writes no others. */
+export async function prolongRecords(db: Database, records: PushRecord[], nowMs: number): Promise<void> {
+  if (records.length === 0) return;
+  await db.execute(sql`
+    update push_records known set forget_at = to_timestamp("forgetAt" / 1000)
+    from json_to_recordset(${JSON.stringify(records)})
+      as given("deviceId" uuid, key text, "placeId" text, "forgetAt" float8)
+    where (device_id, known.key, place_id) = ("deviceId", given.key, "placeId")
+      and forget_at > ${toIso(nowMs)} and forget_at < to_timestamp("forgetAt" / 1000)`);
+}
+
+export interface Renaming {
+  from: string;
+  to: string;
+}
+
+/** Copies records to another key, except those whose message has yet to be sent. */
+export async function copyRecords(db: Database, renamings: Renaming[]): Promise<void> {
+  if (renamings.length === 0) return;
+  await db.execute(sql`
+    insert into push_records as known (device_id, key, place_id, rank, forget_at, told_in)
+    select distinct on (1, 2, 3) device_id, "to", place_id, rank, forget_at, told_in
+    from push_records told join json_to_recordset(${JSON.stringify(renamings)}) as given("from" text, "to" text)
+      on key = "from"
+    where not exists (select from push_outbox where (device_id, key) = (told.device_id, told.key))
+    order by 1, 2, 3, rank desc
+    on conflict (device_id, key, place_id) do update set rank = excluded.rank where excluded.rank > known.rank`);
+}
+
 /** Writes or prolongs a record of the lowest rank for the place at each position. */
 export async function writeRecordsAt(
   db: Database,

@@ -1,7 +1,7 @@
 import { hash, timingSafeEqual } from 'node:crypto';
-import { and, eq, inArray, isNull, lt, ne, or, sql } from 'drizzle-orm';
+import { and, arrayContains, eq, inArray, isNull, lt, ne, not, or, sql } from 'drizzle-orm';
 import { kmBetween } from '@/core/geo';
-import type { RegisteredPlace, Registration } from '@/core/push/registration';
+import { hasPremium, type RegisteredPlace, type Registration } from '@/core/push/registration';
 import { DAY_MS } from '@/core/time';
 import type { Database, Transaction } from '@/server/db/connection';
 import { Problem } from '@/server/http/problem';
@@ -18,6 +18,8 @@ const SAME_PLACE_KM = 1;
 /** FCM itself gives up on a token after this long. */
 const SILENT_DEVICE_KEPT_MS = 270 * DAY_MS;
 const REPLACED_DEVICE_KEPT_MS = 30 * DAY_MS;
+/** Marks a device that is still paid for by then. It is kept while its token lives. */
+const LASTING_PREMIUM = 'lastingPremium';
 
 const digest = (secret: string) => hash('sha256', secret, 'buffer');
 
@@ -47,7 +49,7 @@ export function rowsFor({ id, secret }: Credentials, given: Registration, nowMs:
       secretHash: digest(secret),
       platform,
       token: deviceToken,
-      uses,
+      uses: hasPremium(registration, nowMs + SILENT_DEVICE_KEPT_MS) ? [...uses, LASTING_PREMIUM] : uses,
       registration,
       registeredAt: nowMs,
     },
@@ -139,7 +141,7 @@ export async function forgetThePast(db: Database, nowMs: number): Promise<void> 
   await db.delete(pushRecords).where(lt(pushRecords.forgetAt, nowMs));
   const silentFor = (ms: number) => lt(devices.registeredAt, nowMs - ms);
   const isGone = or(
-    silentFor(SILENT_DEVICE_KEPT_MS),
+    and(not(arrayContains(devices.uses, [LASTING_PREMIUM])), silentFor(SILENT_DEVICE_KEPT_MS)),
     and(isNull(devices.token), silentFor(REPLACED_DEVICE_KEPT_MS)),
   );
   const gone = await db.select({ id: devices.id }).from(devices).where(isGone).limit(20_000);

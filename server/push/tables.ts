@@ -21,7 +21,7 @@ export const devices = pgTable('devices', {
   platform: text().$type<PushPlatform>().notNull(),
   /** Null once the token is dead, or a newer install has taken it over. */
   token: text().unique(),
-  /** Which of `trackedItems`, `rules` and `live` it has. */
+  /** Which of `trackedItems`, `rules`, `live` and `lastingPremium` it has. */
   uses: text().array().notNull(),
   // Unlike jsonb, json takes any text that a person can type.
   registration: json().$type<Omit<Registration, 'deviceToken'>>().notNull(),

@@ -6,6 +6,7 @@ import { alertRigs } from './rig';
 
 const startRig = alertRigs();
 const minute = (count) => START + count * MINUTE_MS;
+const FARM = { id: 'farm', name: 'Farm', lat: HOME.lat, lon: HOME.lon + 0.45 };
 const storm = (fields) => nwsAlert({ code: 'NEW.KBOU.SV.W.0001', geometry: square(HOME), ...fields });
 
 async function startAtHome() {
@@ -173,6 +174,58 @@ it('a renewed air quality alert is the same event, but a second evacuation order
   }
   expect(rig.titles()).toEqual(['Evacuation Immediate', 'Air Quality Alert', 'Evacuation Immediate']);
   expect(rig.sent[0].message.severity).toBe('extreme');
+});
+
+it("a statement of the same name replaces neither a storm's outline nor a longer alert", async () => {
+  const rig = await startRig();
+  rig.feed.outlines = { 'county/COC031': square(HOME), 'county/COC001': square(FARM) };
+  const statement = { event: 'Special Weather Statement', severity: 'Moderate' };
+  const air = { event: 'Air Quality Alert', severity: 'Unknown' };
+  const hail = nwsAlert({
+    ...statement,
+    description: 'Hail',
+    geometry: square(HOME),
+    zones: ['county/COC031', 'county/COC001'],
+  });
+  const smoke = nwsAlert({ ...air, description: 'Smoke', ends: START + 3 * DAY_MS });
+  await rig.poll(hail, smoke);
+  await rig.poll(
+    hail,
+    smoke,
+    nwsAlert({ ...statement, at: minute(1), description: 'Fog', zones: ['county/COC001'] }),
+    nwsAlert({ ...air, at: minute(1), description: 'Ozone' }),
+  );
+  expect((await rig.at(HOME)).alerts.map(({ description }) => description).sort()).toEqual([
+    'Hail',
+    'Ozone',
+    'Smoke',
+  ]);
+});
+
+it('a warning that was lifted from a zone sounds there again when it returns, and not where it went on', async () => {
+  const rig = await startRig();
+  const [home, farm] = ['county/COC031', 'county/COC001'];
+  rig.feed.outlines = { [home]: square(HOME), [farm]: square(FARM) };
+  await rig.register({ places: [HOME, FARM] });
+  const wind = (action, at, zones) => nwsAlert({ code: `${action}.KBOU.HW.W.0001`, at: minute(at), zones });
+  await rig.poll(wind('NEW', 0, [home, farm]));
+  await rig.poll(wind('CAN', 1, [home]), wind('CON', 1, [farm]));
+  await rig.poll(wind('EXA', 30, [home]), wind('CON', 30, [farm]));
+  await rig.poll(wind('CON', 45, [home, farm]));
+  expect(rig.sent.map(({ message }) => message.body.split(',')[0])).toEqual(['Home and Farm', 'Home']);
+});
+
+it('two warnings merged into one tell only the place that neither covered', async () => {
+  const rig = await startRig();
+  const cabin = { id: 'cabin', name: 'Cabin', lat: HOME.lat + 0.5, lon: HOME.lon };
+  await rig.register({ places: [HOME, FARM, cabin] });
+  const over = (place) => storm({ code: undefined, zones: [], geometry: square(place) });
+  const apart = [over(HOME), over(FARM)];
+  await rig.poll(...apart);
+  await rig.poll(
+    storm({ code: undefined, zones: [], at: minute(1), geometry: square(HOME, 1), replaces: apart }),
+  );
+  expect(rig.sent.map(({ message }) => message.body.split(',')[0]).sort()).toEqual(['Cabin', 'Farm', 'Home']);
 });
 
 it('an extreme watch stands below a severe warning', async () => {

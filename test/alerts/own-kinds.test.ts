@@ -59,11 +59,9 @@ describe('precipitation', () => {
   });
 });
 
-it('air quality notifies on crossing each level, not while it wavers, and again after it has cleared', async () => {
+async function startMonitors() {
   let snapshot;
   const rig = await startRig({ forecasts: { fromCaches: async () => snapshot } });
-  await rig.register();
-  await rig.register(switchedOff);
   async function hours(indexes, smokeUgM3 = 0) {
     for (const index of indexes) {
       snapshot = {
@@ -75,7 +73,13 @@ it('air quality notifies on crossing each level, not while it wavers, and again 
       await rig.push.flush();
     }
   }
+  return { rig, hours };
+}
 
+it('air quality notifies on crossing each level, not while it wavers, and again after it has cleared', async () => {
+  const { rig, hours } = await startMonitors();
+  await rig.register();
+  await rig.register(switchedOff);
   await hours([40, 99, 102, ...Array(8).fill(97), 103, 60, 104, 155, 149, 152]);
   await hours([...Array(8).fill(30), 160], 80);
   expect(rig.titles()).toEqual([
@@ -83,4 +87,13 @@ it('air quality notifies on crossing each level, not while it wavers, and again 
     'Air quality: Unhealthy',
     'Smoke: Unhealthy',
   ]);
+});
+
+it('bad air that lasts through quiet hours is not told again each morning', async () => {
+  const { rig, hours } = await startMonitors();
+  await rig.register({
+    places: [{ ...HOME, prefs: { ...DEFAULT_ALERT_PREFS, quietStart: '22:00', quietEnd: '07:00' } }],
+  });
+  await hours(Array(24).fill(160));
+  expect(rig.titles()).toEqual(['Air quality: Unhealthy']);
 });

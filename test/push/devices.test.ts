@@ -1,7 +1,8 @@
 import { expect, it } from 'vitest';
 import { seedDevices } from '@/bench/alerts/seed';
-import { HOUR_MS } from '@/core/time';
-import { HOME, recordingSenders, registerDevice, registrationOf } from '@/test/support/devices';
+import { DAY_MS, HOUR_MS } from '@/core/time';
+import { forgetThePast } from '@/server/push/registry';
+import { HOME, LIFETIME, recordingSenders, registerDevice, registrationOf } from '@/test/support/devices';
 import { workersOnOneDatabase } from './workers';
 
 const startWorker = workersOnOneDatabase();
@@ -70,6 +71,14 @@ it('withdrawing leaves nothing about the phone on the server', async () => {
     expect((await platform.db.$client.query(`select from ${table}`)).rowCount).toBe(0);
   }
   expect((await ask('DELETE')).statusCode).toBe(204);
+});
+
+it('a phone that is silent for a year is forgotten, unless it still has Premium', async () => {
+  const { platform, sent, tellEveryone } = await start();
+  const subscriber = await registerDevice(platform, { entitlement: LIFETIME });
+  await forgetThePast(platform.db, Date.now() + 365 * DAY_MS);
+  await tellEveryone('news');
+  expect(sent.map(({ token }) => token)).toEqual([subscriber.token]);
 });
 
 it('a reinstall neither repeats what was told nor doubles what follows', async () => {

@@ -12,7 +12,7 @@ import { serveFires } from './routes';
 import { createObservedSmoke } from './smoke';
 import type { FireSources } from './source';
 import { fires, type FireRecord } from './tables';
-import { createFireView, FIRE_FEED } from './view';
+import { createFireView, FIRE_FEED, PERIMETER_FEED } from './view';
 
 export interface Fires extends Polled {
   /** Active fires by name, county or state, largest first. */
@@ -44,7 +44,7 @@ export async function createFires(platform: Platform, { sources, grids, places }
     )
       throw new FeedError({ kind: 'invalid', message: 'The list of incidents is suddenly empty' });
     // New fires are still noted while the far larger list of perimeters is refused.
-    const mapped = await readFeed(platform, 'fire-perimeters', perimeters);
+    const mapped = await readFeed(platform, PERIMETER_FEED, perimeters);
     return reconcile(platform, {
       table: fires,
       kept,

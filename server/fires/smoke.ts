@@ -50,7 +50,7 @@ export function createObservedSmoke(platform: Platform, source: SmokeSource) {
     });
   pollFeed(platform, SMOKE_FEED, POLL_EVERY_MS, source.read, store);
 
-  const view = createFeedView(platform, SMOKE_FEED, async (checkedAt) => {
+  const view = createFeedView(platform, { feed: SMOKE_FEED }, async (checkedAt) => {
     const rows = await db.select().from(smokePlumes);
     const plumes = smokeDensitySchema.options
       .flatMap((density) => rows.filter((row) => row.density === density))

@@ -12,6 +12,7 @@ import type { Incident } from './source';
 import { fires, type FireRecord } from './tables';
 
 export const FIRE_FEED = 'fires';
+export const PERIMETER_FEED = 'fire-perimeters';
 
 export type FireView = ReturnType<typeof createFireView>;
 
@@ -43,7 +44,7 @@ function createFireReader(db: Database) {
 
 export function createFireView(platform: Platform, credit: string) {
   const [readFires, inTurn] = [createFireReader(platform.db), pLimit(1)];
-  return createFeedView(platform, FIRE_FEED, async (checkedAt) => {
+  return createFeedView(platform, { feed: FIRE_FEED, companion: PERIMETER_FEED }, async (checkedAt) => {
     const all = await inTurn(readFires);
     const active = all
       .filter(({ record }) => record.active)

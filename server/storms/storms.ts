@@ -26,18 +26,19 @@ export async function createStorms(platform: Platform, { source }: { source: Sto
   const { credit, goneAfterMs } = source;
   await platform.migrate('storms');
 
-  const store = async (reports: StormReport[]) =>
+  const store = async (reports: StormReport[], skipped: number) =>
     reconcile(platform, {
       table: storms,
       kept: await db.select().from(storms),
       reports: new Map(reports.map((report) => [report.summary.id, report])),
-      goneAfterMs,
+      // The storm that is missing may be the one that could not be read.
+      goneAfterMs: skipped > 0 ? Infinity : goneAfterMs,
       record: recordStorm,
       markGone: (row) => ({ ...row, storm: { ...row.storm, active: false } }),
     });
   const polled = pollFeed(platform, STORM_FEED, POLL_EVERY_MS, source.read, store);
 
-  const view = createFeedView(platform, STORM_FEED, async (checkedAt) => {
+  const view = createFeedView(platform, { feed: STORM_FEED }, async (checkedAt) => {
     const all = await db.select().from(storms);
     const active = all
       .filter(({ storm }) => storm.active)

@@ -2,10 +2,13 @@ import { toIso } from '@/core/time';
 import { Problem } from '@/server/http/problem';
 import type { Platform } from '@/server/platform/platform';
 
-/** What a process remembers of a polled feed, until the signal named after the feed says that it was read again. */
+/**
+ * What a process remembers of a polled feed, until the signal named after the feed says that it was read again.
+ * It is only as fresh as the `companion` feed that is read with it.
+ */
 export function createFeedView<View extends object>(
   { signals, feedHealth }: Platform,
-  feed: string,
+  { feed, companion = feed }: { feed: string; companion?: string },
   load: (checkedAt: string | null) => Promise<View>,
 ) {
   let remembered: Promise<View & { checkedAt: string | null }> | undefined;
@@ -13,8 +16,11 @@ export function createFeedView<View extends object>(
   signals.on(feed, forget);
 
   async function reload() {
-    const checkedMs = (await feedHealth.list()).find((status) => status.feed === feed)?.lastSuccessAt;
-    const checkedAt = checkedMs ? toIso(checkedMs) : null;
+    const statuses = await feedHealth.list();
+    const [ownMs, companionMs] = [feed, companion].map(
+      (name) => statuses.find((status) => status.feed === name)?.lastSuccessAt,
+    );
+    const checkedAt = ownMs ? toIso(Math.min(ownMs, companionMs ?? ownMs)) : null;
     return { ...(await load(checkedAt)), checkedAt };
   }
 

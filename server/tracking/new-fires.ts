@@ -2,7 +2,7 @@ import { isLocated } from '@/core/fires/fire';
 import { fireTitle } from '@/core/fires/words';
 import { KM_PER_DEGREE, kmBetween, toRadians } from '@/core/geo';
 import { hasPremium, namePlaces } from '@/core/push/registration';
-import { DAY_MS } from '@/core/time';
+import { DAY_MS, HOUR_MS } from '@/core/time';
 import { isWithin, type ActiveFire } from '@/server/fires/active-fires';
 import type { FireRecord } from '@/server/fires/tables';
 import type { Area } from '@/server/geometry/area';
@@ -21,6 +21,8 @@ const SMALL_NEAR_KM = 10;
 const SAME_FIRE_KM = 1;
 const SAME_NAME_KM = 10;
 const SAME_FIRE_WITHIN_MS = 2 * DAY_MS;
+/** Under another name, it must also have begun about then: a new fire can start beside yesterday's. */
+const SAME_START_MS = 3 * HOUR_MS;
 
 export interface NewFire extends Area {
   fire: ActiveFire;
@@ -29,7 +31,7 @@ export interface NewFire extends Area {
   expiresAt: number;
 }
 
-const beganMs = ({ incident, firstSeenAt }: ActiveFire) =>
+const beganMs = ({ incident, firstSeenAt }: Pick<FireRecord, 'incident' | 'firstSeenAt'>) =>
   Math.min(firstSeenAt, incident.discoveredAt ? Date.parse(incident.discoveredAt) : Infinity);
 
 /** Its twin may have left the list by now, so all kept records are looked through. */
@@ -39,8 +41,10 @@ function firstIdOf(fire: ActiveFire, kept: FireRecord[]): string {
       fire.firstSeenAt - firstSeenAt <= SAME_FIRE_WITHIN_MS &&
       isLocated(incident) &&
       Math.abs(incident.lat - fire.incident.lat) * KM_PER_DEGREE <= SAME_NAME_KM &&
-      kmBetween(incident, fire.incident) <=
-        (incident.name === fire.incident.name ? SAME_NAME_KM : SAME_FIRE_KM),
+      (incident.name === fire.incident.name
+        ? kmBetween(incident, fire.incident) <= SAME_NAME_KM
+        : kmBetween(incident, fire.incident) <= SAME_FIRE_KM &&
+          Math.abs(beganMs(fire) - beganMs({ incident, firstSeenAt })) <= SAME_START_MS),
   );
   return (twins.sort((a, b) => a.firstSeenAt - b.firstSeenAt || a.id.localeCompare(b.id))[0] ?? fire).id;
 }

@@ -32,7 +32,7 @@ export function pollFeed<T>(
   feed: string,
   intervalMs: number,
   read: () => Promise<Reading<T>>,
-  store: (records: T[]) => Promise<boolean | void>,
+  store: (records: T[], skipped: number) => Promise<boolean | void>,
 ): Polled {
   const listeners: (() => Promise<unknown>)[] = [];
   platform.jobs.every(feed, intervalMs, async () => {
@@ -40,7 +40,7 @@ export function pollFeed<T>(
     // A reading counts as good only once it is stored, or an empty table would pass for a quiet season.
     const readAndStore = async () => {
       const reading = await read();
-      changed = Boolean(await store(reading.records));
+      changed = Boolean(await store(reading.records, reading.skipped));
       return reading;
     };
     if (!(await readFeed(platform, feed, readAndStore))) return;

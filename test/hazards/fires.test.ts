@@ -89,14 +89,16 @@ describe('the fire list', () => {
     expect((await server.health('fires')).lastError).toContain('429');
   });
 
-  it('keeps a known fire whose position goes missing, and its perimeter while perimeters are refused', async () => {
+  it('keeps a known fire whose position goes missing, and its perimeter, with its age, while perimeters are refused', async () => {
     incidents(incidentFeature('a', HOME));
     perimeters(perimeterFeature('a', squareAbove(HOME)));
     await server.poll('fires');
+    const { checkedAt } = await server.get('/v1/fires/a');
     incidents(incidentFeature('a', null, { IncidentSize: 1200 }));
     server.reply('Perimeters', OVER_QUOTA);
     await server.poll('fires');
     expect(await server.get('/v1/fires/a')).toMatchObject({
+      checkedAt,
       lat: HOME.lat,
       perimeter: { mappedAcres: 950 },
       growth: [{ acres: 1000 }, { acres: 1200 }],

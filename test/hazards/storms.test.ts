@@ -70,6 +70,16 @@ describe('the storm list', () => {
     expect(await polledStorms()).toEqual(storms);
   });
 
+  it('does not call a storm over while its record cannot be read', async () => {
+    const other = listedStorm({ id: 'ep212031' });
+    list(listedStorm(), other);
+    await server.poll('storms');
+    list(listedStorm({ name: '' }), other);
+    await server.poll('storms');
+    server.clock.advance(3_600_000);
+    expect(await polledStorms()).toHaveLength(2);
+  });
+
   it('keeps a storm that one reply misses, and its last state once it is over', async () => {
     list(listedStorm());
     await server.poll('storms');

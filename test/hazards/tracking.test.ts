@@ -184,6 +184,13 @@ describe('a new wildfire', () => {
     expect(await listFires(newFire('double', 19))).toEqual([]);
   });
 
+  it("is announced beside yesterday's fire of another name", async () => {
+    await server.register();
+    expect(await listFires(newFire('spot', 5, { IncidentName: 'Spot' }))).toHaveLength(1);
+    server.clock.advance(20 * HOUR_MS);
+    expect(await listFires(newFire('n', 5.5))).toMatchObject([{ path: '/fire/n' }]);
+  });
+
   it('must be closer while it is small or unsized', async () => {
     await server.register();
     expect(await listFires(newFire('n', 18, { IncidentSize: 0.1 }))).toEqual([]);

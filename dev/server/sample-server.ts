@@ -21,7 +21,7 @@ export function createSampleServer(environment: Environment): Promise<Server> {
   const kit = { clock, controls, outages: createOutages(), atmosphere: createAtmosphere(clock, controls) };
   // Grids come first, so that they are remade before what reads them.
   const sources: Sources = {
-    grids: sampleGridSources(kit),
+    grids: sampleGridSources(kit, Number(environment.SAMPLE_MODELS_AS_OF)),
     minutes: sampleMinuteSource(kit),
     forecast: sampleForecastSources(kit),
     alerts: sampleAlertSources(kit),

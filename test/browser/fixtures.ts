@@ -1,4 +1,6 @@
+import { setTimeout } from 'node:timers/promises';
 import { test as base, expect } from '@playwright/test';
+import { HOUR_MS, MINUTE_MS } from '@/core/time';
 import { controlsAt } from '@/test/support/controls';
 import { createSeededDatabase } from '@/test/support/database';
 import { startServerProcess } from '@/test/support/server-process';
@@ -31,6 +33,17 @@ export const test = base.extend({
     }
     await provide((servers.current ??= await startOnNewDatabase()));
   },
+
+  // Some place's midnight may come with the hour, and turn a test's "tomorrow" into today.
+  clearOfTheHour: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads this pattern
+    async ({}, provide) => {
+      const leftMs = HOUR_MS - (Date.now() % HOUR_MS);
+      if (leftMs < MINUTE_MS / 2) await setTimeout(leftMs);
+      await provide();
+    },
+    { auto: true, timeout: MINUTE_MS },
+  ],
 
   baseURL: ({ server }, provide) => provide(server.address),
 

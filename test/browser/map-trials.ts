@@ -92,8 +92,8 @@ export async function playTwoLoops(page: Page, openMap: () => Promise<unknown>) 
   await takePictures(page);
   await page.getByRole('button', { name: 'Play' }).click();
   await page.waitForFunction(
-    (early) => new Set(mapProbe.pictures.map(({ hash }) => hash)).size >= early,
-    LATE_FRAME - 1,
+    ({ slider, earlierMs }) => Date.now() + (Number(slider?.ariaValueNow) - 30) * 60_000 > earlierMs,
+    { slider: await timelineOf(page).elementHandle(), earlierMs: Date.parse(frames[LATE_FRAME - 2]!.time) },
   );
   await page.getByLabel('Loading this moment').waitFor();
   release();

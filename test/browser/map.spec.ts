@@ -41,6 +41,7 @@ test('acceptance 6: the wind layer at +6 h loads that hour’s tiles and changes
 }) => {
   const loaded = [];
   page.on('response', (response) => response.ok() && loaded.push(response.url()));
+  const layers = await offerFrames(page, (frames) => frames);
   await openMap(page);
   await expect(page.getByRole('img', { name: /^Legend: Precipitation.* in\/h$/ })).toBeVisible();
 
@@ -51,7 +52,6 @@ test('acceptance 6: the wind layer at +6 h loads that hour’s tiles and changes
   await mapIsDrawn(page);
 
   const shownMs = Date.now() + (await minutesAhead(page)) * MINUTE_MS;
-  const { layers } = await (await page.request.get('/v1/map/layers')).json();
   const frame = layers
     .find(({ id }) => id === 'wind')
     .frames.find(({ time }) => Math.abs(Date.parse(time) - shownMs) < 5 * MINUTE_MS);

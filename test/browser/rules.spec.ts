@@ -24,14 +24,13 @@ test('a rule made from a detail view shades its hours, notifies once and fills G
   await button(page, 'Save rule').click();
 
   await expect(page.getByTestId('chart-highlight').first()).toBeVisible();
-  await expect(page.getByTestId('notification')).toContainText(
-    /Mild <b>day<\/b> in Denver.*Temperature at least 12.5°/s,
-  );
+  const notification = page.getByTestId('notification').filter({ hasText: 'Mild' });
+  await expect(notification).toContainText(/Mild <b>day<\/b> in Denver.*Temperature at least 12.5°/s);
   await control('jobs/run', { name: 'rules' });
   const { messages } = await control('push/sent');
   expect(JSON.stringify(messages).match(/Mild <b>/g)).toHaveLength(1);
 
-  await page.getByTestId('notification').click();
+  await notification.click();
   await page.getByRole('heading', { name: 'Good hours' }).scrollIntoViewIfNeeded();
   await expect(page.getByText(/^Now (until|and)/)).toBeVisible();
 });

@@ -51,7 +51,7 @@ describe.skipIf(!hasRecordings)('the production server on recorded radar and mod
       { timeout: 4 * MINUTE_MS, interval: 500 },
     );
     await worker.stop();
-  }, 5 * MINUTE_MS);
+  });
 
   afterAll(async () => {
     for (const step of cleanUp) await step();

@@ -45,9 +45,9 @@ it('two API processes and two workers double no job, notification or request to 
   expect(frames).toEqual([...new Set(frames)]);
 
   await Promise.all(times(20, (index) => apis[index % 2].get(`/v1/forecast?${at(HOME)}`)));
-  expect(['/points/', '/gridpoints/', 'api.met.no'].map((part) => site.asked(part).length)).toEqual([
-    1, 1, 1,
-  ]);
+  await eventually(() =>
+    ['/points/', '/gridpoints/', 'api.met.no'].map((part) => site.asked(part).length),
+  ).toEqual([1, 1, 1]);
 
   const crowdBegan = Date.now();
   const before = site.asked('api.weather.gov').length;

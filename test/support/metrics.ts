@@ -1,12 +1,12 @@
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
+import { createServer } from 'node:net';
 
-export async function freePort(): Promise<number> {
-  const listener = createServer().listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  const { port } = listener.address() as AddressInfo;
-  await once(listener.close(), 'close');
-  return port;
+/** From below the range that the system hands out, so that no other test's socket takes it meanwhile. */
+export function freePort(): Promise<number> {
+  const port = randomInt(20_000, 32_000);
+  const listener = createServer().listen(port, '127.0.0.1');
+  return once(listener, 'listening').then(() => once(listener.close(), 'close').then(() => port), freePort);
 }
 
 /** Each series by its name and labels, as Prometheus would scrape it. */

@@ -10,6 +10,7 @@ export async function startSampleServer(environment: Environment = {}) {
     DATABASE_URL: database.url,
     PORT: '0',
     LOG_LEVEL: 'error',
+    SAMPLE_MODELS_AS_OF: process.env.SAMPLE_MODELS_AS_OF,
     ...environment,
   });
   const address = await server.start();

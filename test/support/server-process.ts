@@ -28,6 +28,7 @@ export async function startServerProcess(
       PORT: '0',
       FEED_CONTACT: 'tests',
       PGPASSWORD: process.env.PGPASSWORD,
+      SAMPLE_MODELS_AS_OF: process.env.SAMPLE_MODELS_AS_OF,
       ...environment,
     },
     stdio: ['ignore', 'pipe', 'inherit'],

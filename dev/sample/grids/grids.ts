@@ -19,13 +19,19 @@ const radarRuns = (nowMs: number): OfferedRun[] =>
     return { runAt, times: [runAt] };
   });
 
-const modelRuns = (stepHours: number) => (nowMs: number) => {
+function modelRunsAt(nowMs: number, stepHours: number): OfferedRun[] {
   const runAt = floorTo(nowMs - MODEL_DELAY_MS, MODEL_EVERY_MS);
   const steps = Array.from({ length: MODEL_HOURS / stepHours + 1 }, (_, step) => step * stepHours * HOUR_MS);
   return [{ runAt, times: steps.map((leadMs) => runAt + leadMs) }];
-};
+}
 
-export function sampleGridSources({ clock, atmosphere, controls, outages }: StandInKit): GridSources {
+/** With `modelsAsOf`, only the clock's control brings a new model run, so a test never waits for one to be painted. */
+export function sampleGridSources(
+  { clock, atmosphere, controls, outages }: StandInKit,
+  modelsAsOf?: number,
+): GridSources {
+  const modelRuns = (stepHours: number) => (nowMs: number) =>
+    modelRunsAt(modelsAsOf ? modelsAsOf + nowMs - Date.now() : nowMs, stepHours);
   const painters = createThreadPool<PaintTask, GridStep>(import.meta.url, 'sample-grid', {
     minThreads: 0,
     maxThreads: 2,

@@ -21,9 +21,9 @@ async function fetcherOn(replay) {
 }
 
 const canadian = (id, fields) => ({
+  id,
   geometry: square({ lat: 43.7, lon: -79.4 }),
   properties: {
-    id,
     alert_type: 'warning',
     alert_name_en: 'snow squall warning',
     risk_colour_en: 'orange',
@@ -160,6 +160,15 @@ describe('DWD', () => {
       true,
       false,
     ]);
+  });
+
+  it('passes over a warning for coastal waters, but counts one for land that lacks its outline', () => {
+    const unmapped = (cell) =>
+      cap(2)
+        .replace(/<polygon>.*?<\/polygon>/gs, '')
+        .replaceAll('<value>1</value>', `<value>${cell}</value>`);
+    expect(readDwdAlerts(zipOf(unmapped(501000004)))).toMatchObject({ bulletins: [], skipped: 0 });
+    expect(readDwdAlerts(zipOf(cap(1), unmapped(811000000))).skipped).toBe(1);
   });
 
   it('keeps one event through its updates, even if it misses one', () => {

@@ -22,10 +22,10 @@ const SEVERITY_OF_COLOUR: Record<string, Severity> = { yellow: 'moderate', orang
 const areaSchema = polygonsOfGeometry.refine((polygons) => polygons.length > 0, 'holds no polygon');
 
 const featureSchema = z.object({
+  /** `{alert}_{area}` */
+  id: z.string().min(1),
   geometry: z.unknown(),
   properties: z.object({
-    /** `{alert}_{area}` */
-    id: z.string().min(1),
     alert_type: levelSchema.optional().catch(undefined),
     alert_name_en: z.string().min(1),
     alert_text_en: z.string().catch(''),
@@ -48,14 +48,14 @@ const readPage = readJson(
 );
 
 function bulletinOf(feature: unknown, known: Map<string, Bulletin>): Bulletin {
-  const { geometry, properties: given } = featureSchema.parse(feature);
-  const [alertId = given.id, areaId = given.id] = given.id.split(/_(.*)/);
+  const { id: featureId, geometry, properties: given } = featureSchema.parse(feature);
+  const [alertId = featureId, areaId = featureId] = featureId.split(/_(.*)/);
   const event = capitalize(given.alert_name_en);
   const sentAt = given.publication_datetime;
   // An alert that is renewed after its hazard was due to end is still in force.
   const endsAt = given.event_end_datetime > sentAt ? given.event_end_datetime : given.expiration_datetime;
   const role = given.status_en === 'ended' ? 'ends' : given.status_en === 'issued' ? 'opens' : 'continues';
-  const id = [given.id, sentAt, endsAt, role, given.risk_colour_en].join(' ');
+  const id = [featureId, sentAt, endsAt, role, given.risk_colour_en].join(' ');
   return (
     known.get(id) ?? {
       ...classify(event, SEVERITY_OF_COLOUR[given.risk_colour_en], given.alert_type),

@@ -42,6 +42,12 @@ function areaNameOf({ area }: CapInfo): string {
   return names.join('; ') + (rest.length > 0 ? `; and ${rest.length} more` : '');
 }
 
+/** The cells of lakes start with 2, and those of coastal waters with 5. They come with no outline. */
+function isForWaters({ area }: CapInfo): boolean {
+  const cells = area.flatMap(({ geocode }) => geocode).filter(({ valueName }) => valueName === 'WARNCELLID');
+  return cells.length > 0 && cells.every(({ value }) => /^[25]/.test(value));
+}
+
 function bulletinOf(file: Uint8Array): Bulletin | null {
   const cap = readCap(strFromU8(file));
   const info = cap.info.find(({ language }) => language.startsWith('en')) ?? cap.info[0];
@@ -50,7 +56,10 @@ function bulletinOf(file: Uint8Array): Bulletin | null {
 
   const ends = cap.msgType === 'Cancel' || info.responseType.includes('AllClear');
   const polygons = polygonsOf(info);
-  if (!ends && polygons.length === 0) throw new Error('a warning has no area');
+  if (!ends && polygons.length === 0) {
+    if (isForWaters(info)) return null;
+    throw new Error('a warning has no area');
+  }
   const outlineCredit = codeNamed('LICENSE');
   return {
     // Advance notice of severe weather is the agency's counterpart of a watch.

@@ -49,7 +49,7 @@ export function createBudget({ db, clock, metrics }: Platform) {
   async function takeToken({ agency, purpose }: FeedRequest): Promise<boolean> {
     const perSecond = agency.requestsPerMinute / 60;
     const burst = agency.burst ?? Math.ceil(perSecond);
-    const kept = purpose === 'alerts' ? 0 : burst * (agency.alertShare ?? 0);
+    const kept = purpose === 'alerts' || purpose === 'alert-areas' ? 0 : burst * (agency.alertShare ?? 0);
     // Throttling that forecasts caused must not silence warnings.
     const heedsPauseAt = purpose === 'alerts' ? null : toIso(clock.now());
     return (await taking.execute({ agency: agency.id, perSecond, burst, kept, heedsPauseAt })).length === 1;

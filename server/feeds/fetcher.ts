@@ -26,9 +26,9 @@ export interface FeedRequest {
   headers?: Record<string, string>;
   /**
    * `person`: someone is waiting, so a spent budget fails at once.
-   * `schedule` waits for the budget. `alerts` waits too, and may spend the alerts' share.
+   * The others wait for it. `alert-areas` may spend the alerts' share, and `alerts` also ignores a pause.
    */
-  purpose: 'person' | 'schedule' | 'alerts';
+  purpose: 'person' | 'schedule' | 'alert-areas' | 'alerts';
   /** How long a reply stays fresh. By default, as long as the agency's headers say. */
   freshForMs?: number;
   /** How long a 404 stands, where it is an answer and no fault. */

@@ -4,7 +4,12 @@ import type { FeedFailure } from './feed-error';
 import type { FeedRequest } from './fetcher';
 
 const FIRST_BACKOFF_MS = 2 * SECOND_MS;
-const LONGEST_BACKOFF_MS = { person: 5 * MINUTE_MS, schedule: 2 * MINUTE_MS, alerts: 15 * SECOND_MS };
+const LONGEST_BACKOFF_MS = {
+  person: 5 * MINUTE_MS,
+  schedule: 2 * MINUTE_MS,
+  'alert-areas': 15 * SECOND_MS,
+  alerts: 15 * SECOND_MS,
+};
 
 /** How long the agency says that its reply stays good. */
 export function freshnessMs(headers: Headers, now: number): number {

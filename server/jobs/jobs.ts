@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import {
   Logger as QueueLogger,
   parseCronItems,
@@ -7,6 +8,7 @@ import {
   type Runner,
 } from 'graphile-worker';
 import { Counter, type Registry } from 'prom-client';
+import { SECOND_MS } from '@/core/time';
 import type { Database } from '@/server/db/connection';
 import { isDatabaseUnavailable } from '@/server/db/errors';
 import type { Locks } from '@/server/db/locks';
@@ -65,6 +67,11 @@ export async function createJobs({ db, locks, log, metrics }: JobsOptions): Prom
     if (isDatabaseUnavailable(err)) log.warn({ job }, 'a job waits for the database');
     else log.error({ err, job }, 'a job failed');
   }
+  /** graphile-worker ends the process if it cannot record that a job is done. */
+  async function awaitDatabase() {
+    const isAway = () => pgPool.query('select').then(() => false, isDatabaseUnavailable);
+    while (!stopping.signal.aborted && (await isAway())) await sleep(SECOND_MS);
+  }
   const onWake = (name: string, job: Job) => {
     tasks[name] = async () => void (await job(stopping.signal));
   };
@@ -90,7 +97,10 @@ export async function createJobs({ db, locks, log, metrics }: JobsOptions): Prom
     async start() {
       const taskList = Object.entries(tasks).map(([name, task]) => [
         name,
-        () => task().catch((error: unknown) => onError(name, error)),
+        () =>
+          task()
+            .catch((error: unknown) => onError(name, error))
+            .then(awaitDatabase),
       ]);
       runner = await run({
         pgPool,

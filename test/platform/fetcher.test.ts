@@ -124,7 +124,8 @@ describe('the shared fetcher', () => {
     await failureOf(first.get(request, read));
     answer = () => good;
     const other = { ...request, url: `${request.url}/other` };
-    expect((await failureOf(second.get(other, read))).kind).toBe('budget');
+    for (const purpose of ['person', 'alert-areas'])
+      expect((await failureOf(second.get({ ...other, purpose }, read))).kind).toBe('budget');
     expect(await second.get({ ...request, url: `${request.url}/alerts`, purpose: 'alerts' }, read)).toEqual({
       value: 1,
     });

@@ -7,6 +7,8 @@ import { databaseUrl } from '@/dev/database';
 import { explainDatabaseError } from '@/server/db/errors';
 import { serveHealth } from '@/server/http/health-route';
 import { readSettings, serverSettings } from '@/server/platform/settings';
+import { startDatabaseLink } from '@/test/operations/database-link';
+import { createThrowawayDatabase } from '@/test/support/database';
 import { createTestPlatform } from '@/test/support/platform';
 
 async function platformWith(options = {}) {
@@ -140,4 +142,24 @@ describe('two processes on one database', () => {
     await api.signals.send('changed');
     await eventually(() => expect([job.mock.calls.length, listener.mock.calls.length]).toEqual([2, 3]));
   });
+});
+
+it('a worker whose database goes away during a queued job goes on when it returns', async () => {
+  const database = await createThrowawayDatabase();
+  const link = await startDatabaseLink(database.url);
+  const worker = await createTestPlatform({ environment: { DATABASE_URL: link.url, LOG_LEVEL: 'silent' } });
+  onTestFinished(() => worker.stop().then(link.cut).then(database.drop));
+  const job = vi.fn(async () => {}).mockImplementationOnce(async () => link.cut());
+  worker.jobs.onWake('tidy', job);
+  await worker.jobs.start();
+  await worker.jobs.wake('tidy');
+
+  await eventually(() => expect(job).toHaveBeenCalledOnce());
+  await expect(worker.db.execute(sql`select`)).rejects.toThrow();
+  await link.restore();
+  await eventually(async () =>
+    expect((await worker.db.execute(sql`select from graphile_worker.jobs`)).rows).toEqual([]),
+  );
+  await worker.jobs.wake('tidy');
+  await eventually(() => expect(job).toHaveBeenCalledTimes(2));
 });

@@ -31,7 +31,7 @@ export function nwsZones(fetcher: Fetcher): ZoneSource {
     outline: (zone) =>
       fetchOutline(zone, 'schedule').catch((error: unknown) => {
         if (error instanceof FeedError && error.failure.kind === 'budget')
-          return fetchOutline(zone, 'alerts');
+          return fetchOutline(zone, 'alert-areas');
         throw error;
       }),
     peek: (point) => peekPoint(fetcher, point).then(zonesAt),

@@ -59,6 +59,13 @@ describe('tide stations', () => {
     expect(await get('stations?lat=39.74&lon=-104.98')).toEqual({ stations: [] });
   });
 
+  it('leave out mistimed gauges and tideless lakes, and go by their true names', async () => {
+    const near = async (lat, lon) => (await get(`stations?lat=${lat}&lon=${lon}`)).stations;
+    expect((await near(25.7743, -80.1937)).filter(({ id }) => id.endsWith('sfwmd'))).toEqual([]);
+    expect(await near(42.33, -83.05)).toEqual([]);
+    expect((await near(50.812, -0.101))[0].name).toBe('Brighton');
+  });
+
   it('are found by name, those that only NOAA lists among them', async () => {
     expect((await get('stations?q=newlyn')).stations[0]).toMatchObject({
       country: 'United Kingdom',

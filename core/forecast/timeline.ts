@@ -1,6 +1,7 @@
 import { roundTo } from '@/core/numbers';
 import { HOUR_MS, MINUTE_MS, toIso } from '@/core/time';
 import { between, byMetric, tidy } from './metrics';
+import { codeByRadar } from './radar-sky';
 import type { Current, Day, ForecastSnapshot, Hour, HourColumns } from './snapshot';
 
 export type TimedHour = Hour & { timeMs: number };
@@ -19,7 +20,7 @@ export function hourOfColumns(columns: HourColumns, index: number): Hour {
 
 const unpacked = new WeakMap<HourColumns, TimedHour[]>();
 
-/** Every hour of the snapshot's seven days. The same snapshot always gives the same array. */
+/** Every hour that the snapshot holds. The same snapshot always gives the same array. */
 export function hoursOf({ week }: Pick<ForecastSnapshot, 'week'>): TimedHour[] {
   let hours = unpacked.get(week);
   if (!hours) {
@@ -49,18 +50,19 @@ export function hoursOfDay(snapshot: ForecastSnapshot, day: Day): TimedHour[] {
 export const daysFrom = (snapshot: ForecastSnapshot, nowMs: number): Day[] =>
   snapshot.daily.filter((day) => Date.parse(day.endsAt) > nowMs);
 
-function isDaylight(snapshot: ForecastSnapshot, hour: TimedHour, nowMs: number): boolean {
+function isDaylight(
+  snapshot: ForecastSnapshot,
+  hour: Pick<TimedHour, 'timeMs' | 'isDay'>,
+  nowMs: number,
+): boolean {
   const hasPassed = (event: string | null) =>
     event !== null && Date.parse(event) > hour.timeMs && Date.parse(event) <= nowMs;
   if (snapshot.daily.some(({ sunset }) => hasPassed(sunset))) return false;
   return snapshot.daily.some(({ sunrise }) => hasPassed(sunrise)) || hour.isDay;
 }
 
-/** "Now" from a snapshot of any age: what it forecast for this minute. Null once it has run out. */
-export function currentAt(snapshot: ForecastSnapshot, nowMs: number): Current | null {
+function betweenHours(snapshot: ForecastSnapshot, nowMs: number): Current | null {
   const madeAtMs = Date.parse(snapshot.current.time);
-  if (nowMs - madeAtMs < CURRENT_STANDS_MS) return snapshot.current;
-
   const hours = hoursOf(snapshot);
   const index = Math.floor((nowMs - Date.parse(snapshot.week.startsAt)) / HOUR_MS);
   const [hour, next] = [hours[index], hours[index + 1]];
@@ -79,6 +81,16 @@ export function currentAt(snapshot: ForecastSnapshot, nowMs: number): Current | 
     basis: 'modelled',
     station: null,
   };
+}
+
+/** "Now" from a snapshot of any age: what it forecast for this minute. Null once it has run out. */
+export function currentAt(snapshot: ForecastSnapshot, nowMs: number): Current | null {
+  const ageMs = nowMs - Date.parse(snapshot.current.time);
+  if (ageMs < MINUTE_MS) return snapshot.current;
+  const moment = ageMs < CURRENT_STANDS_MS ? snapshot.current : betweenHours(snapshot, nowMs);
+  if (!moment) return null;
+  const isDay = isDaylight(snapshot, { timeMs: Date.parse(moment.time), isDay: moment.isDay }, nowMs);
+  return { ...moment, isDay, condCode: codeByRadar(snapshot, moment, nowMs) };
 }
 
 /** What screens and widgets show at `nowMs`, however long ago the snapshot was fetched. */

@@ -1,4 +1,5 @@
 import { conditionOf } from '@/core/forecast/conditions';
+import { radarSpeaksUntil } from '@/core/forecast/radar-sky';
 import type { ForecastSnapshot } from '@/core/forecast/snapshot';
 import { hoursFrom, weatherAt } from '@/core/forecast/timeline';
 import { formatHour, formatTime } from '@/core/format/time';
@@ -32,11 +33,9 @@ export function precipitationLine(snapshot: ForecastSnapshot, units: Units, atMs
   const { outlook, kind, changesAt, knownUntil, toTheMinute } = precipitationTiming(snapshot, atMs);
   if (!toTheMinute || !kind) {
     const falling = conditionOf(weatherAt(snapshot, atMs).current?.condCode ?? null)?.falls;
-    const radarSawItStop =
-      toTheMinute && atMs < knownUntil && snapshot.minutely.some((minute) => minute.kind);
-    if (falling && !radarSawItStop) return `${KIND_NAMES[falling]} now`;
+    if (falling) return `${KIND_NAMES[falling]} now`;
     if (kind) return `${KIND_NAMES[kind]} possible soon`;
-    return hourlyOutlook(snapshot, units, toTheMinute ? knownUntil : atMs);
+    return hourlyOutlook(snapshot, units, Math.max(atMs, radarSpeaksUntil(snapshot)));
   }
   const time = formatTime(changesAt ?? knownUntil, snapshot.timeZone, units);
   return `${KIND_NAMES[kind]} ${changesAt === null ? 'past' : `${outlook} at`} ${time}`;

@@ -27,7 +27,9 @@ function timelineOf(weather: WidgetWeather, nowMs: number): [WidgetEntry, ...Wid
   const runsOutAt = Date.parse(snapshot.fetchedAt) + SHOWN_FOR_HOURS * HOUR_MS;
   const changes = [
     ...hoursFrom(snapshot, nowMs, SHOWN_FOR_HOURS).map(({ timeMs }) => timeMs),
-    ...snapshot.daily.map(({ endsAt }) => Date.parse(endsAt)),
+    ...snapshot.daily
+      .flatMap((day) => [day.sunrise, day.sunset, day.endsAt])
+      .map((at) => Date.parse(at ?? '')),
     ...precipitationChanges(snapshot, nowMs),
     ...alerts.map(({ endsAt }) => endsAt),
     runsOutAt,

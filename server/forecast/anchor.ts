@@ -1,9 +1,9 @@
+import { dryCode } from '@/core/forecast/condition-codes';
 import { conditionOf } from '@/core/forecast/conditions';
 import { feelsLikeC } from '@/core/forecast/formulas';
 import type { MetricId, Readings } from '@/core/forecast/metrics';
 import { wrapLongitude } from '@/core/geo';
 import { floorTo, HOUR_MS, MINUTE_MS } from '@/core/time';
-import { dryCode } from './condition';
 import { momentAt, reconcile, type Correction, type Moment } from './moments';
 import { changeBetween, type Outlook } from './outlook';
 import { valueAt, type HourlySeries } from './series';
@@ -82,8 +82,13 @@ export function stationCorrections(outlook: Outlook, report: StationReport, trus
   return [...corrections, { metric: 'feelsC' as const, offset, atMs, fadeHours: FADE_HOURS.tempC }];
 }
 
-export function reportedCode({ condCode }: Pick<StationReport, 'condCode'>, moment: Moment): number | null {
-  const reported = conditionOf(condCode === undefined ? moment.condCode : condCode);
+export function reportedCode(
+  { condCode, values }: Pick<StationReport, 'condCode' | 'values'>,
+  moment: Moment,
+): number | null {
+  const mayHaveMissedIt = condCode === undefined && values.cloud !== 0;
+  if (mayHaveMissedIt && conditionOf(moment.condCode)?.falls) return moment.condCode;
+  const reported = conditionOf(condCode ?? null);
   return reported?.falls ? reported.code : dryCode(moment.values, reported);
 }
 

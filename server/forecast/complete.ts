@@ -9,7 +9,7 @@ import { columnOf, type HourlySeries } from './series';
 const SNOW_RATIO = { snow: 10, mixed: 3, rain: 0 };
 
 export const snowPerWater = (kind: PrecipitationKind, reported: Condition | null): number =>
-  reported?.id === 'freezingRain' ? 0 : SNOW_RATIO[kind];
+  kind !== 'snow' && reported?.id === 'freezingRain' ? 0 : SNOW_RATIO[kind];
 
 function snowDepthMm(precipMm: number, condCode: number, tempC: number): number {
   const condition = conditionOf(condCode);

@@ -1,10 +1,10 @@
+import { skyCode } from '@/core/forecast/condition-codes';
 import { conditionOf, CONDITIONS } from '@/core/forecast/conditions';
 import { tidy, type MetricId } from '@/core/forecast/metrics';
 import type { Day } from '@/core/forecast/snapshot';
 import { toDegrees, toRadians } from '@/core/geo';
 import { HOUR_MS, toIso } from '@/core/time';
 import type { CalendarDay } from './calendar';
-import { skyCode } from './condition';
 import type { Moment } from './moments';
 import { hoursWithin, type HourlySeries, type Span } from './series';
 

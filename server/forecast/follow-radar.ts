@@ -1,8 +1,8 @@
+import { conditionCode, dryCode, wetCode } from '@/core/forecast/condition-codes';
 import { conditionOf, type Condition } from '@/core/forecast/conditions';
 import { WET_MM_HR, type Minute, type NextHour, type PrecipitationKind } from '@/core/precipitation/minutes';
 import { HOUR_MS, MINUTE_MS } from '@/core/time';
 import { snowPerWater } from './complete';
-import { conditionCode, dryCode, wetCode } from './condition';
 import type { Moment } from './moments';
 import type { StationReport } from './source';
 
@@ -59,10 +59,11 @@ export function followRadar(
 ): void {
   if (minutelyBasis.source !== 'radar') return;
   const seen = seenBelowTheBeam(report, now.timeMs);
+  const frozen = seen?.falls === 'rain' ? undefined : seen?.falls;
   const minutes = minutely.flatMap(({ time, intensityMmHr: mmHr, chancePct, kind }) => {
     const timeMs = Date.parse(time);
     const isUsable = mmHr !== null && timeMs + MINUTE_MS > now.timeMs;
-    return isUsable ? { timeMs, mmHr, chancePct, kind: seen?.falls ?? kind ?? 'rain' } : [];
+    return isUsable ? { timeMs, mmHr, chancePct, kind: frozen ?? kind ?? 'rain' } : [];
   });
   for (const hour of hours.slice(0, 2)) followInHour(hour, minutes, now.timeMs, seen);
 

@@ -1,3 +1,4 @@
+import { wetCode } from '@/core/forecast/condition-codes';
 import type { Coordinates } from '@/core/geo';
 import { clamp, lerp } from '@/core/numbers';
 import { HOUR_MS } from '@/core/time';
@@ -8,7 +9,6 @@ import { PRODUCTS, type SeriesProductId } from '@/server/grids/products';
 import type { Platform } from '@/server/platform/platform';
 import { ESTIMATED_CHANCE_WEIGHT } from './blend';
 import { estimateChance } from './complete';
-import { wetCode } from './condition';
 import { hold, shapeUv, shareOut, trace } from './fill-series';
 import { emptySeries, indexAt, type HourlySeries } from './series';
 import type { ForecastSource, ForecastSources } from './source';

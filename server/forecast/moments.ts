@@ -1,8 +1,8 @@
+import { conditionCode } from '@/core/forecast/condition-codes';
 import { humidityFrom } from '@/core/forecast/formulas';
 import { byMetric, type MetricId, type Readings } from '@/core/forecast/metrics';
 import { clamp } from '@/core/numbers';
 import { HOUR_MS } from '@/core/time';
-import { conditionCode } from './condition';
 import { hourValue, indexAt, orNull, valueAt, type HourlySeries } from './series';
 
 /** The weather at one time, before rounding. */

@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
 import type { TimeSpan } from '@/core/cards/series';
-import { isOutdated } from '@/core/forecast/freshness';
+import { isOldIssue } from '@/core/forecast/freshness';
 import type { Zone } from '@/core/format/zone';
 import { needsTides } from '@/core/rules/rule';
 import { ruleHoursOf, windowsOf, type RuleHours } from '@/core/rules/windows';
@@ -40,7 +40,7 @@ export function windowFinder({ forecasts, tides }: RuleWeather, nowMs: number) {
 
   async function findInCell(watches: Watch[]): Promise<Finding[]> {
     const snapshot = await forecasts.fromCaches(watches[0]!.place);
-    if (!snapshot || isOutdated(snapshot, nowMs)) return [];
+    if (!snapshot || isOldIssue(snapshot, nowMs)) return [];
     const zoneAt = (timeMs: number) => minutesEastIn(snapshot.timeZone, timeMs);
     const hoursByStation = new Map<string | undefined, RuleHours>();
     const findings: Finding[] = [];

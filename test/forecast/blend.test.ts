@@ -163,12 +163,16 @@ describe('a station report', () => {
   });
 });
 
-it("a station that cannot see what falls leaves the blend's rain alone", () => {
-  const under = (condCode) =>
+it("a station that cannot see what falls leaves the blend's rain alone, unless its sky is clear", () => {
+  const under = (condCode, cloud = 100) =>
     snapshotOf([seriesOf({ tempC: 15, cloud: 100, precipMm: 9, popPct: 100 })], {
-      observations: observationsOf(reportOf({ tempC: 15 }, { condCode })),
+      observations: observationsOf(reportOf({ tempC: 15, cloud }, { condCode })),
     }).current;
-  expect([looksLike(under(null)), looksLike(under(undefined))]).toEqual(['overcast', 'heavyRain']);
+  expect([under(null), under(undefined), under(undefined, 0)].map(looksLike)).toEqual([
+    'overcast',
+    'heavyRain',
+    'partlyCloudy',
+  ]);
 });
 
 describe('the radar', () => {

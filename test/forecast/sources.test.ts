@@ -175,6 +175,12 @@ describe('a METAR', () => {
     expect(await pressureOf({ sea_level_pressure_mb: 835 })).toBeUndefined();
     expect(await pressureOf({})).toBeUndefined();
     expect(await pressureOf({ elevation_m: 5 })).toBe(1022.7);
+    expect(await pressureOf({ elevation_m: 500, sea_level_pressure_mb: 957 })).toBeUndefined();
+  });
+
+  it('takes from the raw report what the columns leave blank, but not its forecast', async () => {
+    const raw_text = 'METAR KAAA 00000KT 0000 FG FEW025 BKN/// TEMPO OVC002';
+    expect((await read({ raw_text }, 'FEW,')).values).toMatchObject({ visKm: 0, cloud: 75 });
   });
 
   it('calls an hour dry only when a working gauge says so', async () => {

@@ -48,6 +48,30 @@ describe('the widget payload', () => {
       'Rain stops at 12:30',
       'Dry for 12 hours',
     ]);
+    expect([11, 12, 30].map((minutes) => /rain/i.test(after(payload, minutes).condition))).toEqual([
+      false,
+      true,
+      false,
+    ]);
+  });
+
+  it('does not bring back a shower that radar saw stop, for the rest of its hour', () => {
+    const nowMs = NOON + 25 * MINUTE_MS;
+    const fromTheShower = (wet) => (hour) => (hour <= 1 ? wet : 0);
+    const payload = payloadOf(
+      { tempC: 20, popPct: fromTheShower(90), precipMm: fromTheShower(1) },
+      { nowMs, nextHour: hourWithShowers(NOON, [[50, 72]], nowMs) },
+    );
+    for (const minutes of [72, 100])
+      expect(after(payload, minutes)).toMatchObject({
+        condition: 'Sunny',
+        precipitation: 'Dry for 12 hours',
+      });
+  });
+
+  it('turns to night at sunset, not at the next hour', () => {
+    const payload = payloadOf(DRY);
+    expect([8 * 60 + 25, 8 * 60 + 35].map((minutes) => after(payload, minutes).isDay)).toEqual([true, false]);
   });
 
   it('never calls unknown hours dry, nor sample weather real', () => {

@@ -1,3 +1,4 @@
+import { wetCode } from '@/core/forecast/condition-codes';
 import { CONDITIONS } from '@/core/forecast/conditions';
 import type { Credit } from '@/core/forecast/snapshot';
 import { kmBetween, type Coordinates } from '@/core/geo';
@@ -6,7 +7,6 @@ import { HOUR_MS } from '@/core/time';
 import type { Atmosphere } from '@/dev/atmosphere/atmosphere';
 import { ramp } from '@/dev/atmosphere/noise';
 import { Sky, type Conditions } from '@/dev/atmosphere/sky';
-import { wetCode } from '@/server/forecast/condition';
 
 export interface TemperaturePin extends Coordinates {
   tempC: number;

@@ -11,6 +11,8 @@ const MB_PER_INCH = 33.8639;
 const TRACE_INCHES = 0.005;
 /** Higher up, an altimeter setting is no longer the pressure at sea level. */
 const ALTIMETER_SERVES_UP_TO_M = 100;
+/** How close a sound station's two pressures still are. */
+const AGREEING = { upToM: 1000, withinMb: 20 };
 
 const CLOUD_PCT: Record<string, number> = { FEW: 19, SCT: 44, BKN: 75, OVC: 100, OVX: 100 };
 
@@ -29,13 +31,15 @@ const WEATHER: [RegExp, ConditionId][] = [
   [/GS/, 'wintryMix'],
   [/FG/, 'fog'],
   [/FU/, 'smoke'],
-  [/HZ|DU/, 'haze'],
+  [/HZ|DU|SA|SS/, 'haze'],
 ];
 /** Weather in the vicinity, in patches, or only lifted by the wind. The rain of VCTSRA is overhead. */
 const NOT_OVERHEAD = /VCTS|\b(VC|MI|BC|PR|BL|DR)\S+/g;
 /** An automatic station whose weather sensor is blank, out of order or absent. */
 const WEATHER_UNOBSERVED = / \/\/ |\bPWINO\b|\bAUTO\b.*\bAO1\b/;
-const MAY_BE_FROZEN_C = 3;
+const NEAR_FREEZING_C = 3;
+/** The file leaves its column blank for a visibility of nought. */
+const NO_VISIBILITY = / 0SM |(KT|MPS) 0000 /;
 
 const rowSchema = z.object({
   raw_text: z.string().default(''),
@@ -59,16 +63,18 @@ const rowSchema = z.object({
 type Row = z.output<typeof rowSchema>;
 
 function weatherCode({ wx_string, raw_text, temp_c = NaN }: Row): StationReport['condCode'] {
-  const unidentified = temp_c <= MAY_BE_FROZEN_C ? 'RASN' : 'RA';
-  const overhead = wx_string.replace(NOT_OVERHEAD, '').replace('UP', unidentified);
+  const unidentified = Math.abs(temp_c) <= NEAR_FREEZING_C ? 'RASN' : temp_c < 0 ? 'SN' : 'RA';
+  const overhead = wx_string.replace(NOT_OVERHEAD, '').replace('FZUP', 'FZRA').replace('UP', unidentified);
   const id = WEATHER.find(([pattern]) => pattern.test(overhead))?.[1];
   if (id) return CONDITIONS[id].code;
   return WEATHER_UNOBSERVED.test(raw_text) ? undefined : null;
 }
 
-/** A clear sky leaves the columns blank, as an unobserved one does, so only the raw report tells them apart. */
+/** The columns leave out a clear sky, a fifth layer and one of unknown height, so the raw report is read too. */
 function cloudPct({ sky_cover, raw_text }: Row): number | undefined {
-  const layers = sky_cover.flatMap((cover) => CLOUD_PCT[cover] ?? []);
+  const [observed = ''] = raw_text.split(/ (?:RMK|TEMPO|BECMG|INTER|FM\d+) /);
+  const written = observed.match(/\b(FEW|SCT|BKN|OVC)(?=[\d/]{3})/g) ?? [];
+  const layers = [...sky_cover, ...written].flatMap((cover) => CLOUD_PCT[cover] ?? []);
   if (layers.length > 0) return Math.max(...layers);
   return /\b(CLR|SKC|NCD)\b/.test(raw_text) ? 0 : undefined;
 }
@@ -81,10 +87,16 @@ function pastHourMm({ raw_text, observation_time, precip_in, wx_string }: Row): 
   return hasGauge && !/RA|SN|DZ|PL|UP/.test(wx_string) ? 0 : undefined;
 }
 
+function pressureMb({ sea_level_pressure_mb: statedMb, altim_in_hg = NaN }: Row, elevationM: number) {
+  const altimeterMb = altim_in_hg * MB_PER_INCH;
+  const isGarbled =
+    elevationM < AGREEING.upToM && Math.abs((statedMb ?? NaN) - altimeterMb) > AGREEING.withinMb;
+  if (statedMb !== undefined && !isGarbled) return statedMb;
+  return elevationM <= ALTIMETER_SERVES_UP_TO_M ? altimeterMb : undefined;
+}
+
 function asReport(row: Row): StationReport {
   const elevationM = row.elevation_m !== undefined && row.elevation_m < 9000 ? row.elevation_m : null;
-  const altimeterInches =
-    elevationM !== null && elevationM <= ALTIMETER_SERVES_UP_TO_M ? row.altim_in_hg : undefined;
   const read: StationReport['values'] = {
     tempC: row.temp_c,
     dewC: row.dewpoint_c,
@@ -92,8 +104,8 @@ function asReport(row: Row): StationReport {
     windDeg: row.wind_dir_degrees || undefined,
     windKph: (row.wind_speed_kt ?? NaN) * KPH_PER_KNOT,
     gustKph: (row.wind_gust_kt ?? NaN) * KPH_PER_KNOT,
-    visKm: (row.visibility_statute_mi ?? NaN) * KM_PER_MILE,
-    pressureMb: row.sea_level_pressure_mb ?? (altimeterInches ?? NaN) * MB_PER_INCH,
+    visKm: (row.visibility_statute_mi ?? (NO_VISIBILITY.test(row.raw_text) ? 0 : NaN)) * KM_PER_MILE,
+    pressureMb: pressureMb(row, elevationM ?? Infinity),
     cloud: cloudPct(row),
     precipMm: pastHourMm(row),
   };

@@ -1,6 +1,6 @@
-import { conditionOf, CONDITIONS, type Condition, type ConditionId } from '@/core/forecast/conditions';
-import type { Readings } from '@/core/forecast/metrics';
 import { strengthOf, type PrecipitationKind } from '@/core/precipitation/minutes';
+import { conditionOf, CONDITIONS, type Condition, type ConditionId } from './conditions';
+import type { Readings } from './metrics';
 
 const RAIN = { light: 'lightRain', moderate: 'rain', heavy: 'heavyRain' } as const;
 const SNOW = { light: 'lightSnow', moderate: 'snow', heavy: 'heavySnow' } as const;
@@ -21,8 +21,8 @@ export function skyCode(cloud: number | null): number | null {
 /** `reported` is what a source said in words; it adds what a rate cannot tell. */
 export function wetCode(kind: PrecipitationKind, mmHr: number, reported: Condition | null): number {
   const isSaid = (id: ConditionId) => reported?.id === id;
-  if (isSaid('freezingRain')) return CONDITIONS.freezingRain.code;
   if (kind === 'snow') return CONDITIONS[SNOW[strengthOf(mmHr * SNOW_HEAVINESS)]].code;
+  if (isSaid('freezingRain')) return CONDITIONS.freezingRain.code;
   if (kind === 'mixed') return CONDITIONS.wintryMix.code;
   if (isSaid('thunderstorm')) return CONDITIONS.thunderstorm.code;
   return CONDITIONS[isSaid('drizzle') && mmHr < 1 ? 'drizzle' : RAIN[strengthOf(mmHr)]].code;

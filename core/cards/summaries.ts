@@ -4,6 +4,7 @@ import type { Day } from '@/core/forecast/snapshot';
 import { compassWord } from '@/core/format/compass';
 import type { FormattedQuantity } from '@/core/format/quantity';
 import { capitalize, joinWithAnd } from '@/core/format/words';
+import { floorTo, HOUR_MS } from '@/core/time';
 import { formatMetric } from './metric-display';
 import { sayAround, sayDay, sayHour, sayValue, type Outlook } from './outlook';
 import { dayLow, dayValue, whileKnown } from './series';
@@ -22,12 +23,17 @@ export function hourlySentence(outlook: Outlook): string {
   const end = hours.find((hour) => hour.timeMs > start.timeMs && !conditionOf(hour.condCode)?.falls);
   const spell = hours.slice(hours.indexOf(start), end && hours.indexOf(end));
   const name = capitalize(nameWhatFalls(spell));
+  const next = end && hours.find((hour) => hour.timeMs > end.timeMs && conditionOf(hour.condCode)?.falls);
+  const nextName = next && (nameWhatFalls([next]) === nameWhatFalls(spell) ? 'again' : nameWhatFalls([next]));
+  const again = next ? `, and ${nextName} from ${sayHour(outlook, next.timeMs)}` : '';
   if (start === hours[0]) {
     const what = conditionOf(outlook.current?.condCode ?? null)?.falls ? name : `${name} at times`;
-    return end ? `${what} until about ${sayHour(outlook, end.timeMs)}.` : `${what} through the coming hours.`;
+    return end
+      ? `${what} until about ${sayHour(outlook, end.timeMs)}${again}.`
+      : `${what} through the coming hours.`;
   }
   return spell.length === 1 && end
-    ? `${name} for a short while ${sayAround(outlook, start.timeMs)}.`
+    ? `${name} for a short while ${sayAround(outlook, start.timeMs)}${again}.`
     : `${name} from about ${sayHour(outlook, start.timeMs)}.`;
 }
 
@@ -35,7 +41,9 @@ function nameWhatFalls(periods: { condCode: number | null }[]): string {
   const kinds = new Set(periods.flatMap(({ condCode }) => conditionOf(condCode)?.falls ?? []));
   const [only] = kinds;
   if (only && kinds.size === 1) return FALLING_NAMES[only];
-  return 'rain and snow';
+  return kinds.has('rain') && kinds.has('snow')
+    ? 'rain and snow'
+    : joinWithAnd([...kinds].map((kind) => FALLING_NAMES[kind]));
 }
 
 export function dailySentence(outlook: Outlook): string {
@@ -86,9 +94,14 @@ export function dayFacts(outlook: Outlook, day: Day): Fact[] {
     day.windDeg !== null && `from the ${compassWord(day.windDeg)}`,
     day.gustKph !== null && `gusts to ${sayValue(outlook, 'gustKph', day.gustKph)}`,
   ];
-  const isUnderWay = Date.parse(day.startsAt) <= Date.parse(outlook.snapshot.current.time);
+  const madeAtMs = Date.parse(outlook.snapshot.current.time);
+  const since =
+    outlook.nowMs - madeAtMs < HOUR_MS
+      ? 'rest of the day'
+      : `after ${sayHour(outlook, floorTo(madeAtMs, HOUR_MS))}`;
   const note = (...parts: (string | false)[]) =>
-    capitalize([isUnderWay && 'rest of the day', ...parts].filter(Boolean).join(', ')) || undefined;
+    capitalize([Date.parse(day.startsAt) <= madeAtMs && since, ...parts].filter(Boolean).join(', ')) ||
+    undefined;
   return [
     ...(day.snowMm ? [{ label: 'Snow', value: value('snowMm'), note: note() }] : []),
     {

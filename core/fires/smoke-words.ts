@@ -20,13 +20,17 @@ export function smokeSentence(outlook: Outlook, smoke: SmokeOutlook | null): str
   if (!smoke.spell) return `Little or no smoke is forecast ${through}.`;
 
   const { arrivesMs, clearsMs, peakUgM3 } = smoke.spell;
-  const peak = `${labelAt(SCALES.smoke, peakUgM3).toLowerCase()} at its worst`;
+  const peak = (ugM3: number) => `${labelAt(SCALES.smoke, ugM3).toLowerCase()} at its worst`;
   const start =
     arrivesMs === null
       ? 'is likely here now, and should'
       : `should arrive around ${sayWhen(outlook, arrivesMs)} and`;
   const end = clearsMs === null ? `last at least ${through}` : `clear by ${sayWhen(outlook, clearsMs)}`;
-  return `Smoke ${start} ${end}, ${peak}.`;
+  const { later } = smoke;
+  const again = later
+    ? ` It returns around ${sayWhen(outlook, later.arrivesMs)}, ${peak(later.peakUgM3)}.`
+    : '';
+  return `Smoke ${start} ${end}, ${peak(peakUgM3)}.${again}`;
 }
 
 export function smokeHeadline(smoke: SmokeOutlook | null): string {

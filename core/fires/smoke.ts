@@ -28,6 +28,8 @@ export interface SmokeOutlook {
   hours: { timeMs: number; ugM3: number }[];
   /** The first smoky spell. `arrivesMs` is null when it is here now, and `clearsMs` when it outlasts the model. */
   spell: { arrivesMs: number | null; clearsMs: number | null; peakUgM3: number } | null;
+  /** Smoke that comes back after that. */
+  later?: { arrivesMs: number; peakUgM3: number };
 }
 
 /** When smoke should reach the ground and clear. Null where no model covers the present hour. */
@@ -52,12 +54,15 @@ export function smokeOutlook(
       index > start && hours.slice(index, index + CLEAR_HOURS).filter(isClear).length === CLEAR_HOURS,
   );
   const smoky = hours.slice(start, end < 0 ? undefined : end);
+  const returning = hours.slice(start + smoky.length).filter((hour) => !isClear(hour));
+  const peakOf = (some: typeof hours) => Math.max(...some.map(({ ugM3 }) => ugM3));
   return {
     hours,
     spell: {
       arrivesMs: start === 0 ? null : hours[start]!.timeMs,
       clearsMs: hours[end]?.timeMs ?? null,
-      peakUgM3: Math.max(...smoky.map(({ ugM3 }) => ugM3)),
+      peakUgM3: peakOf(smoky),
     },
+    later: returning[0] && { arrivesMs: returning[0].timeMs, peakUgM3: peakOf(returning) },
   };
 }

@@ -4,6 +4,7 @@ import { formatHour, formatWeekday } from '@/core/format/time';
 import { localDate, type Zone } from '@/core/format/zone';
 import type { Coordinates } from '@/core/geo';
 import { floorTo, HOUR_MS } from '@/core/time';
+import { fromDisplay, toDisplay } from '@/core/units/quantities';
 import type { Units } from '@/core/units/units';
 import type { StormSummary } from './storm';
 import { describeRank, type Rank, type Strength } from './strength';
@@ -19,11 +20,20 @@ export function rankMark({ classification, category }: Rank): string {
 export const shortRank = (rank: Rank): string =>
   rank.category ? `Category ${rank.category}` : describeRank(rank);
 
-/** "Category 4, 138 mph winds" */
+/** Advisories give mph and km/h to the nearest five. */
+export function advisoryWindKph({ windKph }: Strength, units: Units): number | null {
+  if (windKph === null || units.wind === 'ms') return windKph;
+  return fromDisplay('wind', 5 * Math.round(toDisplay('wind', windKph, units) / 5), units);
+}
+
+export const formatStormWind = (strength: Strength, units: Units) =>
+  formatQuantity('wind', advisoryWindKph(strength, units), units);
+
+/** "Category 4, 140 mph winds" */
 export const describeStrength = (strength: Strength, units: Units): string =>
   strength.windKph === null
     ? shortRank(strength)
-    : `${shortRank(strength)}, ${formatQuantity('wind', strength.windKph, units).text} winds`;
+    : `${shortRank(strength)}, ${formatStormWind(strength, units).text} winds`;
 
 /** "northwest at 10 mph" */
 export function describeMovement({ movementDeg, movementKph }: StormSummary, units: Units): string {

@@ -2,7 +2,7 @@ import { formatQuantity } from '@/core/format/quantity';
 import { namePlaces, type RegisteredPlace } from '@/core/push/registration';
 import { describeRank, stormTitle, type Rank } from '@/core/storms/strength';
 import { closestApproach } from '@/core/storms/track';
-import { formatTrackTime } from '@/core/storms/words';
+import { formatStormWind, formatTrackTime } from '@/core/storms/words';
 import type { Device } from '@/server/push/directory';
 import { minutesEastIn, zoneLetters } from '@/server/push/phone-zone';
 import type { StormRecord } from '@/server/storms/tables';
@@ -34,7 +34,7 @@ export function stormHazard({ storm, rank, change }: StormRecord): Hazard {
     change: change && {
       ...change,
       word(nearest, device) {
-        const wind = formatQuantity('wind', storm.windKph, device.units).text;
+        const wind = formatStormWind(storm, device.units).text;
         const winds = storm.windKph === null ? '' : ` Winds are now ${wind}.`;
         return {
           title: `${storm.name} is now a ${inSentence(rank ?? storm)}`,

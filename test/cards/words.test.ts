@@ -9,6 +9,7 @@ import { litMoonPath, sunArc, sunSentence } from '@/core/cards/sun';
 import { hasReadings, hourUnderWay, nightsOf, pastHours } from '@/core/cards/timeline';
 import { TOPICS } from '@/core/cards/topics';
 import { describeAir } from '@/core/cards/topics/air-quality';
+import { CONDITIONS } from '@/core/forecast/conditions';
 import { METRIC_IDS, METRICS } from '@/core/forecast/metrics';
 import { hoursOf } from '@/core/forecast/timeline';
 import { DASH } from '@/core/format/quantity';
@@ -39,6 +40,17 @@ describe("a card's sentence", () => {
       'Down 0.09 inHg in 3 hours, a sign of unsettled weather.',
     ],
     ['airQuality', { aqi: during(6, 12, 160, 30) }, 'A good time to be outside. Turning unhealthy by 6 PM.'],
+    [
+      'airQuality',
+      { aqi: (hour) => (hour === 0 ? 45 : hour < 20 ? 175 : 210) },
+      'A good time to be outside. Turning unhealthy by 1 PM, and very unhealthy by 8 AM tomorrow.',
+    ],
+    [
+      'pressure',
+      { pressureMb: (hour) => (hour <= 3 ? 1010 + hour / 2 : 981) },
+      'Down to 28.97 inHg by 4 PM.',
+    ],
+    ['feelsLike', { tempC: 43, humidity: 8, windKph: 0 }, 'Dry air makes it feel 7° cooler.'],
     ['precipitation', { precipMm: during(72, 72, 5) }, 'Next is 0.20 in of rain on Saturday.'],
     ['precipitation', { precipMm: 0, popPct: during(96, 99, 70) }, 'The chance reaches 70% on Sunday.'],
     ['precipitation', { precipMm: 0 }, 'None expected all week.'],
@@ -55,11 +67,24 @@ describe("a card's sentence", () => {
     const outlook = outlookWith({ precipMm: 0, popPct: 10 });
     const [today, tomorrow] = outlook.daily.map((day) => dayFacts(outlook, day)[0].note);
     expect([today, tomorrow]).toEqual(['Rest of the day, 10% chance', '10% chance']);
+    const later = { ...outlook, nowMs: outlook.nowMs + 5 * HOUR_MS };
+    expect(plain(dayFacts(later, later.daily[0])[0].note)).toBe('After 12 PM, 10% chance');
   });
 
   it('says when rain starts or stops', () => {
     expect(plain(hourlySentence(outlookWith({ precipMm: during(0, 1, 3) })))).toBe('Rain until about 2 PM.');
     expect(plain(hourlySentence(outlookWith({ precipMm: during(5, 8, 3) })))).toBe('Rain from about 5 PM.');
+  });
+
+  it('lets no flurry hide the blizzard after it, and calls no ice storm snow', () => {
+    const sentence = (values) => plain(hourlySentence(outlookWith(values)));
+    expect(sentence({ tempC: -5, precipMm: (hour) => (hour === 1 || hour > 2 ? 3 : 0) })).toBe(
+      'Snow for a short while around 1 PM, and again from 3 PM.',
+    );
+    const condCode = during(0, 2, CONDITIONS.freezingRain.code, null);
+    expect(sentence({ tempC: 1, condCode, precipMm: during(0, 5, 3) })).toBe(
+      'Wintry mix and rain until about 6 PM.',
+    );
   });
 
   it('does not let a dry minute hide a wet hour, nor the other way round', () => {

@@ -102,6 +102,10 @@ describe('the smoke outlook', () => {
     });
   });
 
+  it('does not let a light spell hide a dense one after it', () => {
+    expect(outlookOf(14, 0, 0, 0, 40, 220).later).toEqual({ arrivesMs: 4 * HOUR_MS, peakUgM3: 220 });
+  });
+
   it('promises no clearing beyond the end of the model', () => {
     expect(outlookOf(40, 30, null, null, null).spell).toEqual({
       arrivesMs: null,

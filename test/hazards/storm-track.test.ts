@@ -3,8 +3,11 @@ import { describe, expect, it } from 'vitest';
 import { kmBetween, wrapLongitude } from '@/core/geo';
 import { describeRank, strengthOf } from '@/core/storms/strength';
 import { closestApproach, positionAt, trackAhead } from '@/core/storms/track';
+import { formatStormWind } from '@/core/storms/words';
 import { HOUR_MS, toIso } from '@/core/time';
 import { cutAtDateLine } from '@/core/tracking/date-line';
+import { KPH_PER_KNOT } from '@/core/units/factors';
+import { US_UNITS } from '@/core/units/units';
 
 const HILO = { lat: 19.72, lon: -155.09 };
 
@@ -126,4 +129,11 @@ it('cuts any path into pieces that stay on the map and never jump', () => {
       ),
     ),
   );
+});
+
+it.each([
+  [45, '50 mph'],
+  [120, '140 mph'],
+])('%i knots reads as in the advisory: %s', (knots, text) => {
+  expect(formatStormWind({ windKph: knots * KPH_PER_KNOT }, US_UNITS).text).toBe(text);
 });

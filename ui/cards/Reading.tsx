@@ -5,6 +5,7 @@ import { GaugeIcon } from 'phosphor-react-native/src/icons/Gauge';
 import { SnowflakeIcon } from 'phosphor-react-native/src/icons/Snowflake';
 import { StyleSheet, View } from 'react-native';
 import { formatMetric } from '@/core/cards/metric-display';
+import { isMostlySnow } from '@/core/cards/topics/precipitation';
 import type { MetricId } from '@/core/forecast/metrics';
 import type { ListedMetric } from '@/core/layout/layout';
 import type { Units } from '@/core/units/units';
@@ -43,9 +44,9 @@ interface ReadingProps {
   narrow?: boolean;
 }
 
-/** One small figure of an hour or a day. Where it snows, the amount is the snow's depth, and is marked so. */
+/** One small figure of an hour or a day. Where it mostly snows, the amount is the snow's depth, and is marked so. */
 export function Reading({ metric: asked, read, units, narrow }: ReadingProps) {
-  const metric = asked === 'precipMm' && read('snowMm') ? 'snowMm' : asked;
+  const metric = asked === 'precipMm' && isMostlySnow(read('precipMm'), read('snowMm')) ? 'snowMm' : asked;
   const [tag, value, windDeg] = [TAGS[metric], read(metric), read('windDeg')];
   const { number, text } = formatMetric(metric, value, units);
   const isWet =

@@ -5,6 +5,7 @@ import type { MetricId } from '@/core/forecast/metrics';
 import { formatQuantity } from '@/core/format/quantity';
 import { RULE_METRICS } from '@/core/rules/metrics';
 import { metricWords, ruleSentence } from '@/core/rules/sentences';
+import { roundThreshold } from '@/core/rules/threshold';
 import { useApp } from '@/state/app';
 import { useRules } from '@/state/rules';
 import type { PlaceWeather } from '@/ui/cards/definition';
@@ -18,8 +19,9 @@ export function RuleFromDetail({ outlook: { current, units }, metric }: PlaceWea
     conditions.some((each) => each.metric === metric),
   );
   const { quantity, range } = RULE_METRICS[metric];
+  const now = current?.[metric] ?? null;
   // “At least 0 mm” would match every hour.
-  const value = current?.[metric] === range[0] ? null : (current?.[metric] ?? null);
+  const value = now === null || roundThreshold(metric, now, units) === range[0] ? null : now;
   const { text, suffix } = formatQuantity(quantity, value, units);
   const reading = suffix ? text : `${METRIC_DISPLAY[metric].label} ${text}`;
   return (

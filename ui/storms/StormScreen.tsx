@@ -7,7 +7,7 @@ import { capitalize } from '@/core/format/words';
 import { describeCourse, nearnessOf } from '@/core/storms/nearness';
 import type { Storm, StormDetail } from '@/core/storms/storm';
 import { describeRank, stormTitle } from '@/core/storms/strength';
-import { describeMovement, shortRank } from '@/core/storms/words';
+import { describeMovement, formatStormWind, shortRank } from '@/core/storms/words';
 import { HOUR_MS } from '@/core/time';
 import { useUnits } from '@/state/layout';
 import { useNow } from '@/state/now';
@@ -35,7 +35,7 @@ const degrees = (value: number, [positive, negative]: string) =>
 
 function Overview({ storm }: { storm: Storm }) {
   const units = useUnits();
-  const wind = formatQuantity('wind', storm.windKph, units).text;
+  const wind = formatStormWind(storm, units).text;
   return (
     <Card>
       <Summary
@@ -79,7 +79,7 @@ function Advisory({ storm }: { storm: Storm }) {
       <Facts
         facts={[
           { label: 'Status', value: describeRank(storm) },
-          { label: 'Sustained wind', value: formatQuantity('wind', storm.windKph, units) },
+          { label: 'Sustained wind', value: formatStormWind(storm, units) },
           { label: 'Pressure', value: formatQuantity('pressure', storm.pressureMb, units) },
           { label: 'Moving', value: capitalize(describeMovement(storm, units)) },
           { label: 'Position', value: `${degrees(storm.lat, 'NS')} ${degrees(storm.lon, 'EW')}` },

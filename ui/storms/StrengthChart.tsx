@@ -2,7 +2,8 @@ import { isKnown } from '@/core/cards/series';
 import type { Storm } from '@/core/storms/storm';
 import { describeRank } from '@/core/storms/strength';
 import { trackAhead } from '@/core/storms/track';
-import { rankMark } from '@/core/storms/words';
+import { advisoryWindKph, rankMark } from '@/core/storms/words';
+import { useUnits } from '@/state/layout';
 import { stormScale } from '@/theme/hazards';
 import { TimeChart } from '@/ui/charts/TimeChart';
 import { useHomeZone } from '@/ui/tracking/zone';
@@ -12,10 +13,11 @@ const LEAST_SPAN_KPH = 90;
 /** The forecast wind, with the category marked wherever it changes. */
 export function StrengthChart({ storm }: { storm: Storm }) {
   const timeZone = useHomeZone();
+  const units = useUnits();
   const points = trackAhead(storm).map((point) => ({
     ...point,
     timeMs: Date.parse(point.time),
-    value: point.windKph,
+    value: advisoryWindKph(point, units),
     text: rankMark(point),
   }));
   return (

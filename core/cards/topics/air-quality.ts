@@ -17,6 +17,8 @@ const AIR_ADVICE = {
   6: 'Stay inside and keep windows closed.',
 };
 
+const FIRST_UNHEALTHY = 3;
+
 /** The snapshot's own reading, which a model's forecast replaces only once it is outdated. */
 const airReading = ({ snapshot, nowMs }: Outlook): AirQuality | null =>
   nowMs - Date.parse(snapshot.current.time) < OUTDATED_AFTER_MS ? snapshot.aqi : null;
@@ -48,9 +50,14 @@ function airQualitySentence(outlook: Outlook): string {
   const worst = highest(outlook.hourly.slice(1), 'aqi');
   const advice = AIR_ADVICE[category.usEpa];
   if (!worst || aqiCategory(worst.value).usEpa <= category.usEpa) return advice;
-  const { name, low } = aqiCategory(worst.value);
-  const turn = outlook.hourly.slice(1).find(({ aqi }) => aqi !== null && aqi >= low) ?? worst;
-  return `${advice} Turning ${name.toLowerCase()} by ${sayHour(outlook, turn.timeMs)}.`;
+  function turnTo(usEpa: number) {
+    const hour = outlook.hourly.slice(1).find(({ aqi }) => aqi !== null && aqiCategory(aqi).usEpa >= usEpa);
+    return hour ? `${aqiCategory(hour.aqi ?? 0).name.toLowerCase()} by ${sayHour(outlook, hour.timeMs)}` : [];
+  }
+  const turns = [Math.max(FIRST_UNHEALTHY, category.usEpa + 1), aqiCategory(worst.value).usEpa].flatMap(
+    turnTo,
+  );
+  return `${advice} Turning ${[...new Set(turns)].join(', and ')}.`;
 }
 
 export const airQuality: Topic = {

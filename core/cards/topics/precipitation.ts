@@ -13,7 +13,7 @@ const WET_DAY_MM = 0.5;
 /** Even wet snow lies this many times deeper than its water. Any less, and most of what falls is rain. */
 const LEAST_SNOW_RATIO = 4;
 
-const isMostlySnow = (waterMm: number | null, snowMm: number | null): boolean =>
+export const isMostlySnow = (waterMm: number | null, snowMm: number | null): boolean =>
   Boolean(snowMm && snowMm >= LEAST_SNOW_RATIO * (waterMm ?? 0));
 
 /** What is expected to fall, over as many of the next 24 hours as are known. */

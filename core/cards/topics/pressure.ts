@@ -15,19 +15,21 @@ function pressureTrendWord(changeMb: number): string {
 function pressureSentence(outlook: Outlook): string {
   const { pressureMb, pressureTrendMb } = outlook.current ?? {};
   if (pressureMb == null) return 'No pressure reading right now.';
-  if (pressureTrendMb != null && Math.abs(pressureTrendMb) >= STEADY_MB) {
+  const [furthest] = [lowest(outlook.hourly, 'pressureMb'), highest(outlook.hourly, 'pressureMb')]
+    .flatMap((point) => point ?? [])
+    .sort((one, other) => Math.abs(other.value - pressureMb) - Math.abs(one.value - pressureMb));
+  const aheadMb = furthest ? furthest.value - pressureMb : 0;
+  const turnsBack = aheadMb * Math.sign(pressureTrendMb ?? 0) <= -QUICK_MB;
+  if (pressureTrendMb != null && Math.abs(pressureTrendMb) >= STEADY_MB && !turnsBack) {
     const change = formatQuantity('pressure', Math.abs(pressureTrendMb), outlook.units).text;
     return pressureTrendMb > 0
       ? `Up ${change} in 3 hours, a sign of settling weather.`
       : `Down ${change} in 3 hours, a sign of unsettled weather.`;
   }
-  const [furthest] = [lowest(outlook.hourly, 'pressureMb'), highest(outlook.hourly, 'pressureMb')]
-    .flatMap((point) => point ?? [])
-    .sort((one, other) => Math.abs(other.value - pressureMb) - Math.abs(one.value - pressureMb));
   if (!furthest) return 'No pressure data for the coming hours.';
-  if (Math.abs(furthest.value - pressureMb) < QUICK_MB) return 'Little change in the coming hours.';
+  if (Math.abs(aheadMb) < QUICK_MB) return 'Little change in the coming hours.';
   const target = sayValue(outlook, 'pressureMb', furthest.value);
-  return `${furthest.value > pressureMb ? 'Up' : 'Down'} to ${target} by ${sayHour(outlook, furthest.timeMs)}.`;
+  return `${aheadMb > 0 ? 'Up' : 'Down'} to ${target} by ${sayHour(outlook, furthest.timeMs)}.`;
 }
 
 function changeFact({ current, units }: Outlook): Fact {

@@ -6,6 +6,7 @@ import { formatQuantity } from '@/core/format/quantity';
 import { capitalize } from '@/core/format/words';
 
 const NOTICEABLE_C = 1.5;
+const TOO_WARM_FOR_WIND_CHILL_C = 20;
 
 export function temperatureSentence(outlook: Outlook): string {
   const [high, low] = [highest(outlook.hourly, 'tempC'), lowest(outlook.hourly, 'tempC')];
@@ -29,7 +30,10 @@ function feelsLikeSentence(outlook: Outlook): string {
   const gapC = Math.abs(feelsC - tempC);
   if (gapC < NOTICEABLE_C) return 'It feels about the same as the air temperature.';
   const gap = formatQuantity('temperatureChange', gapC, outlook.units).text;
-  return feelsC < tempC ? `Wind makes it feel ${gap} colder.` : `Humidity makes it feel ${gap} warmer.`;
+  if (feelsC > tempC) return `Humidity makes it feel ${gap} warmer.`;
+  return tempC > TOO_WARM_FOR_WIND_CHILL_C
+    ? `Dry air makes it feel ${gap} cooler.`
+    : `Wind makes it feel ${gap} colder.`;
 }
 
 export const temperature: Topic = {

@@ -3,6 +3,7 @@ import { liveContent, type LiveContent } from '@/core/live/content';
 import { readLiveData } from '@/core/live/data-message';
 import { liveVerdict } from '@/core/live/verdict';
 import type { Place } from '@/core/places/place';
+import type { NextHour } from '@/core/precipitation/minutes';
 import { precipitationTiming } from '@/core/precipitation/timing';
 import { HOUR_MS, MINUTE_MS } from '@/core/time';
 import { alertSettingsStore, prefsIn } from './alert-settings';
@@ -55,9 +56,12 @@ export async function refreshLive(app: App): Promise<void> {
   const place = activePlaceIn(placesStore(app).getState());
   if (!place || !isWanted(app)) return end(app);
 
-  const nextHour = await app.queries.fetchQuery(minutesQuery(app, place));
-  const nowMs = clock.now();
-  const verdict = liveVerdict(precipitationTiming(nextHour, nowMs), nowMs);
+  const verdictOn = (hour: NextHour) => liveVerdict(precipitationTiming(hour, clock.now()), clock.now());
+  let nextHour = await app.queries.fetchQuery(minutesQuery(app, place));
+  // The server may have started it on newer radar than the phone holds.
+  if (verdictOn(nextHour) === 'end' && live.isShowing())
+    nextHour = await app.queries.fetchQuery({ ...minutesQuery(app, place), staleTime: 0 });
+  const [verdict, nowMs] = [verdictOn(nextHour), clock.now()];
   if (verdict === 'end') return end(app);
   if (verdict === 'show' && (live.isShowing() || mayStartHere(app, place, nowMs))) {
     const reader = { place, zone: system.region().timeZone, units: layoutStore(app).getState().units };
@@ -71,7 +75,12 @@ export function startLive(app: App): void {
   const refresh = () => {
     if (app.services.system.isInForeground()) running = running.then(() => refreshLive(app)).catch(() => {});
   };
-  app.services.live.onTokens(liveStore(app).setState);
+  app.services.live.onTokens((tokens) =>
+    liveStore(app).setState({
+      ...tokens,
+      ...(tokens.activityToken && { shownUntil: app.services.clock.now() + HOUR_MS }),
+    }),
+  );
   liveStore(app).subscribe(({ enabled }, before) => enabled !== before.enabled && refresh());
   for (const store of [nowStore, placesStore, premiumStore, pushStore]) store(app).subscribe(refresh);
   refresh();

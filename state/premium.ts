@@ -3,7 +3,7 @@ import { entitlementSchema, FREE_ENTITLEMENT, isPremium, type Entitlement } from
 import { allowanceOf, canUse, type Allowance, type PremiumFeature } from '@/core/premium/features';
 import type { ProductId } from '@/core/premium/product';
 import type { PurchaseResult } from '@/services/billing/billing';
-import type { App } from './app';
+import { definePerApp, type App } from './app';
 import { onEachOpening } from './connection';
 import { nowStore } from './now';
 import { definePersistedStore, useAppStore } from './store';
@@ -22,12 +22,16 @@ async function askStore({ services: { billing } }: App, tierSoFar: Entitlement['
   return entitlement;
 }
 
-/** Asks the store what is owned. A failed check changes nothing, nor does one that a purchase overtook. */
+const checks = definePerApp(() => ({ latest: 0 }));
+
+/** Asks the store what is owned. A check changes nothing if it fails, or a purchase or a later check overtakes it. */
 export async function verifyEntitlement(app: App): Promise<void> {
   const store = premiumStore(app);
   const { tier } = store.getState().entitlement;
+  const check = ++checks(app).latest;
   const entitlement = await askStore(app, tier).catch(() => null);
-  if (entitlement && store.getState().entitlement.tier === tier) store.setState({ entitlement });
+  const isOvertaken = check !== checks(app).latest || store.getState().entitlement.tier !== tier;
+  if (entitlement && !isOvertaken) store.setState({ entitlement });
 }
 
 export function watchEntitlement(app: App): void {

@@ -30,6 +30,7 @@ export function liveMessage(
   { event, token }: Step,
   content: LiveContent,
 ): PushMessage | null {
+  if (event === null) return null;
   if (platform === 'android') {
     return { type: 'data', data: writeLiveData(event === 'end' ? null : content), urgent: event !== 'end' };
   }

@@ -24,7 +24,8 @@ interface Situation {
 }
 
 export interface Step {
-  event: LiveEvent;
+  /** Null when there is only a token to note. */
+  event: LiveEvent | null;
   /** Where an iOS push goes; null when there is nothing to send it to. */
   token: string | null;
   after: Activity;
@@ -72,6 +73,8 @@ export function planStep(
   if (!live.enabled || nowMs - startedAt >= LONGEST_ACTIVITY_MS) return end;
   // One that cannot be reached cannot be ended, so it counts as showing and no second one starts.
   if (platform === 'ios' && token === null) return null;
-  if (verdict === 'show') return overdueMs >= 0 ? { event: 'update', token, after: showing } : null;
-  return verdict === 'end' || overdueMs >= LONGEST_STALE_MS ? end : null;
+  if (verdict === 'show' && overdueMs >= 0) return { event: 'update', token, after: showing };
+  if (verdict === 'end' || overdueMs >= LONGEST_STALE_MS) return end;
+  // The phone forgets the token of one that is dismissed, which could then never be ended.
+  return kept && token !== kept.token ? { event: null, token, after: { ...kept, token } } : null;
 }

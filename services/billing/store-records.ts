@@ -35,8 +35,12 @@ function periodEnd({ productId, purchasedAt }: StoreTransaction, trialEndsAt: nu
   const months = productId === STORE_IDS.yearly ? 12 : 1;
   const end = new Date(Math.max(purchasedAt, trialEndsAt));
   if (trialEndsAt > nowMs) return end.getTime();
-  do end.setUTCMonth(end.getUTCMonth() + months);
-  while (end.getTime() <= nowMs);
+  do {
+    // A month that lacks the day ends the period on its last.
+    const day = end.getUTCDate();
+    end.setUTCMonth(end.getUTCMonth() + months + 1, 0);
+    end.setUTCDate(Math.min(day, end.getUTCDate()));
+  } while (end.getTime() <= nowMs);
   return end.getTime();
 }
 

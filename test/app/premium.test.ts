@@ -65,6 +65,22 @@ describe('the cached entitlement', () => {
     expect(canUseNow(app, 'next-hour')).toBe(true);
   });
 
+  test('is not undone by a slow check that began before the renewal arrived', async () => {
+    let listProducts;
+    const answers = [FREE_ENTITLEMENT, LIFETIME];
+    const billing = {
+      entitlement: async () => answers.shift(),
+      products: () => new Promise((resolve) => (listProducts = resolve)),
+    };
+    const app = await createTestPhone({ billing }).launch();
+    premiumStore(app).setState({ entitlement: LIFETIME });
+    const slow = verifyEntitlement(app);
+    await verifyEntitlement(app);
+    listProducts([]);
+    await slow;
+    expect(canUseNow(app, 'next-hour')).toBe(true);
+  });
+
   test('is not undone by a check that began before the purchase, but follows a later refund', async () => {
     let answer;
     const billing = {

@@ -77,6 +77,12 @@ describe("the store's billing", () => {
     expect(store.finish).not.toHaveBeenCalled();
   });
 
+  it("renews on a short month's last day, where the store gives only the start", () => {
+    const purchasedAt = Date.parse('2027-01-31T12:00Z');
+    const bought = transaction('monthly', { purchasedAt, expiresAt: null });
+    expect(entitlementFrom([bought], 0, purchasedAt).expiresAt).toBe('2027-02-28T12:00:00.000Z');
+  });
+
   it('takes the newest period of a renewed subscription, and finishes the renewal', async () => {
     const { billing, store } = storeWith([
       transaction('monthly', { expiresAt: NOW - DAY_MS, isTrial: true }),

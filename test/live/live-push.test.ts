@@ -107,6 +107,19 @@ describe('live precipitation with the app closed', () => {
     expect(pushes()).toEqual(['0 start: Rain starts in 1 min']);
   });
 
+  it('starts afresh for the next shower when the first was dismissed before any update', async () => {
+    const { phone, pass, pushes } = await serverWith([
+      [1, 4],
+      [66, 80],
+    ]);
+    for (const activityToken of [FIRST_TOKEN, null]) {
+      await phone.update({ live: { ...LIVE, activityToken } });
+      await pass(1);
+    }
+    await pass(23);
+    expect(pushes().at(-1)).toBe('24 start: Rain starts in 42 min');
+  });
+
   it('takes over one that the phone started, and ends it when it is switched off', async () => {
     const live = { ...LIVE, activityToken: FIRST_TOKEN };
     const { phone, pass, pushes } = await serverWith([[12, 24]], { live });

@@ -95,6 +95,15 @@ describe('live precipitation with the app open', () => {
     ]);
   });
 
+  it('does not end one that the server started on newer radar than the phone holds', async () => {
+    const showers = [];
+    const { readAfter, screen } = await premiumPhone(showers);
+    await readAfter(0);
+    showers.push([20, 40]);
+    screen.activity = {};
+    expect(await readAfter(2)).toBe('Rain starts in 18 min');
+  });
+
   it('stays dismissed for that shower, and comes back for the next', async () => {
     const { readAfter, screen } = await premiumPhone([
       [12, 30],

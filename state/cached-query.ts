@@ -1,5 +1,6 @@
 import { queryOptions } from '@tanstack/react-query';
 import type * as z from 'zod';
+import type { Coordinates } from '@/core/geo';
 import { DAY_MS } from '@/core/time';
 import type { App } from './app';
 import { parseJson } from './storage';
@@ -33,11 +34,21 @@ export function trimCache({ storage }: App, budgetBytes: number): void {
   }
 }
 
+/** Hands what is stored about one position to another, with its age. */
+export function moveCache({ storage }: App, from: Coordinates, to: Coordinates): void {
+  const [before, after] = [`/${from.lat}/${from.lon}`, `/${to.lat}/${to.lon}`];
+  for (const [key, entry] of storage.entries()) {
+    if (!isCacheKey(key) || !key.endsWith(before)) continue;
+    storage.remove(key);
+    storage.write(key.replace(before, after), entry);
+  }
+}
+
 interface CachedQuery<Data> {
   key: Key;
   /** Checks what was stored, so it must accept its own output. */
   schema: z.ZodType<Data>;
-  staleMs: number;
+  staleMs: number | ((kept: Data | undefined) => number);
   /** `kept` is the last good answer, if there is one. */
   fetch(kept: Data | undefined): Promise<Data>;
 }
@@ -50,7 +61,7 @@ export function cachedQuery<Data>(app: App, { key, schema, staleMs, fetch }: Cac
   const storageKey = storageKeyOf(key);
   return queryOptions<Data, Error, Data, Key>({
     queryKey: key,
-    staleTime: staleMs,
+    staleTime: typeof staleMs === 'number' ? staleMs : ({ state }) => staleMs(state.data),
     async queryFn() {
       const data = await fetch(app.queries.getQueryData<Data>(key));
       // The query library measures age by the system's clock.

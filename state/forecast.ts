@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import * as z from 'zod';
 import { newerSnapshot } from '@/core/forecast/freshness';
 import { snapshotSchema, type ForecastSnapshot } from '@/core/forecast/snapshot';
 import type { Coordinates } from '@/core/geo';
@@ -12,12 +13,15 @@ export const FORECAST_FRESH_MS = 10 * MINUTE_MS;
 
 const SUBJECT = 'forecast';
 
+/** One from the background lacks the agencies' newest, so it is fetched again when someone looks. */
+const keptSchema = snapshotSchema.extend({ background: z.boolean().optional() });
+
 /** Keyed by position, so that the current location never shows the weather of where it was. */
 const forecastQuery = (app: App, { lat, lon }: Coordinates) =>
   cachedQuery(app, {
     key: [SUBJECT, lat, lon],
-    schema: snapshotSchema,
-    staleMs: FORECAST_FRESH_MS,
+    schema: keptSchema,
+    staleMs: (kept) => (kept?.background && app.services.system.isInForeground() ? 0 : FORECAST_FRESH_MS),
     async fetch(kept) {
       const { api, clock, system } = app.services;
       // Only a person who is looking spends the agencies' request budgets.
@@ -26,7 +30,7 @@ const forecastQuery = (app: App, { lat, lon }: Coordinates) =>
         query: { lat, lon, background },
         schema: snapshotSchema,
       });
-      return newerSnapshot(kept, arrived, clock.now());
+      return { ...newerSnapshot(kept, arrived, clock.now()), background };
     },
   });
 

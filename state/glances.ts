@@ -4,13 +4,14 @@ import { glanceAt, glancesSchema, type Glance } from '@/core/forecast/glance';
 import type { Coordinates } from '@/core/geo';
 import { MINUTES_REFRESH_MS } from '@/core/precipitation/minutes';
 import { MINUTE_MS } from '@/core/time';
+import { keptAlerts } from './alerts';
 import { useApp } from './app';
 import { FORECAST_FRESH_MS, keptSnapshot } from './forecast';
 import { useNow } from './now';
 
 const positionKey = ({ lat, lon }: Coordinates) => `${lat},${lon}`;
 
-/** All the places from one request. Where that gives nothing fresh, a place's kept snapshot stands in. */
+/** All the places from one request. Where that gives nothing fresh, what the phone has kept stands in. */
 export function useGlances(places: Coordinates[], isShown: boolean) {
   const app = useApp();
   const nowMs = useNow();
@@ -30,11 +31,12 @@ export function useGlances(places: Coordinates[], isShown: boolean) {
 
   function glanceOf(place: Coordinates): Glance {
     const { weather, worstAlert, alertsAvailable = true } = data?.[positionKey(place)] ?? {};
+    const alerts = [worstAlert, ...((!isFresh && keptAlerts(app, place)?.alerts) || [])];
     const served = isFresh ? weather : null;
     const kept = served ? null : keptSnapshot(app, place);
     return {
       weather: served ?? (kept && glanceAt(kept, nowMs)),
-      worstAlert: worstAlert && isInForce(worstAlert, nowMs) ? worstAlert : null,
+      worstAlert: alerts.find((alert) => alert && isInForce(alert, nowMs)) ?? null,
       alertsAvailable,
     };
   }

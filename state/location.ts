@@ -1,10 +1,11 @@
-import type { Coordinates } from '@/core/geo';
+import { kmBetween, type Coordinates } from '@/core/geo';
 import { roundTo } from '@/core/numbers';
 import { hasMoved, withPlace } from '@/core/places/place-list';
 import { positionNameSchema } from '@/core/search';
 import { floorTo, MINUTE_MS } from '@/core/time';
 import type { LocationPermission } from '@/services/location/location';
 import { definePerApp, type App } from './app';
+import { moveCache } from './cached-query';
 import { onEachOpening } from './connection';
 import { nowStore } from './now';
 import { deletePlace, newPlace, placesStore } from './places';
@@ -16,6 +17,8 @@ const CURRENT_LOCATION_ID = '00000000-0000-4000-8000-000000000000';
 const RELOCATE_EVERY_MS = 5 * MINUTE_MS;
 /** About 10 metres. */
 const POSITION_DECIMALS = 4;
+/** After a shorter move, the last forecast and alerts stand until new ones arrive. */
+const SAME_WEATHER_KM = 2;
 
 interface LocationState {
   /** Null until the system has answered. */
@@ -56,11 +59,16 @@ export async function locate(app: App): Promise<void> {
     if (isOvertaken()) return;
     const known = currentPlace(app);
     store.setState(known ? { permission } : { permission, fix: 'seeking' });
+    // A grant for one time has lapsed, which is no refusal.
+    if (permission === 'undecided' && known) return store.setState({ fix: 'lost' });
     if (permission !== 'granted') return known && deletePlace(app, known.id);
 
     const place = await placeAt(app, await location.position());
     if (isOvertaken()) return;
-    if (place !== known) placesStore(app).setState(({ places }) => ({ places: withPlace(places, place) }));
+    if (place !== known) {
+      if (known && kmBetween(known, place) < SAME_WEATHER_KM) moveCache(app, known, place);
+      placesStore(app).setState(({ places }) => ({ places: withPlace(places, place) }));
+    }
     store.setState({ fix: 'found' });
   } catch {
     if (!isOvertaken()) store.setState({ fix: 'lost' });

@@ -78,13 +78,14 @@ async function reconcile(app: App): Promise<PushStatus> {
   if (permission === 'granted' && consent) return register(app);
 
   syncOf(app).sent = undefined;
+  // The keychain outlasts a reinstall, and with it the record of what this phone has been told.
+  const withdrawn = settingsStore(app).getState().onboarded ? push.unregister() : Promise.resolve();
   if (consent && permission !== 'granted')
-    return push.unregister().then(
+    return withdrawn.then(
       () => permission,
       () => permission,
     );
-  // The keychain outlasts a reinstall, and with it the record of what this phone has been told.
-  if (settingsStore(app).getState().onboarded) await push.unregister();
+  await withdrawn;
   return permission === 'unsupported' ? permission : 'off';
 }
 

@@ -4,9 +4,10 @@ import { FIX_TIMEOUT_MS, type LocationPermission, type LocationService } from '.
 
 const RECENT_FIX = { maxAge: MINUTE_MS, requiredAccuracy: 200 };
 
-function asPermission({ granted, canAskAgain }: Location.PermissionResponse): LocationPermission {
+function asPermission({ granted, canAskAgain, status }: Location.PermissionResponse): LocationPermission {
   if (granted) return 'granted';
-  return canAskAgain ? 'undecided' : 'denied';
+  if (status === Location.PermissionStatus.UNDETERMINED) return 'undecided';
+  return canAskAgain ? 'declined' : 'denied';
 }
 
 /** expo-location has no timeout of its own, and indoors it can wait for minutes. */

@@ -1,7 +1,7 @@
 import type { Coordinates } from '@/core/geo';
 
-/** `denied` can be changed only in the system's settings; `undecided` can still be asked for. */
-export type LocationPermission = 'granted' | 'denied' | 'undecided';
+/** `denied` can be changed only in the system's settings; after `declined` the user can still be asked again. */
+export type LocationPermission = 'granted' | 'denied' | 'declined' | 'undecided';
 
 /** The phone's position, while the app is in use. */
 export interface LocationService {

@@ -53,6 +53,16 @@ describe('with no screen mounted', () => {
     expect(keptSnapshot(app, DENVER).current.tempC).toBe(20);
   });
 
+  test('a forecast from the background is fetched again as soon as someone looks', async () => {
+    const { phone, app } = await relaunchWithForecast();
+    vi.setSystemTime(NOON + HOUR_MS);
+    for (const inForeground of [false, false, true, true]) {
+      phone.inForeground = inForeground;
+      await refreshForecasts(app);
+    }
+    expect(phone.requests.map(({ query }) => query.background)).toEqual([true, undefined]);
+  });
+
   test('a reply that was issued days ago does not replace a newer forecast', async () => {
     const { phone, app } = await relaunchWithForecast();
     phone.routes['/v1/forecast'] = () => ({ ...snapshotAt(5), issuedAt: toIso(NOON - 89 * HOUR_MS) });

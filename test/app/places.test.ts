@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { KM_PER_DEGREE, kmBetween } from '@/core/geo';
+import { keptSnapshot, refreshForecasts } from '@/state/forecast';
 import { askForLocation, locate, locationStore } from '@/state/location';
 import {
   activePlaceIn,
@@ -11,6 +12,7 @@ import {
   savePlace,
   selectPlace,
 } from '@/state/places';
+import { seriesOf, snapshotOf } from '@/test/forecast/builders';
 import { createTestPhone } from '@/test/support/phone';
 
 const DENVER = { lat: 39.7392, lon: -104.9847 };
@@ -110,6 +112,26 @@ describe('the current location', () => {
     await locate(app);
     expect(placesOf(app)).toBe(arrived);
     expect(locationStore(app).getState().fix).toBe('lost');
+  });
+
+  test('keeps its last forecast through a short walk, but not through a journey', async () => {
+    const { phone, app } = await launchInDenver();
+    phone.routes['/v1/forecast'] = () => snapshotOf([seriesOf({ tempC: 20 })]);
+    await refreshForecasts(app);
+    const kept = [];
+    for (const position of [north(0.3), PHOENIX]) {
+      phone.position = position;
+      await locate(app);
+      kept.push(keptSnapshot(app, placesOf(app)[0])?.current.tempC);
+    }
+    expect(kept).toEqual([20, undefined]);
+  });
+
+  test('stays as the last known one when a grant for one time lapses', async () => {
+    const { phone, app } = await launchInDenver();
+    phone.permission = 'undecided';
+    await locate(app);
+    expect([namesOf(app), locationStore(app).getState().fix]).toEqual([['Denver'], 'lost']);
   });
 
   test('never takes a new position under its old name', async () => {

@@ -9,13 +9,18 @@ import { CARD_PADDING, space } from '@/theme/metrics';
 import { Icon } from '@/ui/primitives/Icon';
 import { Badge, Notice } from '@/ui/primitives/Notice';
 import { Touchable } from '@/ui/primitives/Touchable';
+import { useDelayed } from '@/ui/primitives/delayed';
 import { AlertLine } from './AlertLine';
 import { AlertHeadline, AlertSurface } from './AlertSurface';
 import { useAlertCoverage } from './coverage';
 
+/** Only a slow answer is mentioned, so that an ordinary opening does not shift the page. */
+const SLOW_AFTER_MS = 1500;
+
 /** Every alert in force, whatever the user's notification choices. Absent only when the weather is known to be calm. */
 export function AlertBanner({ place }: { place: Place }) {
   const { alerts, state, lastChecked, times } = useAlertCoverage(place);
+  const isSlow = useDelayed(state === 'loading', SLOW_AFTER_MS, false);
   const [worst, ...others] = alerts;
   const open = ({ id }: Alert) => router.push(alertPath(id, place.id));
   return (
@@ -42,6 +47,11 @@ export function AlertBanner({ place }: { place: Place }) {
           ))}
         </AlertSurface>
       )}
+      {state === 'loading' && isSlow && (
+        <View style={styles.badge}>
+          <Badge label="Checking for alerts…" />
+        </View>
+      )}
       {state === 'unavailable' && (
         <Notice
           tone="warning"
@@ -49,7 +59,7 @@ export function AlertBanner({ place }: { place: Place }) {
         />
       )}
       {state === 'uncovered' && !worst && (
-        <View style={styles.uncovered}>
+        <View style={styles.badge}>
           <Badge icon={BellSlashIcon} label="Petrel has no official alert feed here" />
         </View>
       )}
@@ -65,5 +75,5 @@ const styles = StyleSheet.create({
     borderTopWidth: StyleSheet.hairlineWidth,
     borderColor: bannerRule,
   },
-  uncovered: { flexDirection: 'row' },
+  badge: { flexDirection: 'row' },
 });

@@ -6,7 +6,7 @@ import { Row, RowGroup } from '@/ui/primitives/Row';
 import { useTheme } from '@/ui/primitives/theme';
 import { showToast } from '@/ui/primitives/toast';
 
-/** The way to the current location while it is hidden: ask, ask again, or open the system's settings. */
+/** The way to the current location while it is hidden or has stopped following: ask, ask again, or open the system's settings. */
 export function LocationOffer() {
   const app = useApp();
   const { palette } = useTheme();
@@ -15,6 +15,7 @@ export function LocationOffer() {
   const isSeeking = permission === 'granted' && fix === 'seeking';
   const details = {
     undecided: 'Get the forecast where you are.',
+    declined: 'Allow location to get the forecast where you are.',
     denied: openSettings
       ? 'Location is off for Petrel. Turn it on in Settings.'
       : 'Location is off. Allow it in this browser’s site settings.',

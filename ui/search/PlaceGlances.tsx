@@ -4,6 +4,7 @@ import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { StyleSheet, View } from 'react-native';
 import { useOnline } from '@/state/connection';
 import { useGlances } from '@/state/glances';
+import { useLocation } from '@/state/location';
 import { usePlaces } from '@/state/places';
 import { CARD_PADDING, space } from '@/theme/metrics';
 import { DataSetBadge } from '@/ui/chrome/DataSetBadge';
@@ -19,6 +20,7 @@ const PLACES_IN_SIGHT = 7;
 export function PlaceGlances() {
   const places = usePlaces();
   const { glanceOf, isError, isFetching } = useGlances(places, useIsFocused());
+  const { permission } = useLocation();
   const drawn = useIsPainted() ? places : places.slice(0, PLACES_IN_SIGHT);
   const isOffline = !useOnline() || isError;
   return (
@@ -51,7 +53,7 @@ export function PlaceGlances() {
           ))}
         </View>
       )}
-      {!places.some((place) => place.isCurrentLocation) && <LocationOffer />}
+      {(permission === 'undecided' || !places.some((place) => place.isCurrentLocation)) && <LocationOffer />}
     </>
   );
 }

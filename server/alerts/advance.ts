@@ -31,8 +31,19 @@ function remainder(part: Part, later: Bulletin): Part | null {
   return zones.length > 0 ? { ...part, zones } : null;
 }
 
-const logEntry = ({ id, role, sentAt, endsAt, severity, level, threat, zones }: Bulletin): LogEntry => ({
+const logEntry = ({
   id,
+  eventKey,
+  role,
+  sentAt,
+  endsAt,
+  severity,
+  level,
+  threat,
+  zones,
+}: Bulletin): LogEntry => ({
+  id,
+  eventKey,
   role,
   sentAt,
   endsAt,

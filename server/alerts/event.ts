@@ -12,7 +12,7 @@ export interface Part extends Bulletin {
 
 export type LogEntry = Pick<
   Bulletin,
-  'id' | 'role' | 'sentAt' | 'endsAt' | 'severity' | 'level' | 'threat' | 'zones'
+  'id' | 'eventKey' | 'role' | 'sentAt' | 'endsAt' | 'severity' | 'level' | 'threat' | 'zones'
 >;
 
 /** One hazard, followed through all of an agency's messages about it. */
@@ -51,11 +51,14 @@ const isReturn = (before: LogEntry, { role, sentAt }: LogEntry) =>
     ? role !== 'ends' && sentAt > before.sentAt + SHORTEST_LULL_MS
     : role === 'opens' && sentAt > before.endsAt + REISSUE_GAP_MS;
 
-/** How often the event came back to a zone in which it had ended. */
+/** How often the event came back to a zone in which it had ended. The end of an earlier name for it is no end. */
 function returnsTo(zone: string, { log }: AlertEvent): number {
   return log
     .filter(({ zones }) => zones.includes(zone))
     .sort((a, b) => a.sentAt - b.sentAt || Number(b.role === 'ends') - Number(a.role === 'ends'))
+    .filter(
+      ({ role, eventKey }, index, entries) => role !== 'ends' || eventKey === entries[index - 1]?.eventKey,
+    )
     .filter((entry, index, entries) => index > 0 && isReturn(entries[index - 1]!, entry)).length;
 }
 

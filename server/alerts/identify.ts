@@ -20,15 +20,16 @@ const reusesKeyOf = (event: AlertEvent, bulletin: Bulletin) =>
   event.log.every(({ sentAt }) => sentAt < bulletin.sentAt) &&
   (event.retired.length === event.log.length || event.log.every(({ endsAt }) => endsAt <= bulletin.sentAt));
 
-function isReissueOf(earlier: Bulletin, bulletin: Bulletin): boolean {
+function isReissueOf(earlier: Bulletin, bulletin: Bulletin, listed: Bulletin[]): boolean {
   if (earlier.event !== bulletin.event || earlier.endsAt + REISSUE_GAP_MS < bulletin.sentAt) return false;
   const followsIt =
     bulletin.eventKey !== null && earlier.endsAt > bulletin.sentAt && bulletin.onsetAt >= earlier.endsAt;
   if (followsIt || !sharesZone(earlier, bulletin)) return false;
   if (bulletin.eventKey !== null) return bulletin.mayBeReissue;
-  // One name covers many hazards, so new words replace neither a storm's own outline nor a longer alert.
-  const supersedesIt = bulletin.mayBeReissue && !earlier.polygons && bulletin.endsAt >= earlier.endsAt;
-  return supersedesIt || earlier.description === bulletin.description;
+  // One name covers many hazards, so new words replace neither a storm's own outline nor a longer alert in force.
+  const standsApart =
+    earlier.polygons || (bulletin.endsAt < earlier.endsAt && listed.some(({ id }) => id === earlier.id));
+  return (bulletin.mayBeReissue && !standsApart) || earlier.description === bulletin.description;
 }
 
 function sharesOutline(a: Bulletin, b: Bulletin): boolean {
@@ -61,7 +62,8 @@ export function sortIntoEvents(
     if (bulletin.eventKey !== null && !bulletin.mayBeReissue) return undefined;
     for (const [event, others] of listed) {
       if ((event.endedAt ?? Infinity) + REISSUE_GAP_MS < bulletin.sentAt) continue;
-      if ([...event.parts, ...others].some((earlier) => isReissueOf(earlier, bulletin))) return event;
+      if ([...event.parts, ...others].some((earlier) => isReissueOf(earlier, bulletin, bulletins)))
+        return event;
     }
     return undefined;
   }

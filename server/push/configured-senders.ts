@@ -70,7 +70,7 @@ function configuredFcm({ environment }: Platform): ServiceOptions | undefined {
 export function createConfiguredSenders(platform: Platform): PushSenders {
   function adopt(service: ServiceOptions | undefined, whenOff: string) {
     if (!service) return void platform.log.warn(whenOff);
-    const sender = createSenderThread(service);
+    const sender = createSenderThread(service, { standsReady: platform.settings.ROLE !== 'api' });
     platform.onStop(sender.close);
     return withCoolOff(sender, platform.clock);
   }

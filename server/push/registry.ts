@@ -18,7 +18,7 @@ const SAME_PLACE_KM = 1;
 /** FCM itself gives up on a token after this long. */
 const SILENT_DEVICE_KEPT_MS = 270 * DAY_MS;
 const REPLACED_DEVICE_KEPT_MS = 30 * DAY_MS;
-/** Marks a device that is still paid for by then. It is kept while its token lives. */
+/** Marks a device whose Premium has no end in sight. It is kept while its token lives. */
 const LASTING_PREMIUM = 'lastingPremium';
 
 const digest = (secret: string) => hash('sha256', secret, 'buffer');
@@ -49,7 +49,7 @@ export function rowsFor({ id, secret }: Credentials, given: Registration, nowMs:
       secretHash: digest(secret),
       platform,
       token: deviceToken,
-      uses: hasPremium(registration, nowMs + SILENT_DEVICE_KEPT_MS) ? [...uses, LASTING_PREMIUM] : uses,
+      uses: hasPremium(registration, Infinity) ? [...uses, LASTING_PREMIUM] : uses,
       registration,
       registeredAt: nowMs,
     },

@@ -4,13 +4,13 @@ import type { ServiceOptions } from './push-sender.worker';
 import type { Delivery, SendResult } from './sender';
 
 /** Talks to a service from a thread of its own, since that costs as much as matching and the outbox together. */
-export function createSenderThread(service: ServiceOptions) {
+export function createSenderThread(service: ServiceOptions, { standsReady = true } = {}) {
   const thread = createThreadPool<readonly Delivery[], (SendResult | Error)[]>(
     import.meta.url,
     'push-sender',
     {
       workerData: service,
-      minThreads: 1,
+      minThreads: Number(standsReady),
       maxThreads: 1,
       concurrentTasksPerWorker: Infinity,
       // An idle thread must go on tending its connections.

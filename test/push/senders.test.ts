@@ -201,7 +201,7 @@ it("a sender's thread gives each push of a batch its own result", async () => {
 describe('settings', () => {
   const warn = vi.fn();
   const configure = (environment) =>
-    createConfiguredSenders({ environment, clock, log: { warn }, onStop: onTestFinished });
+    createConfiguredSenders({ environment, clock, settings: {}, log: { warn }, onStop: onTestFinished });
 
   it('leave push off without keys, and say so', async () => {
     const senders = configure(fcm.environment);

@@ -6,7 +6,7 @@ import type { Database } from '@/server/db/connection';
 import { pointQuery } from '@/server/http/query';
 import type { Platform } from '@/server/platform/platform';
 import { timeZoneAt } from '@/server/time/zones';
-import { describeArea } from './areas';
+import { describeArea, largeAreasCalled } from './areas';
 import { fillIndexIfEmpty } from './fill-index';
 import { searchTowns } from './name-search';
 import { createNearbyTowns, type NearbyTown } from './nearby';
@@ -26,11 +26,12 @@ const ZIP_CODE = /(?:^|(?:^|[\s,])([a-z]{2}),?\s+)(\d{5})(?:[-\s]?\d{4})?(?:,?\s
 const SEARCH_CACHE_BYTES = 8 * 2 ** 20;
 const BYTES_A_PLACE = 300;
 
-/** Other countries have five digits too, so an area typed before the code must be its own. */
-async function placesWithZip(db: Database, code: string, typedArea = 'US'): Promise<FoundPlace[]> {
+/** Other countries have five digits too, so a state or country typed before the code must be its own. */
+async function placesWithZip(db: Database, code: string, letters = ''): Promise<FoundPlace[]> {
+  const meant = /^st$/i.test(letters) ? [] : largeAreasCalled(letters.toLowerCase());
   const found = await db.select().from(zipCodes).where(eq(zipCodes.code, code));
   return found
-    .filter(({ area }) => area.split('.').includes(typedArea.toUpperCase()))
+    .filter(({ area }) => meant.length === 0 || meant.some((typed) => area.startsWith(typed)))
     .map(({ name, area, lat, lon }) => ({
       name,
       ...describeArea(area),

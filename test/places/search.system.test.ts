@@ -42,7 +42,7 @@ describe('searching for a place', () => {
     ['Paris, Texas', ['paris tx', 'Paris, Texas, United States']],
     ['Houston, Texas', ['Huston']],
     ['Washington, District of Columbia', ['Washington DC', 'washington, d.c.', 'DC', 'Washington']],
-    ['Santa Fe, New Mexico', ['santa fe nm']],
+    ['Santa Fe, New Mexico', ['santa fe nm', 'Santa Fe 87501']],
     ['Los Angeles, California', ['los ang', 'Los Angelos', 'L.A.', 'California']],
     ['Tokyo, Tokyo', ['Japan']],
   ])('finds %s however it is typed', async (place, spellings) => {

@@ -60,7 +60,7 @@ export async function locate(app: App): Promise<void> {
     const known = currentPlace(app);
     store.setState(known ? { permission } : { permission, fix: 'seeking' });
     // A grant for one time has lapsed, which is no refusal.
-    if (permission === 'undecided' && known) return store.setState({ fix: 'lost' });
+    if (permission === 'unasked' && known) return store.setState({ fix: 'lost' });
     if (permission !== 'granted') return known && deletePlace(app, known.id);
 
     const place = await placeAt(app, await location.position());

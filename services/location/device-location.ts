@@ -6,8 +6,8 @@ const RECENT_FIX = { maxAge: MINUTE_MS, requiredAccuracy: 200 };
 
 function asPermission({ granted, canAskAgain, status }: Location.PermissionResponse): LocationPermission {
   if (granted) return 'granted';
-  if (status === Location.PermissionStatus.UNDETERMINED) return 'undecided';
-  return canAskAgain ? 'declined' : 'denied';
+  if (status === Location.PermissionStatus.UNDETERMINED) return 'unasked';
+  return canAskAgain ? 'undecided' : 'denied';
 }
 
 /** expo-location has no timeout of its own, and indoors it can wait for minutes. */

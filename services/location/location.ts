@@ -1,7 +1,10 @@
 import type { Coordinates } from '@/core/geo';
 
-/** `denied` can be changed only in the system's settings; after `declined` the user can still be asked again. */
-export type LocationPermission = 'granted' | 'denied' | 'declined' | 'undecided';
+/**
+ * `denied` can be changed only in the system's settings; `undecided` can still be asked for.
+ * So can `unasked`, which iOS also reports once a grant for one time has lapsed.
+ */
+export type LocationPermission = 'granted' | 'denied' | 'undecided' | 'unasked';
 
 /** The phone's position, while the app is in use. */
 export interface LocationService {

@@ -129,7 +129,7 @@ describe('the current location', () => {
 
   test('stays as the last known one when a grant for one time lapses', async () => {
     const { phone, app } = await launchInDenver();
-    phone.permission = 'undecided';
+    phone.permission = 'unasked';
     await locate(app);
     expect([namesOf(app), locationStore(app).getState().fix]).toEqual([['Denver'], 'lost']);
   });

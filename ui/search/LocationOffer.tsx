@@ -15,7 +15,7 @@ export function LocationOffer() {
   const isSeeking = permission === 'granted' && fix === 'seeking';
   const details = {
     undecided: 'Get the forecast where you are.',
-    declined: 'Allow location to get the forecast where you are.',
+    unasked: 'Get the forecast where you are.',
     denied: openSettings
       ? 'Location is off for Petrel. Turn it on in Settings.'
       : 'Location is off. Allow it in this browser’s site settings.',

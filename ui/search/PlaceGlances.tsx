@@ -53,7 +53,7 @@ export function PlaceGlances() {
           ))}
         </View>
       )}
-      {(permission === 'undecided' || !places.some((place) => place.isCurrentLocation)) && <LocationOffer />}
+      {(permission === 'unasked' || !places.some((place) => place.isCurrentLocation)) && <LocationOffer />}
     </>
   );
 }

@@ -84,9 +84,9 @@ export async function claim(db: Database, nowMs: number, most: number): Promise<
 
 const array = (values: (string | number)[]) => `{${values.join()}}`;
 
-const isAmong = (rows: Claimed[]) => sql`
-  precedence = any(${array([...new Set(rows.map((row) => row.precedence))])}::smallint[])
-  and id = any(${array(rows.map((row) => row.id))}::bigint[])`;
+/** As pairs: given a precedence that it believes rare, PostgreSQL would read all of its rows for each batch. */
+const isAmong = (rows: Claimed[]) => sql`(precedence, id) in (select * from unnest(
+  ${array(rows.map((row) => row.precedence))}::smallint[], ${array(rows.map((row) => row.id))}::bigint[]))`;
 
 /** A crash may undo the last removals and leases. Each resend then replaces its twin on the phone. */
 export async function remove(db: Database, rows: Claimed[]): Promise<void> {

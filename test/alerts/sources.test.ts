@@ -24,6 +24,7 @@ const canadian = (id, fields) => ({
   id,
   geometry: square({ lat: 43.7, lon: -79.4 }),
   properties: {
+    feature_id: id.split('_')[1],
     alert_type: 'warning',
     alert_name_en: 'snow squall warning',
     risk_colour_en: 'orange',
@@ -145,6 +146,13 @@ describe('Environment Canada', () => {
       );
     }
     expect(inForce).toEqual([[1], [1], [0]]);
+  });
+
+  it("knows a storm's own outline again under a new feature id", async () => {
+    const features = ['7_first', '7_second'].map((id) => canadian(id, { feature_id: null }));
+    const [first, second] = (await canadaAlerts(await fetcherOn(() => ({ body: { features } }))).list())
+      .bulletins;
+    expect(second).toMatchObject({ id: first.id, eventKey: '7', zones: [] });
   });
 });
 

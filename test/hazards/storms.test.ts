@@ -113,7 +113,11 @@ describe("a storm's track", () => {
 
   it('falls back to KMZ, whose local times and unwrapped longitudes it mends', async () => {
     list(
-      listedStorm({ forecastTrack: product('track'), trackCone: product('cone'), windWatchesWarnings: {} }),
+      listedStorm({
+        forecastTrack: { ...product('track'), zipFile: null },
+        trackCone: product('cone'),
+        windWatchesWarnings: {},
+      }),
     );
     server.reply('track.kmz', {
       body: kmz(`<Placemark><description><![CDATA[Valid at:  2:00 PM HST August 31, 2031 Maximum Wind: 70 knots]]>

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import * as z from 'zod';
 import { levelSchema, type Severity } from '@/core/alerts/severity';
 import { capitalize } from '@/core/format/words';
@@ -31,6 +32,7 @@ const featureSchema = z.object({
     alert_text_en: z.string().catch(''),
     risk_colour_en: z.string().toLowerCase().catch(''),
     status_en: z.string().catch(''),
+    feature_id: z.string().catch(''),
     feature_name_en: z.string().catch(''),
     publication_datetime: agencyTime,
     expiration_datetime: agencyTime,
@@ -49,13 +51,15 @@ const readPage = readJson(
 
 function bulletinOf(feature: unknown, known: Map<string, Bulletin>): Bulletin {
   const { id: featureId, geometry, properties: given } = featureSchema.parse(feature);
-  const [alertId = featureId, areaId = featureId] = featureId.split(/_(.*)/);
+  const [alertId = featureId] = featureId.split('_');
+  // A storm's own outline is no named area, and its feature gets a new id at each reload.
+  const areaId = given.feature_id || hash('sha1', JSON.stringify(geometry));
   const event = capitalize(given.alert_name_en);
   const sentAt = given.publication_datetime;
   // An alert that is renewed after its hazard was due to end is still in force.
   const endsAt = given.event_end_datetime > sentAt ? given.event_end_datetime : given.expiration_datetime;
   const role = given.status_en === 'ended' ? 'ends' : given.status_en === 'issued' ? 'opens' : 'continues';
-  const id = [featureId, sentAt, endsAt, role, given.risk_colour_en].join(' ');
+  const id = [alertId, areaId, sentAt, endsAt, role, given.risk_colour_en].join(' ');
   return (
     known.get(id) ?? {
       ...classify(event, SEVERITY_OF_COLOUR[given.risk_colour_en], given.alert_type),
@@ -75,7 +79,7 @@ function bulletinOf(feature: unknown, known: Map<string, Bulletin>): Bulletin {
       onsetAt: given.validity_datetime ?? sentAt,
       endsAt,
       polygons: areaSchema.parse(geometry),
-      zones: [areaId],
+      zones: given.feature_id ? [given.feature_id] : [],
     }
   );
 }

@@ -8,7 +8,10 @@ import { readEach } from '@/server/sources/records';
 import { advisoryNumberSchema, isKnownCode, measurement, strengthFromCode, windKtSchema } from './codes';
 
 /** The list names the files to fetch next; only the Center's own are followed. */
-const linkSchema = z.url({ protocol: /^https$/, hostname: /^www\.nhc\.noaa\.gov$/ });
+const linkSchema = z
+  .url({ protocol: /^https$/, hostname: /^www\.nhc\.noaa\.gov$/ })
+  .nullable()
+  .catch(null);
 const productSchema = z
   .object({ advNum: advisoryNumberSchema.optional(), zipFile: linkSchema, kmzFile: linkSchema })
   .nullable()

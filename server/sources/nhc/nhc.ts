@@ -19,13 +19,16 @@ const LIVE_FILE_FRESH_MS = 10 * MINUTE_MS;
 const readLayer = readJson(z.object({ features: gisFeaturesSchema }));
 
 /** The Center publishes each product in several forms; the first that can be read is taken. */
-async function firstReadable<T>(...forms: (() => Promise<T> | null)[]): Promise<T | null> {
+async function firstReadable<T>(...forms: (() => Promise<T> | null | undefined | '')[]): Promise<T | null> {
   for (const form of forms) {
-    const result = await form()?.catch(() => null);
+    const result = await Promise.resolve(form()).catch(() => null);
     if (result) return result;
   }
   return null;
 }
+
+const isBehind = ({ forecastAdvisory }: StormOutlook, { track }: ListedStorm) =>
+  parseInt(forecastAdvisory ?? '', 10) < parseInt(track?.advNum ?? '', 10);
 
 export function createNhcSource(fetcher: Fetcher): StormSource {
   const get = <T>(url: string, read: ReadReply<T>, freshForMs?: number) =>
@@ -42,11 +45,13 @@ export function createNhcSource(fetcher: Fetcher): StormSource {
   }
 
   async function fromKmz({ track, cone, hasWarnings }: ListedStorm): Promise<StormOutlook | null> {
-    if (!track) return null;
+    if (!track?.kmzFile) return null;
     return {
       forecastTrack: await get(track.kmzFile, readKmzTrack, ADVISORY_FILE_FRESH_MS),
       forecastAdvisory: track.advNum ?? null,
-      cone: await firstReadable(() => cone && get(cone.kmzFile, readKmzCone, ADVISORY_FILE_FRESH_MS)),
+      cone: await firstReadable(
+        () => cone?.kmzFile && get(cone.kmzFile, readKmzCone, ADVISORY_FILE_FRESH_MS),
+      ),
       warnings: hasWarnings ? null : [],
     };
   }
@@ -58,14 +63,18 @@ export function createNhcSource(fetcher: Fetcher): StormSource {
     const [outlook, history] = await Promise.all([
       firstReadable(
         () =>
-          track && get(track.zipFile, (zip) => readShapefileOutlook(zip, advisoryMs), ADVISORY_FILE_FRESH_MS),
-        () => fromMapService(summary.id, advisoryMs),
+          track?.zipFile &&
+          get(track.zipFile, (zip) => readShapefileOutlook(zip, advisoryMs), ADVISORY_FILE_FRESH_MS),
+        // The map service can fall a day behind.
+        () => fromMapService(summary.id, advisoryMs).then((found) => (isBehind(found, storm) ? null : found)),
         () => fromKmz(storm),
+        () => fromMapService(summary.id, advisoryMs),
       ),
       firstReadable(
         () => get(atcf, (body) => readAtcf(body, advisoryMs), LIVE_FILE_FRESH_MS),
         () =>
-          bestTrack && get(bestTrack.kmzFile, (kmz) => readKmzBestTrack(kmz, advisoryMs), LIVE_FILE_FRESH_MS),
+          bestTrack?.kmzFile &&
+          get(bestTrack.kmzFile, (kmz) => readKmzBestTrack(kmz, advisoryMs), LIVE_FILE_FRESH_MS),
       ),
     ]);
     return { summary, isUnclassified, outlook, history };

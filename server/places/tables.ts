@@ -21,7 +21,7 @@ export const towns = pgTable(
     population: integer().notNull(),
     isNeighbourhood: boolean().notNull(),
   },
-  (table) => [index('towns_by_position').using('gist', sql`point(${table.lon}, ${table.lat})`)],
+  (table) => [index('towns_by_position').using('gist', sql`point(${table.lon}, ${table.lat})`), index('towns_by_population').on(table.population)],
 );
 
 export const townNames = pgTable(

@@ -63,11 +63,13 @@ export interface Renaming {
 export async function copyRecords(db: Database, renamings: Renaming[]): Promise<void> {
   if (renamings.length === 0) return;
   await db.execute(sql`
+    with given as (select * from json_to_recordset(${JSON.stringify(renamings)}) as given("from" text, "to" text)),
+    heard as (
+      select device_id, key, "to" from push_records join given on key = "from"
+      except select device_id, key, "to" from push_outbox join given on key = "from")
     insert into push_records as known (device_id, key, place_id, rank, forget_at, told_in)
     select distinct on (1, 2, 3) device_id, "to", place_id, rank, forget_at, told_in
-    from push_records told join json_to_recordset(${JSON.stringify(renamings)}) as given("from" text, "to" text)
-      on key = "from"
-    where not exists (select from push_outbox where (device_id, key) = (told.device_id, told.key))
+    from heard join push_records using (device_id, key)
     order by 1, 2, 3, rank desc
     on conflict (device_id, key, place_id) do update set rank = excluded.rank where excluded.rank > known.rank`);
 }

@@ -72,7 +72,7 @@ export const pushOutbox = pgTable(
   {
     /** Lower goes first. */
     precedence: smallint().notNull(),
-    id: bigserial({ mode: 'number' }),
+    id: bigserial({ mode: 'number' }).primaryKey(),
     deviceId: uuid().notNull(),
     key: text().notNull(),
     /** The places, joined by commas, whose record this message stands for. */
@@ -85,7 +85,7 @@ export const pushOutbox = pgTable(
     dueAt: instant().notNull(),
     attempts: smallint().notNull().default(0),
   },
-  (table) => [primaryKey({ columns: [table.precedence, table.id] })],
+  (table) => [index('push_outbox_by_precedence').on(table.precedence, table.id)],
 );
 
 /** Devices to match again: they have changed, or their quiet hours end. */

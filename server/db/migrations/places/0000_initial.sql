@@ -28,4 +28,5 @@ CREATE TABLE "zip_codes" (
 --> statement-breakpoint
 CREATE INDEX "town_names_by_key" ON "town_names" USING btree ("key");--> statement-breakpoint
 CREATE INDEX "city_names_by_key" ON "town_names" USING btree ("key") WHERE population >= 50000;--> statement-breakpoint
-CREATE INDEX "towns_by_position" ON "towns" USING gist (point("lon", "lat"));
+CREATE INDEX "towns_by_position" ON "towns" USING gist (point("lon", "lat"));--> statement-breakpoint
+CREATE INDEX "towns_by_population" ON "towns" USING btree ("population");

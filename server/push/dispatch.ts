@@ -8,9 +8,9 @@ import { dropToken } from './registry';
 import type { PushSenders, SendResult } from './sender';
 
 const SWEEP_MS = 2 * SECOND_MS;
-const BATCH = 125;
+const BATCH = 250;
 /** While some batches wait on the database, the others keep the senders busy. */
-const BATCHES_AT_ONCE = 8;
+const BATCHES_AT_ONCE = 4;
 const FIRST_RETRY_MS = 10 * SECOND_MS;
 /** Apple suggests fifteen minutes, by when a tornado warning is over. */
 const LONGEST_RETRY_MS = 2 * MINUTE_MS;

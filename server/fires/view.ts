@@ -19,7 +19,7 @@ export type FireView = ReturnType<typeof createFireView>;
 const weightOf = ({ incident }: FireRecord) => (incident.kind === 'prescribed' ? -1 : (incident.acres ?? 0));
 
 const searchText = ({ name, county, state }: Incident) =>
-  [name, county, state, describeArea(`US.${state}`).region].join(' ');
+  [name, county && `${county} County`, state, describeArea(`US.${state}`).region].join(' ');
 
 const FIRES_A_QUERY = 40;
 /** PostgreSQL's own stamp on a row, which changes whenever the row does. */

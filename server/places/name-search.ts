@@ -1,6 +1,7 @@
 import { and, desc, eq, gte, like, sql, type Column, type SQL } from 'drizzle-orm';
 import type { FoundPlace } from '@/core/search';
 import type { Database } from '@/server/db/connection';
+import { timeZoneAt } from '@/server/time/zones';
 import { areasMeantBy, describeArea, largeAreasCalled } from './areas';
 import { keysOf, oneTypoFrom, wordsOf } from './spelling';
 import { CITY_POPULATION, townNames, towns } from './tables';
@@ -113,7 +114,11 @@ export async function searchTowns(db: Database, text: string): Promise<FoundPlac
   }
 
   const ranked = new Map(matches.sort((a, b) => b.score - a.score).map(({ town }) => [town.id, town]));
-  return [...ranked.values()]
-    .slice(0, MOST_RESULTS)
-    .map(({ name, area, lat, lon, timeZone }) => ({ name, ...describeArea(area), lat, lon, timeZone }));
+  return [...ranked.values()].slice(0, MOST_RESULTS).map(({ name, area, lat, lon }) => ({
+    name,
+    ...describeArea(area),
+    lat,
+    lon,
+    timeZone: timeZoneAt({ lat, lon }),
+  }));
 }

@@ -36,6 +36,11 @@ export function wordsOf(text: string): string[] {
   return plain.match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 
+/** A word as typed, then in its short or its long form. */
+export const formsOf = (word: string): string[] => [
+  ...new Set([word, ...[...ABBREVIATIONS].filter((pair) => pair.includes(word)).flat()]),
+];
+
 /** The keys that a name is filed and sought under: as written, and abbreviated. Spaces do not count. */
 export function keysOf(words: string[]): string[] {
   const written = words.join('');

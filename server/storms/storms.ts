@@ -51,7 +51,7 @@ export async function createStorms(platform: Platform, { source }: { source: Sto
       search: createNameSearch(
         listed,
         ({ name, id }) => `${name} ${id}`,
-        'hurricanes tropical storms cyclones depressions',
+        'hurricanes tropical storms cyclones depressions post subtropical potential',
       ),
     };
   });

@@ -1,9 +1,9 @@
-import { and, between, desc, eq, getTableColumns, gte, like, sql } from 'drizzle-orm';
+import { and, between, desc, eq, getTableColumns, gte, like, or, sql } from 'drizzle-orm';
 import { KM_PER_DEGREE, kmBetween, toRadians, type Coordinates } from '@/core/geo';
 import { roundTo } from '@/core/numbers';
 import { STATION_REACH_KM, type FoundStation, type TideStation } from '@/core/tides/station';
 import type { Database } from '@/server/db/connection';
-import { wordsOf } from '@/server/places/spelling';
+import { formsOf, wordsOf } from '@/server/places/spelling';
 import { tideStations } from './tables';
 
 const MOST_LISTED = 20;
@@ -40,6 +40,9 @@ export function prepareReachableStations(db: Database): (point: Coordinates) => 
     toFound(await nearest.execute({ lat, lon, south: lat - reachDeg, north: lat + reachDeg }), { lat, lon });
 }
 
+const hasWord = (typed: string) =>
+  or(...formsOf(typed).map((form) => like(words, form === typed ? `% ${form}%` : `% ${form} %`)));
+
 /** By the starts of words. Names that begin with the text come first, and then the nearest. */
 export async function searchStations(
   db: Database,
@@ -51,7 +54,7 @@ export async function searchStations(
   const rows = await db
     .select(listedColumns)
     .from(tideStations)
-    .where(and(...typed.map((word) => like(words, `% ${word}%`))))
+    .where(and(...typed.map(hasWord)))
     .orderBy(
       desc(like(words, ` ${typed[0]}%`)),
       from ? desc(nearness(from)) : sql`length(name)`,

@@ -66,6 +66,13 @@ describe('tide stations', () => {
     expect((await near(50.812, -0.101))[0].name).toBe('Brighton');
   });
 
+  it.each([
+    ['Ft Myers', 'Fort Myers'],
+    ['Saint Petersburg', 'St. Petersburg'],
+  ])('take %s for %s', async (typed, name) => {
+    expect((await get(`stations?q=${typed}`)).stations[0].name).toContain(name);
+  });
+
   it('are found by name, those that only NOAA lists among them', async () => {
     expect((await get('stations?q=newlyn')).stations[0]).toMatchObject({
       country: 'United Kingdom',

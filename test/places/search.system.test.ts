@@ -26,6 +26,10 @@ describe('searching for a place', () => {
         '80202',
         'Denver, CO 80202-1234',
         '８０２０２',
+        'zip 80202.',
+        '5 Oak Ct 80202',
+        '123 Main St, Denver, CO',
+        '1 Main St, Denver, CO 80202, United States',
       ],
     ],
     ['St. Louis, Missouri', ['St Louis', 'Saint Louis', 'st. louis, mo', 'stlouis', 'saint luis mo']],
@@ -37,8 +41,9 @@ describe('searching for a place', () => {
     ['Paris, Île-de-France', ['Paris, FR 75001']],
     ['Fort Worth, Texas', ['Fort Worth', 'ft. worth']],
     ["Coeur d'Alene, Idaho", ['Coeur d’Alene', 'coeur dalene']],
-    ['London, Ontario', ['London, ON', 'london canada', 'london ont']],
+    ['London, Ontario', ['London, ON', 'london canada', 'london ont', 'London, ON N6A 3K7']],
     ['London, England', ['London', 'london uk', 'Лондон']],
+    ['Portland, Maine', ['Portland 04101']],
     ['Paris, Texas', ['paris tx', 'Paris, Texas, United States']],
     ['Houston, Texas', ['Huston']],
     ['Washington, District of Columbia', ['Washington DC', 'washington, d.c.', 'DC', 'Washington']],
@@ -60,6 +65,15 @@ describe('searching for a place', () => {
     ]);
   });
 
+  it("gives a town the forecast's own time zone, and a position a name from its own side of a border", async () => {
+    expect((await search('Rockwood TN')).places[0].timeZone).toBe('America/New_York');
+    expect((await get('/v1/places/nearest', { lat: 31.78, lon: -106.36 })).json().name).toBe('El Paso');
+  });
+
+  it.each(['N 39° 44.4 W 104° 59.4', '39 44 24 N 104 59 24 W', '39.74, -104.99.'])('reads %s', async (q) => {
+    expect((await search(q)).places).toMatchObject([{ lat: 39.74, lon: -104.99 }]);
+  });
+
   it('keeps typed coordinates exact', async () => {
     expect((await search('39.7501, -105.0002')).places).toMatchObject([
       { lat: 39.7501, lon: -105.0002, region: 'Colorado', timeZone: 'America/Denver' },
@@ -67,7 +81,7 @@ describe('searching for a place', () => {
   });
 
   it.each([
-    ['00000', 'not a US ZIP code'],
+    ['00000', 'know the postcode 00000'],
     ['-105, 39', 'Latitude comes first'],
   ])('says why %s finds nothing', async (q, cause) => {
     expect(await search(q)).toMatchObject({ places: [], notice: expect.stringContaining(cause) });

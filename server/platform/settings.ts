@@ -18,6 +18,7 @@ export const serverSettings = z.object({
     .pipe(
       z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list addresses or CIDR ranges')),
     )
+    .refine((list) => !list.some((entry) => entry.endsWith('/0')), 'cannot trust every address')
     .default([]),
   REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(3000),
   METRICS_PORT: z.coerce.number().int().min(1).max(65535).optional(),

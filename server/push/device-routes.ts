@@ -8,6 +8,7 @@ import {
 import { MINUTE_MS, toIso } from '@/core/time';
 import { Problem } from '@/server/http/problem';
 import type { Platform } from '@/server/platform/platform';
+import { timeZoneAt } from '@/server/time/zones';
 import type { Outgoing } from './outbox';
 import { isKnownZone } from './phone-zone';
 import { deleteDevices, findOwnDevice, saveRegistration, type Credentials } from './registry';
@@ -27,10 +28,12 @@ const device = {
   params: z.object({ id: z.uuid('must be a UUID').toLowerCase() }),
 };
 
-const body = registrationSchema.refine(({ timeZone }) => isKnownZone(timeZone), {
-  path: ['timeZone'],
-  error: 'must be an IANA time zone',
-});
+/** A zone that we do not know must not cost a phone its warnings. Its first place's stands in. */
+const body = registrationSchema.overwrite((given) =>
+  isKnownZone(given.timeZone)
+    ? given
+    : { ...given, timeZone: given.places[0] ? timeZoneAt(given.places[0]) : 'UTC' },
+);
 
 function credentialsOf(request: {
   params: { id: string };

@@ -48,8 +48,6 @@ it('a bad registration is refused with the reason, and the previous one stays', 
     [{ places: [HOME, HOME] }, 400, 'repeats an id'],
     [{ places: [{ ...HOME, lat: 91 }] }, 400, 'places.0.lat'],
     [{ mutedEvents: Array(51).fill('Fog') }, 400, 'at most 50'],
-    [{ timeZone: 'Mars/Olympus' }, 400, 'IANA time zone'],
-    [{ timeZone: 'constructor' }, 400, 'IANA time zone'],
     [{ deviceToken: '../other' }, 400, 'deviceToken'],
     [{ padding: 'x'.repeat(50_000) }, 413, 'at most 48 KB'],
   ];
@@ -60,6 +58,15 @@ it('a bad registration is refused with the reason, and the previous one stays', 
   expect(await push.devicesById([phone.id])).toMatchObject([{ places: [HOME] }]);
   await phone.update({ places: [...manyPlaces(20), { ...HOME, isCurrentLocation: true }] });
 });
+
+it.each(['GMT+05:30', 'constructor'])(
+  "a phone in the unknown zone %s keeps its first place's time",
+  async (timeZone) => {
+    const { push, phone } = await start();
+    await phone.update({ timeZone, places: [{ ...HOME, lat: 19.08, lon: 72.88 }] });
+    expect(await push.devicesById([phone.id])).toMatchObject([{ timeZone: 'Asia/Kolkata' }]);
+  },
+);
 
 it('withdrawing leaves nothing about the phone on the server', async () => {
   const { platform, phone, ask, tellEveryone } = await start();

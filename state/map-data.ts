@@ -15,7 +15,7 @@ import { useNow } from './now';
 
 const RETRY_MS = 10 * SECOND_MS;
 /** An older list names frames that the server has dropped, and would pass old radar off as the newest. */
-const MANIFEST_LASTS_MS = 15 * MINUTE_MS;
+const MANIFEST_LASTS_MS = 10 * MINUTE_MS;
 const NO_READINGS: TimedReading[] = [];
 
 const untilItWorks = ({ state }: { state: { status: string } }) => state.status === 'error' && RETRY_MS;

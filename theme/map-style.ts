@@ -69,6 +69,7 @@ function layersIn(colors: MapColors): LayerSpecification[] {
     { ...roads('highway', 5), ...line(colors.highway, byZoom(5, 0.5, 9, 1.3, 13, 3)) },
     { ...base('states'), ...line(colors.state, byZoom(2, 0.5, 8, 1.4)) },
     { ...base('countries'), ...line(colors.country, byZoom(1, 0.5, 8, 1.8)) },
+    depth('plumes'),
     depth('areas'),
     depth('lines'),
     {

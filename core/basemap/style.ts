@@ -2,7 +2,7 @@ import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
 import * as z from 'zod';
 
 /** The app draws at these depths of the base map, lowest first. Each is an empty layer of every style. */
-export const DEPTHS = ['outline', 'weather', 'gaps', 'areas', 'lines', 'marks'] as const;
+export const DEPTHS = ['outline', 'weather', 'gaps', 'plumes', 'areas', 'lines', 'marks'] as const;
 export type Depth = (typeof DEPTHS)[number];
 export const depthLayerId = (depth: Depth): string => `depth-${depth}`;
 

@@ -15,7 +15,7 @@ export interface TimedReading extends LayerReading {
 interface DescribedReading {
   /** For a bubble: "12 mph", "Dry". */
   figure: string;
-  /** "12 mph from NW", "Light snow, 0.4 mm/h". */
+  /** "12 mph from NW", "Light snow, 0.4 mm/h as water". */
   text: string;
   spoken: string;
   /** Null where the layer draws nothing. */
@@ -50,7 +50,8 @@ export function describeReading(
   const word = labelAt(scale, value);
   function sentence(amount: string, direction: (degrees: number) => string): string {
     if (field === 'wind') return windDeg === null ? amount : `${amount} from ${direction(windDeg)}`;
-    if (field === 'precipitation') return `${word} ${KIND_WORDS[kind ?? 'rain']}, ${amount}`;
+    if (field === 'precipitation')
+      return `${word} ${KIND_WORDS[kind ?? 'rain']}, ${amount}${kind === 'snow' ? ' as water' : ''}`;
     if (field === 'airQuality') return `${word}, AQI ${amount}`;
     return word ? `${word}, ${amount}` : amount;
   }

@@ -28,9 +28,12 @@ function precipitationScenes(catalog: Catalog, modelScenes: Scene[], now: number
   ) as [Frame[][], Frame[][], Frame[][]];
   const nowcasts = everyNowcast.filter((frames) => frames.some(({ runAt }) => isFresh(runAt, now)));
   const since = floorTo(now - MAP_PAST_MS, RADAR_STEP_MS);
-  const observed = thinRadar(timesOf(radars).filter((time) => time >= since && time <= now));
+  // Regions' frames come a few minutes apart; the first that is up to date sets the times for all.
+  const leading = radars.find((frames) => frames.some(({ validAt }) => isFresh(validAt, now)));
+  const observed = thinRadar(
+    timesOf(leading ? [leading] : radars).filter((time) => time >= since && time <= now),
+  );
   const lastObserved = observed.at(-1) ?? now;
-  // Regions are forecast from frames a few minutes apart; the first sets the times for all.
   const ahead = timesOf(nowcasts.slice(0, 1)).filter((time) => time >= lastObserved + LEAST_GAP_MS);
 
   const fromRadar = [

@@ -116,7 +116,7 @@ describe('a reading', () => {
   });
 
   it('names what falls and where the wind is from, in the user’s units', () => {
-    expect(textOf('precipitation', { value: 1.2, kind: 'snow' })).toBe('Moderate snow, 1.2 mm/h');
+    expect(textOf('precipitation', { value: 1.2, kind: 'snow' })).toBe('Moderate snow, 1.2 mm/h as water');
     expect(textOf('wind', { value: 16.1, windDeg: 0 }, US_UNITS)).toBe('10 mph from N');
     expect(textOf('temperature', { value: 20 }, US_UNITS)).toBe('68°');
   });

@@ -56,5 +56,5 @@ export function ObservedSmokeOverlay({ timeMs, showCallout, setNotice }: Overlay
     },
     [showCallout],
   );
-  return <MapShapes id="observed-smoke" data={data} layers={layers} depth="areas" onPress={showHeaviest} />;
+  return <MapShapes id="observed-smoke" data={data} layers={layers} depth="plumes" onPress={showHeaviest} />;
 }

@@ -63,6 +63,8 @@ export function MapScreen() {
   const visitCount = useVisitCount(isInFront);
   const playback = usePlayback(field, layer, isInFront, visitCount);
   const timeMs = (playback.shown ?? playback.wanted)?.timeMs ?? playback.nowMs;
+  // An hourly field's frame for now can lie ahead, past the end of a warning that is in force.
+  const overlaysMs = playback.isAtNow ? playback.nowMs : timeMs;
 
   const [tapped, setTapped] = useVisitState<Spot & { isOpen: boolean }>(visitCount);
   const spot = tapped?.isOpen ? tapped : null;
@@ -125,7 +127,7 @@ export function MapScreen() {
         {viewport && showsWeather && (
           <>
             <MountedFrames playback={playback} viewport={viewport} />
-            <Overlays {...{ timeMs, viewport, showCallout }} onNotice={setNotice} />
+            <Overlays {...{ viewport, showCallout }} timeMs={overlaysMs} onNotice={setNotice} />
           </>
         )}
         {viewport && isWatched && <PlaceMarkers {...{ viewport, layer, timeMs }} />}

@@ -1,5 +1,5 @@
 import type { GeoJSON } from 'geojson';
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import type { Depth } from '@/core/basemap/style';
 import { useMapContext, type MapLayer, type PressTarget } from './engine/engine';
 
@@ -14,8 +14,8 @@ interface Props {
   onPress?: PressTarget['onPress'];
 }
 
-/** GeoJSON on the map around it. */
-export function MapShapes({ id, data, layers, depth, onPress }: Props) {
+/** GeoJSON on the map around it. A phone's map serialises the data at every render. */
+export const MapShapes = memo(function MapShapes({ id, data, layers, depth, onPress }: Props) {
   const { engine, pressTargets } = useMapContext();
 
   useEffect(() => {
@@ -26,4 +26,4 @@ export function MapShapes({ id, data, layers, depth, onPress }: Props) {
   }, [pressTargets, depth, layers, onPress]);
 
   return <engine.Source key={id} id={id} content={{ type: 'geojson', data }} layers={layers} depth={depth} />;
-}
+});

@@ -7,6 +7,7 @@ import { stormTitle } from '@/core/storms/strength';
 import { positionAt, wholeTrack } from '@/core/storms/track';
 import { formatTrackTime, shortRank } from '@/core/storms/words';
 import { useUnits } from '@/state/layout';
+import { useNow } from '@/state/now';
 import { mapColors, type MapColors } from '@/theme/map';
 import { radius, space } from '@/theme/metrics';
 import type { MapLayer } from '@/ui/map/engine/engine';
@@ -74,20 +75,20 @@ const openPressed = ([pressed]: Feature[]) => pressed && openHazard('hurricane',
 /** Before its track begins and after it ends, a storm waits at that end. */
 function StormMarker({ storm, timeMs, onPress }: { storm: Storm; timeMs?: number; onPress?: () => void }) {
   const { scheme, palette, shadows } = useTheme();
+  const nowMs = useNow();
   const track = useMemo(() => wholeTrack(storm), [storm]);
   const [firstMs, lastMs] = [Date.parse(track[0]!.time), Date.parse(track.at(-1)!.time)];
   const position = (timeMs !== undefined && positionAt(track, clamp(timeMs, firstMs, lastMs))) || storm;
+  // Up to the present, the advisory's word stands over its own forecast.
+  const isPresent = timeMs !== undefined && timeMs >= Date.parse(storm.updatedAt) && timeMs <= nowMs;
+  const rank = isPresent ? storm : position;
   return (
-    <MapMarker
-      at={position}
-      label={onPress && `${stormTitle(storm)}, ${shortRank(position)}`}
-      onPress={onPress}
-    >
+    <MapMarker at={position} label={onPress && `${stormTitle(storm)}, ${shortRank(rank)}`} onPress={onPress}>
       <View style={onPress && styles.named}>
         <View
           style={[styles.ring, { backgroundColor: mapColors[scheme].pinRing, boxShadow: shadows.floating }]}
         >
-          <StormDisc rank={position} />
+          <StormDisc rank={rank} />
         </View>
         {onPress && (
           <View style={[styles.name, { backgroundColor: palette.chrome, boxShadow: shadows.card }]}>

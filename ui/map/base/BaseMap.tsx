@@ -98,7 +98,7 @@ export function BaseMap({
       (a, b) => DEPTHS.indexOf(b.depth) - DEPTHS.indexOf(a.depth),
     );
     for (const { depth, layerIds, onPress } of highestFirst) {
-      const reach = depth === 'areas' ? 1 : FINGER_REACH;
+      const reach = depth === 'lines' || depth === 'marks' ? FINGER_REACH : 1;
       // prettier-ignore
       const features = await canvas.current?.featuresIn([[x - reach, y - reach], [x + reach, y + reach]], layerIds);
       if (!features?.length) continue;

@@ -117,8 +117,10 @@ function Marker({ at, anchor, onPress, children }: MarkerProps) {
       lngLat={toLngLat(at)}
       anchor={anchor}
       onPress={(event) => {
+        // A tap on a mere pin goes on to the map beneath it.
+        if (!onPress) return;
         event.stopPropagation();
-        onPress?.();
+        onPress();
       }}
     >
       {children}

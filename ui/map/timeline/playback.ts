@@ -84,6 +84,7 @@ export function usePlayback(
     nowMs,
     hoursAhead,
     wanted,
+    isAtNow: wanted === frameForNow(frames, nowMs),
     shown: display.shown,
     mounted: framesToMount(frames, display, ready),
     isWaiting: display.awaited.length > 0 || (isPlaying && nextMs === null),

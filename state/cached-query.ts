@@ -1,7 +1,6 @@
 import { queryOptions } from '@tanstack/react-query';
 import type * as z from 'zod';
-import type { Coordinates } from '@/core/geo';
-import { DAY_MS } from '@/core/time';
+import { DAY_MS, HOUR_MS } from '@/core/time';
 import type { App } from './app';
 import { parseJson } from './storage';
 
@@ -34,14 +33,13 @@ export function trimCache({ storage }: App, budgetBytes: number): void {
   }
 }
 
-/** Hands what is stored about one position to another, with its age. */
-export function moveCache({ storage }: App, from: Coordinates, to: Coordinates): void {
-  const [before, after] = [`/${from.lat}/${from.lon}`, `/${to.lat}/${to.lon}`];
-  for (const [key, entry] of storage.entries()) {
-    if (!isCacheKey(key) || !key.endsWith(before)) continue;
-    storage.remove(key);
-    storage.write(key.replace(before, after), entry);
-  }
+/** Hands a stored answer to another key, dated so that it is fetched again at once. */
+export function moveCached({ storage }: App, from: Key, to: Key): void {
+  const entry = storage.read(storageKeyOf(from));
+  if (!entry) return;
+  storage.remove(storageKeyOf(from));
+  const staleAtMs = Math.min(savedAtMs(entry), Date.now() - HOUR_MS);
+  storage.write(storageKeyOf(to), entry.replace(/^\d+/, String(staleAtMs)));
 }
 
 interface CachedQuery<Data> {

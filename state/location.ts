@@ -5,7 +5,7 @@ import { positionNameSchema } from '@/core/search';
 import { floorTo, MINUTE_MS } from '@/core/time';
 import type { LocationPermission } from '@/services/location/location';
 import { definePerApp, type App } from './app';
-import { moveCache } from './cached-query';
+import { moveCached } from './cached-query';
 import { onEachOpening } from './connection';
 import { nowStore } from './now';
 import { deletePlace, newPlace, placesStore } from './places';
@@ -66,7 +66,9 @@ export async function locate(app: App): Promise<void> {
     const place = await placeAt(app, await location.position());
     if (isOvertaken()) return;
     if (place !== known) {
-      if (known && kmBetween(known, place) < SAME_WEATHER_KM) moveCache(app, known, place);
+      if (known && kmBetween(known, place) < SAME_WEATHER_KM)
+        for (const subject of ['forecast', 'alerts'])
+          moveCached(app, [subject, known.lat, known.lon], [subject, place.lat, place.lon]);
       placesStore(app).setState(({ places }) => ({ places: withPlace(places, place) }));
     }
     store.setState({ fix: 'found' });

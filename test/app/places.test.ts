@@ -123,8 +123,10 @@ describe('the current location', () => {
       phone.position = position;
       await locate(app);
       kept.push(keptSnapshot(app, placesOf(app)[0])?.current.tempC);
+      await refreshForecasts(app);
     }
     expect(kept).toEqual([20, undefined]);
+    expect(phone.requests.filter(({ path }) => path === '/v1/forecast')).toHaveLength(3);
   });
 
   test('stays as the last known one when a grant for one time lapses', async () => {

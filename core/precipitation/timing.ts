@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@/core/time';
 import { minutesLeft, WET_MM_HR, type NextHour, type PrecipitationKind } from './minutes';
 
-const DRY_MINUTES_TO_STOP = 10;
+export const DRY_MINUTES_TO_STOP = 10;
 const EASED_SHARE_OF_PEAK = 0.5;
 
 type Trend = 'unknown' | 'dry' | 'starts' | 'stops' | 'eases' | 'continues';

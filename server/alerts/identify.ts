@@ -79,7 +79,10 @@ export function sortIntoEvents(
   }
 
   const oldestFirst = bulletins.toSorted(
-    (a, b) => a.sentAt - b.sentAt || Number(b.mayBeReissue) - Number(a.mayBeReissue),
+    (a, b) =>
+      a.sentAt - b.sentAt ||
+      Number(b.mayBeReissue) - Number(a.mayBeReissue) ||
+      Number(!a.zones.length) - Number(!b.zones.length),
   );
   for (const bulletin of oldestFirst) {
     const event =

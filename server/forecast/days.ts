@@ -1,4 +1,4 @@
-import { skyCode } from '@/core/forecast/condition-codes';
+import { skyCode, wetCode } from '@/core/forecast/condition-codes';
 import { conditionOf, CONDITIONS } from '@/core/forecast/conditions';
 import { tidy, type MetricId } from '@/core/forecast/metrics';
 import type { Day } from '@/core/forecast/snapshot';
@@ -60,6 +60,9 @@ function prevailingDirection(hours: Moment[]): number | null {
   return east || north ? tidy('windDeg', toDegrees(Math.atan2(east, north))) : null;
 }
 
+/** A day is as heavy as its total would be in this many hours, so that a foot of steady snow is not "light". */
+const HOURS_OF_A_WET_DAY = 4;
+
 /** What falls, if it lasts or amounts to something; else what most of the daytime looks like. */
 function dayCode(hours: Moment[], daytime: Moment[]): number | null {
   const wet = hours.filter(({ condCode }) => conditionOf(condCode)?.falls);
@@ -68,8 +71,11 @@ function dayCode(hours: Moment[], daytime: Moment[]): number | null {
   );
   if (grave) return grave.code;
   const [wettest] = wet.sort((a, b) => (b.values.precipMm ?? 0) - (a.values.precipMm ?? 0));
-  if (wettest && (wet.length >= Math.min(3, hours.length) || total(known(wet, 'precipMm')) >= 1))
-    return wettest.condCode;
+  const [falling, totalMm] = [conditionOf(wettest?.condCode ?? null), total(known(wet, 'precipMm'))];
+  if (falling?.falls && (wet.length >= Math.min(3, hours.length) || totalMm >= 1)) {
+    const asRate = totalMm / HOURS_OF_A_WET_DAY;
+    return asRate > (wettest?.values.precipMm ?? 0) ? wetCode(falling.falls, asRate, falling) : falling.code;
+  }
 
   const seen = daytime.length > 0 ? daytime : hours;
   const veil = [CONDITIONS.smoke, CONDITIONS.fog, CONDITIONS.haze].find(

@@ -50,6 +50,7 @@ describe("a card's sentence", () => {
       { pressureMb: (hour) => (hour <= 3 ? 1010 + hour / 2 : 981) },
       'Down to 28.97 inHg by 4 PM.',
     ],
+    ['clouds', { cloud: (hour) => (hour === 1 || hour >= 6 ? 80 : 10) }, 'Clouding over around 6 PM.'],
     ['feelsLike', { tempC: 43, humidity: 8, windKph: 0 }, 'Dry air makes it feel 7° cooler.'],
     ['precipitation', { precipMm: during(72, 72, 5) }, 'Next is 0.20 in of rain on Saturday.'],
     ['precipitation', { precipMm: 0, popPct: during(96, 99, 70) }, 'The chance reaches 70% on Sunday.'],

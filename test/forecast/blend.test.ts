@@ -175,6 +175,11 @@ it("a station that cannot see what falls leaves the blend's rain alone, unless i
   ]);
 });
 
+it('a day of steady light snow is heavy by its total', () => {
+  const { hourly, daily } = snapshotOf([seriesOf({ tempC: -5, precipMm: 0.8 })]);
+  expect([hourly[1], daily[1]].map(looksLike)).toEqual(['lightSnow', 'heavySnow']);
+});
+
 describe('the radar', () => {
   const radar = (nowMs, rateAt, source = 'radar') => ({
     minutely: minutesFrom(nowMs, (minute) => {

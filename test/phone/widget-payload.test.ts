@@ -69,6 +69,20 @@ describe('the widget payload', () => {
       });
   });
 
+  it('takes neither a lull nor one dry last minute for the end of the rain', () => {
+    const nowMs = NOON + 40 * MINUTE_MS;
+    const nextHour = hourWithShowers(
+      NOON,
+      [
+        [0, 59],
+        [62, 99],
+      ],
+      nowMs,
+    );
+    const payload = payloadOf({ tempC: 20, popPct: 90, precipMm: 3 }, { nowMs, nextHour });
+    expect([60, 110].map((minutes) => after(payload, minutes).condition)).toEqual(['Rain', 'Rain']);
+  });
+
   it('turns to night at sunset, not at the next hour', () => {
     const payload = payloadOf(DRY);
     expect([8 * 60 + 25, 8 * 60 + 35].map((minutes) => after(payload, minutes).isDay)).toEqual([true, false]);

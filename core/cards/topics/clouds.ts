@@ -4,13 +4,19 @@ import { currentValue, peakFact, scaleWord, type Topic } from '@/core/cards/topi
 
 const CLEAR_UNDER_PCT = 38;
 const CLOUDY_FROM_PCT = 63;
+const LASTING_HOURS = 3;
 
 function cloudSentence(outlook: Outlook): string {
   const now = outlook.current?.cloud;
   const hours = whileKnown(outlook.hourly, 'cloud');
   if (now == null || hours.length === 0) return 'No cloud data for the coming hours.';
   const firstHour = (matches: (cloud: number) => boolean) =>
-    matches(now) ? undefined : hours.slice(1).find(({ cloud }) => cloud !== null && matches(cloud));
+    matches(now)
+      ? undefined
+      : hours.find(
+          (_, at) =>
+            at > 0 && hours.slice(at, at + LASTING_HOURS).every(({ cloud }) => matches(cloud ?? NaN)),
+        );
 
   const clears = firstHour((cloud) => cloud < CLEAR_UNDER_PCT);
   const cloudsOver = firstHour((cloud) => cloud >= CLOUDY_FROM_PCT);
@@ -19,7 +25,7 @@ function cloudSentence(outlook: Outlook): string {
   }
   if (cloudsOver) return `Clouding over ${sayAround(outlook, cloudsOver.timeMs)}.`;
   const sky =
-    now < CLEAR_UNDER_PCT ? 'No thick cloud' : now < CLOUDY_FROM_PCT ? 'Partly cloudy' : 'Few breaks';
+    now < CLEAR_UNDER_PCT ? 'No lasting thick cloud' : now < CLOUDY_FROM_PCT ? 'Partly cloudy' : 'Few breaks';
   return `${sky} for the next ${sayHours(hours.length)}.`;
 }
 

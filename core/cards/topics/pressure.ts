@@ -19,7 +19,7 @@ function pressureSentence(outlook: Outlook): string {
     .flatMap((point) => point ?? [])
     .sort((one, other) => Math.abs(other.value - pressureMb) - Math.abs(one.value - pressureMb));
   const aheadMb = furthest ? furthest.value - pressureMb : 0;
-  const turnsBack = aheadMb * Math.sign(pressureTrendMb ?? 0) <= -QUICK_MB;
+  const turnsBack = (pressureTrendMb ?? 0) > 0 && aheadMb <= -QUICK_MB;
   if (pressureTrendMb != null && Math.abs(pressureTrendMb) >= STEADY_MB && !turnsBack) {
     const change = formatQuantity('pressure', Math.abs(pressureTrendMb), outlook.units).text;
     return pressureTrendMb > 0

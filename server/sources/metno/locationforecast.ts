@@ -10,9 +10,9 @@ import { emptySeries, type HourlySeries } from '@/server/forecast/series';
 
 const KPH_PER_METRE_A_SECOND = 3.6;
 
+/** Its feels-like is left out: unlike its temperature, that is not corrected for height. */
 const INSTANTS: [metric: MetricId, name: string, scale?: number][] = [
   ['tempC', 'air_temperature'],
-  ['feelsC', 'apparent_air_temperature'],
   ['dewC', 'dew_point_temperature'],
   ['humidity', 'relative_humidity'],
   ['pressureMb', 'air_pressure_at_sea_level'],

@@ -14,10 +14,12 @@ const SUBJECT = 'alerts';
 const FRESH_MS = 15 * SECOND_MS;
 const WHILE_SHOWN = { refetchInterval: MINUTE_MS, refetchOnWindowFocus: 'always' } as const;
 
-/** Keyed by position, so that the current location never shows the alerts of where it was. */
+/** By position, so that the current location leaves its alerts behind on a journey. */
+export const alertsKey = ({ lat, lon }: Coordinates) => [SUBJECT, lat, lon];
+
 export const alertsQuery = (app: App, { lat, lon }: Coordinates) =>
   cachedQuery(app, {
-    key: [SUBJECT, lat, lon],
+    key: alertsKey({ lat, lon }),
     schema: placeAlertsSchema,
     staleMs: FRESH_MS,
     fetch() {

@@ -16,10 +16,12 @@ const SUBJECT = 'forecast';
 /** One from the background lacks the agencies' newest, so it is fetched again when someone looks. */
 const keptSchema = snapshotSchema.extend({ background: z.boolean().optional() });
 
-/** Keyed by position, so that the current location never shows the weather of where it was. */
+/** By position, so that the current location leaves its weather behind on a journey. */
+export const forecastKey = ({ lat, lon }: Coordinates) => [SUBJECT, lat, lon];
+
 const forecastQuery = (app: App, { lat, lon }: Coordinates) =>
   cachedQuery(app, {
-    key: [SUBJECT, lat, lon],
+    key: forecastKey({ lat, lon }),
     schema: keptSchema,
     staleMs: (kept) => (kept?.background && app.services.system.isInForeground() ? 0 : FORECAST_FRESH_MS),
     async fetch(kept) {

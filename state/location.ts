@@ -4,9 +4,11 @@ import { hasMoved, withPlace } from '@/core/places/place-list';
 import { positionNameSchema } from '@/core/search';
 import { floorTo, MINUTE_MS } from '@/core/time';
 import type { LocationPermission } from '@/services/location/location';
+import { alertsKey } from './alerts';
 import { definePerApp, type App } from './app';
 import { moveCached } from './cached-query';
 import { onEachOpening } from './connection';
+import { forecastKey } from './forecast';
 import { nowStore } from './now';
 import { deletePlace, newPlace, placesStore } from './places';
 import { defineStore, useAppStore } from './store';
@@ -67,8 +69,7 @@ export async function locate(app: App): Promise<void> {
     if (isOvertaken()) return;
     if (place !== known) {
       if (known && kmBetween(known, place) < SAME_WEATHER_KM)
-        for (const subject of ['forecast', 'alerts'])
-          moveCached(app, [subject, known.lat, known.lon], [subject, place.lat, place.lon]);
+        for (const keyOf of [forecastKey, alertsKey]) moveCached(app, keyOf(known), keyOf(place));
       placesStore(app).setState(({ places }) => ({ places: withPlace(places, place) }));
     }
     store.setState({ fix: 'found' });

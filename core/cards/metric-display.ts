@@ -48,3 +48,9 @@ export const formatMetric = (
   value: number | null | undefined,
   units: Units,
 ): FormattedQuantity => formatQuantity(METRIC_DISPLAY[metric].quantity, value, units);
+
+/** Even wet snow lies this many times deeper than its water. Any less, and most of what falls is rain. */
+const LEAST_SNOW_RATIO = 4;
+
+export const isMostlySnow = (waterMm: number | null, snowMm: number | null): boolean =>
+  Boolean(snowMm && snowMm >= LEAST_SNOW_RATIO * (waterMm ?? 0));

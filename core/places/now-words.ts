@@ -31,7 +31,7 @@ export function describeMeasurement(
   return `${how} ${formatAge(Date.parse(site.observedAt), nowMs)} at ${site.name}, ${distance} away`;
 }
 
-/** Whether "now" was measured or modelled, where, and how long ago. */
+/** Whether "now" was measured, estimated or modelled, where, and how long ago. */
 export function describeBasis(
   { basis, station }: Pick<Current, 'basis' | 'station'>,
   issuedAt: string,

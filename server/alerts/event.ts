@@ -1,5 +1,5 @@
 import { LEVELS, severityRank } from '@/core/alerts/severity';
-import { HOUR_MS, MINUTE_MS } from '@/core/time';
+import { HOUR_MS } from '@/core/time';
 import type { Bulletin } from './source';
 
 /** A bulletin that is in force, less any zones that later ones have taken from it. */
@@ -41,32 +41,6 @@ export const dangerRank = ({
 
 /** A daily alert is often renewed a little after the last one has run out. */
 export const REISSUE_GAP_MS = HOUR_MS;
-/** An end that is undone sooner was a correction. */
-const SHORTEST_LULL_MS = 10 * MINUTE_MS;
-/** More than any rise in danger. */
-const RANK_OF_A_RETURN = 1000;
-
-const isReturn = (before: LogEntry, { role, sentAt }: LogEntry) =>
-  before.role === 'ends'
-    ? role !== 'ends' && sentAt > before.sentAt + SHORTEST_LULL_MS
-    : role === 'opens' && sentAt > before.endsAt + REISSUE_GAP_MS;
-
-/** How often the event came back to a zone in which it had ended. The end of an earlier name for it is no end. */
-function returnsTo(zone: string, { log }: AlertEvent): number {
-  return log
-    .filter(({ zones }) => zones.includes(zone))
-    .sort((a, b) => a.sentAt - b.sentAt || Number(b.role === 'ends') - Number(a.role === 'ends'))
-    .filter(
-      ({ role, eventKey }, index, entries) => role !== 'ends' || eventKey === entries[index - 1]?.eventKey,
-    )
-    .filter((entry, index, entries) => index > 0 && isReturn(entries[index - 1]!, entry)).length;
-}
-
-/** A rise in this notifies the zones again. */
-export function newsRank(event: AlertEvent, part: Part, zones: string[]): number {
-  const returns = zones.length > 0 ? Math.min(...zones.map((zone) => returnsTo(zone, event))) : 0;
-  return dangerRank(part) + RANK_OF_A_RETURN * returns;
-}
 
 export const sharesZone = (a: Pick<Bulletin, 'zones'>, b: Pick<Bulletin, 'zones'>): boolean =>
   a.zones.some((zone) => b.zones.includes(zone));

@@ -2,7 +2,8 @@ import Flatbush from 'flatbush';
 import type { Coordinates } from '@/core/geo';
 import { createArea, type Area } from '@/server/geometry/area';
 import { simplifyForDrawing, type Polygon } from '@/server/geometry/polygons';
-import { dangerRank, newsRank, type AlertEvent, type Part } from './event';
+import { dangerRank, type AlertEvent, type Part } from './event';
+import { newsRank } from './news-rank';
 
 export interface Shape extends Area {
   drawn(): Polygon[];

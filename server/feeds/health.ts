@@ -12,7 +12,7 @@ export interface FeedHealth {
   /** Runs a call to a source and records how it went. The outcome passes through. */
   watch<T>(feed: string, call: () => Promise<T>): Promise<T>;
   list(): Promise<FeedStatus[]>;
-  /** As of this minute's start, so that it is cheap to ask often. */
+  /** Up to a minute old, so that it is cheap to ask often. */
   lastSuccessOf(feed: string): Promise<number | undefined>;
 }
 

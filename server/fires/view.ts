@@ -19,7 +19,7 @@ export type FireView = ReturnType<typeof createFireView>;
 const weightOf = ({ incident }: FireRecord) => (incident.kind === 'prescribed' ? -1 : (incident.acres ?? 0));
 
 const searchText = ({ name, county, state }: Incident) =>
-  [name, county && `${county} County`, state, describeArea(`US.${state}`).region].join(' ');
+  [name, county, state, describeArea(`US.${state}`).region].join(' ');
 
 const FIRES_A_QUERY = 40;
 /** PostgreSQL's own stamp on a row, which changes whenever the row does. */
@@ -51,12 +51,13 @@ export function createFireView(platform: Platform, credit: string) {
       .sort((a, b) => weightOf(b.record) - weightOf(a.record));
     const summaries = active.map(({ record }) => summaryOf(record));
     const located = active.flatMap(({ prepared }) => prepared ?? []);
+    const search = createNameSearch(summaries, searchText, 'fires wildfires');
     return {
       all: all.map(({ record }) => record),
       active: located,
       list: await prepareLargeJson({ fires: summaries, checkedAt, credit }),
       overview: await prepareLargeJson({ ...overviewOf(located), checkedAt }),
-      search: createNameSearch(summaries, searchText, 'fires wildfires'),
+      search: (text: string) => search(text.replace(/(?<=\S )county\b/i, '')),
     };
   });
 }

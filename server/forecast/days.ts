@@ -73,7 +73,8 @@ function dayCode(hours: Moment[], daytime: Moment[]): number | null {
   const [wettest] = wet.sort((a, b) => (b.values.precipMm ?? 0) - (a.values.precipMm ?? 0));
   const [falling, totalMm] = [conditionOf(wettest?.condCode ?? null), total(known(wet, 'precipMm'))];
   if (falling?.falls && (wet.length >= Math.min(3, hours.length) || totalMm >= 1)) {
-    const asRate = totalMm / HOURS_OF_A_WET_DAY;
+    const ofItsKind = wet.filter(({ condCode }) => conditionOf(condCode)?.falls === falling.falls);
+    const asRate = total(known(ofItsKind, 'precipMm')) / HOURS_OF_A_WET_DAY;
     return asRate > (wettest?.values.precipMm ?? 0) ? wetCode(falling.falls, asRate, falling) : falling.code;
   }
 

@@ -37,7 +37,7 @@ const LEVELS = [
   'pm25',
 ] as const;
 
-export function modelSeries(
+export function hourlyFromGrid(
   { runAt, terrainM, steps }: PointSeries,
   point: Coordinates,
 ): HourlySeries | null {
@@ -83,7 +83,7 @@ export function modelSources(
       const read = reads.get(point) ?? grids.seriesAt(point, MODELS).finally(() => reads.delete(point));
       reads.set(point, read);
       const found = (await read)[model];
-      return found ? modelSeries(found, point) : null;
+      return found ? hourlyFromGrid(found, point) : null;
     },
   }));
 }

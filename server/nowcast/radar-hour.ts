@@ -26,14 +26,14 @@ export const kindAt = ({ kinds }: HeldRun, { x, y }: Position): PrecipitationKin
   KINDS_BY_CODE[nearestLevel(kinds, x, y)] ?? 'rain';
 
 /** The middle of the radar cell that the point's forecast reads, so that minutes and forecast agree. */
-export function cellCentre({ locator }: HeldRun, point: Coordinates): Position {
+export function radarPositionOf({ locator }: HeldRun, point: Coordinates): Position {
   const { x, y } = positionOn(locator, cellMiddle(point));
   return { x: Math.floor(x) + 0.5, y: Math.floor(y) + 0.5 };
 }
 
 /** Null when the radar cannot tell even the present minute there. */
 export function radarHour(run: HeldRun, point: Coordinates, firstMinuteMs: number): NextHour | null {
-  const position = cellCentre(run, point);
+  const position = radarPositionOf(run, point);
   const tracer = tracerFrom(run, firstMinuteMs);
   const rates = tracer.ratesAt(position);
   if (rates[0] === null || !isCovered(run, position)) return null;

@@ -2,7 +2,7 @@ import { floorTo, HOUR_MS, MINUTE_MS } from '@/core/time';
 import { scheduleNowcast } from './job';
 import { modelHour } from './model-hour';
 import type { MinuteSource } from './nowcast';
-import { cellCentre, isCovered, radarHour } from './radar-hour';
+import { radarPositionOf, isCovered, radarHour } from './radar-hour';
 import { isFresh } from './run';
 import { createScan } from './scan';
 import { createRunStore } from './store';
@@ -17,7 +17,7 @@ export const radarMinutes: MinuteSource = async (platform, grids) => {
     async nextHourAt(point) {
       const runs = await store.newest();
       const firstMinuteMs = floorTo(clock.now(), MINUTE_MS);
-      const covering = runs.filter((run) => isCovered(run, cellCentre(run, point)));
+      const covering = runs.filter((run) => isCovered(run, radarPositionOf(run, point)));
       const fresh = covering.filter(({ observedAt }) => isFresh(observedAt, firstMinuteMs));
       for (const run of fresh) {
         const hour = radarHour(run, point, firstMinuteMs);

@@ -2,7 +2,7 @@ import { MINUTES_AHEAD } from '@/core/precipitation/minutes';
 import { timingOfRates, type PrecipitationTiming } from '@/core/precipitation/timing';
 import type { Position } from './kernels/raster';
 import type { RainScan } from './nowcast';
-import { cellCentre, isCovered, kindAt, tracerFrom } from './radar-hour';
+import { radarPositionOf, isCovered, kindAt, tracerFrom } from './radar-hour';
 import type { HeldRun } from './store';
 
 const NOT_LOOKED_AT = -1;
@@ -13,7 +13,7 @@ export function createScan(runs: HeldRun[], firstMinuteMs: number): RainScan {
   return {
     timingAt(point) {
       for (const { run, timingOf } of scanners) {
-        const position = cellCentre(run, point);
+        const position = radarPositionOf(run, point);
         const timing = isCovered(run, position) ? timingOf(position) : unknown;
         if (timing.outlook !== 'unknown') return timing;
       }

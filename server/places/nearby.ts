@@ -47,12 +47,12 @@ export function createNearbyTowns(db: Database) {
       // A city reaches further from its centre than a village does.
       const remoteness = (town: { distanceKm: number; population: number }) =>
         town.distanceKm / (town.population + 500) ** 0.25;
+      const candidates = (await townsAround(point))
+        .filter(({ distanceKm }) => distanceKm <= NAMES_WITHIN_KM)
+        .sort((a, b) => remoteness(a) - remoteness(b));
       // Time zones end at borders, so this keeps El Paso from being called Ciudad Juárez.
       const timeZone = timeZoneAt(point);
-      const isAcross = (town: { timeZone: string }) => Number(town.timeZone !== timeZone);
-      const [town] = (await townsAround(point))
-        .filter(({ distanceKm }) => distanceKm <= NAMES_WITHIN_KM)
-        .sort((a, b) => isAcross(a) - isAcross(b) || remoteness(a) - remoteness(b));
+      const town = candidates.find((candidate) => timeZoneAt(candidate) === timeZone) ?? candidates[0];
       const name = town
         ? { name: town.name, ...describeArea(town.area) }
         : { name: writePosition(point), region: null, country: null };

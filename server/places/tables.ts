@@ -17,11 +17,13 @@ export const towns = pgTable(
     lat: doublePrecision().notNull(),
     lon: doublePrecision().notNull(),
     elevationM: integer(),
-    timeZone: text().notNull(),
     population: integer().notNull(),
     isNeighbourhood: boolean().notNull(),
   },
-  (table) => [index('towns_by_position').using('gist', sql`point(${table.lon}, ${table.lat})`), index('towns_by_population').on(table.population)],
+  (table) => [
+    index('towns_by_position').using('gist', sql`point(${table.lon}, ${table.lat})`),
+    index('towns_by_population').on(table.population),
+  ],
 );
 
 export const townNames = pgTable(

@@ -5,7 +5,7 @@ type TypedPosition = { position: Coordinates } | { fault: string };
 
 const NUMBER = String.raw`\d{1,3}(?:\.\d+)?`;
 const SIZE = String.raw`([+-]?${NUMBER})\s*(?:°\s*(?:(${NUMBER})\s*'\s*(?:(${NUMBER})\s*")?)?)?`;
-const UNSIGNED = new RegExp(String.raw`(\d+)[°\s]+(${NUMBER})(?:['\s]+(${NUMBER}))?\s*['"]?`, 'g');
+const UNMARKED = new RegExp(String.raw`(\d+)[°\s]+(${NUMBER})(?:['\s]+(${NUMBER}))?\s*['"]?`, 'g');
 const BETWEEN = String.raw`(?:\s*[,;/]\s*|\s+|(?<=[NSEW°'"]))`;
 const LETTER_AFTER = new RegExp(String.raw`^${SIZE}\s*[NSEW]?${BETWEEN}${SIZE}\s*[NSEW]?$`);
 const LETTER_BEFORE = new RegExp(String.raw`^[NSEW]\s*${SIZE}${BETWEEN}[NSEW]\s*${SIZE}$`);
@@ -25,10 +25,10 @@ function tidy(text: string): string {
   return plain.includes('.') || !/[\s;/]/.test(plain) ? plain : plain.replace(/(?<=\d),(?=\d)/g, '.');
 }
 
-/** With both letters to part them, "39 44 21 N 104 59.4 W" needs no signs for its minutes and seconds. */
-const withSigns = (text: string) =>
+/** With both letters to part them, "39 44 21 N 104 59.4 W" needs no marks for its minutes and seconds. */
+const withMarks = (text: string) =>
   /[NS]/.test(text) && /[EW]/.test(text)
-    ? text.replace(UNSIGNED, (_, degrees, minutes, seconds = 0) => `${degrees}°${minutes}'${seconds}"`)
+    ? text.replace(UNMARKED, (_, degrees, minutes, seconds = 0) => `${degrees}°${minutes}'${seconds}"`)
     : text;
 
 function angleOf([degrees = '', minutes = '0', seconds = '0']: (string | undefined)[], letter = ''): number {
@@ -38,7 +38,7 @@ function angleOf([degrees = '', minutes = '0', seconds = '0']: (string | undefin
 
 /** Reads decimal degrees or degrees, minutes and seconds. Null when the text is not coordinates. */
 export function readTypedPosition(text: string): TypedPosition | null {
-  const typed = withSigns(tidy(text));
+  const typed = withMarks(tidy(text));
   const parts = LETTER_AFTER.exec(typed) ?? LETTER_BEFORE.exec(typed);
   if (!parts) return null;
 

@@ -7,25 +7,26 @@ import { wordsOf } from './spelling';
 import { zipCodes } from './tables';
 
 const LAST_ZIP_CODE = /^(.*)\b(\d{5})(?:[-\s]?\d{4})?\b(\D*)$/;
-const AMERICAN_WORDS = wordsOf('zip code us usa states st ave rd dr ct ln pl blvd');
+const AMERICAN_WORDS = wordsOf('zip code us usa united states st ave rd dr ct ln pl blvd');
 
-export interface TypedZip {
+interface TypedZip {
   code: string;
-  otherWords: string[];
+  /** The word before it, and all after. */
+  neighbours: string[];
 }
 
 export function readTypedZip(text: string): TypedZip | null {
-  const [, before, code, after] = LAST_ZIP_CODE.exec(text.normalize('NFKC')) ?? [];
-  return code ? { code, otherWords: wordsOf(`${before} ${after}`) } : null;
+  const [, before = '', code, after = ''] = LAST_ZIP_CODE.exec(text.normalize('NFKC')) ?? [];
+  return code ? { code, neighbours: [...wordsOf(before).slice(-1), ...wordsOf(after)] } : null;
 }
 
-/** Other countries have five digits too, so the word beside it must bear the code out. */
-export async function placesWithZip(db: Database, { code, otherWords }: TypedZip): Promise<FoundPlace[]> {
+/** House numbers and other countries' postcodes have five digits too, so its neighbours must bear it out. */
+export async function placesWithZip(db: Database, { code, neighbours }: TypedZip): Promise<FoundPlace[]> {
   const found = await db.select().from(zipCodes).where(eq(zipCodes.code, code));
   return found.flatMap(({ name, area, lat, lon }) => {
     const { region, country } = describeArea(area);
     const fitting = [...wordsOf(`${name} ${area} ${region}`), ...AMERICAN_WORDS];
-    if (otherWords.length > 0 && !fitting.includes(otherWords.at(-1)!)) return [];
+    if (!neighbours.every((word) => fitting.includes(word))) return [];
     return { name, region, country, lat, lon, timeZone: timeZoneAt({ lat, lon }) };
   });
 }

@@ -13,8 +13,8 @@ export function createSenderThread(service: ServiceOptions, { standsReady = true
       minThreads: Number(standsReady),
       maxThreads: 1,
       // A low ceiling makes V8 collect sooner. It holds at most a thousand pushes.
-    resourceLimits: { maxOldGenerationSizeMb: 256 },
-    concurrentTasksPerWorker: Infinity,
+      resourceLimits: { maxOldGenerationSizeMb: 256 },
+      concurrentTasksPerWorker: Infinity,
       // An idle thread must go on tending its connections.
       atomics: 'disabled',
     },

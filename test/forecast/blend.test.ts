@@ -7,7 +7,7 @@ import { hoursFrom, hoursOfDay } from '@/core/forecast/timeline';
 import { toRadians } from '@/core/geo';
 import { minutesFrom } from '@/core/precipitation/minutes';
 import { HOUR_MS, MINUTE_MS, toIso } from '@/core/time';
-import { modelSeries } from '@/server/forecast/models';
+import { hourlyFromGrid } from '@/server/forecast/models';
 import { DENVER, NOON, observationsOf, reportOf, seriesOf, snapshotOf } from './builders';
 
 const temperatures = (snapshot) => hoursFrom(snapshot, NOON, 150).map(({ tempC }) => tempC);
@@ -235,7 +235,7 @@ describe('the radar', () => {
 
 describe('a model from our own grids', () => {
   const threeHourly = (valuesAt) =>
-    modelSeries(
+    hourlyFromGrid(
       {
         runAt: NOON,
         terrainM: 2600,

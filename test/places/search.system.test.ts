@@ -45,7 +45,7 @@ describe('searching for a place', () => {
     ['London, England', ['London', 'london uk', 'Лондон']],
     ['Portland, Maine', ['Portland 04101']],
     ['Paris, Texas', ['paris tx', 'Paris, Texas, United States']],
-    ['Houston, Texas', ['Huston']],
+    ['Houston, Texas', ['Huston', '11201 Westheimer Rd, Houston, TX, USA']],
     ['Washington, District of Columbia', ['Washington DC', 'washington, d.c.', 'DC', 'Washington']],
     ['Santa Fe, New Mexico', ['santa fe nm', 'Santa Fe 87501']],
     ['Los Angeles, California', ['los ang', 'Los Angelos', 'L.A.', 'California']],

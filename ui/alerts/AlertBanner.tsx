@@ -17,7 +17,7 @@ import { useAlertCoverage } from './coverage';
 /** Only a slow answer is mentioned, so that an ordinary opening does not shift the page. */
 const SLOW_AFTER_MS = 1500;
 
-/** Every alert in force, whatever the user's notification choices. Absent only when the weather is known to be calm. */
+/** Every alert in force, whatever the user's notification choices. It says so when it cannot tell. */
 export function AlertBanner({ place }: { place: Place }) {
   const { alerts, state, lastChecked, times } = useAlertCoverage(place);
   const isSlow = useDelayed(state === 'loading', SLOW_AFTER_MS, false);

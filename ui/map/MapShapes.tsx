@@ -8,7 +8,7 @@ interface Props {
   id: string;
   data: GeoJSON;
   layers: MapLayer[];
-  /** `areas` and `lines` lie between the weather and the town names, and `marks` above all. */
+  /** `plumes`, `areas` and `lines` lie between the weather and the town names, and `marks` above all. */
   depth: Depth;
   /** Gets the features under a finger. Of several shapes there, only the highest is told. */
   onPress?: PressTarget['onPress'];

@@ -1,5 +1,5 @@
 import { sayAround, sayHours, type Outlook } from '@/core/cards/outlook';
-import { highest, lowest, whileKnown } from '@/core/cards/series';
+import { highest, lowest, total, whileKnown } from '@/core/cards/series';
 import { currentValue, peakFact, scaleWord, type Topic } from '@/core/cards/topic';
 
 const CLEAR_UNDER_PCT = 38;
@@ -10,13 +10,14 @@ function cloudSentence(outlook: Outlook): string {
   const now = outlook.current?.cloud;
   const hours = whileKnown(outlook.hourly, 'cloud');
   if (now == null || hours.length === 0) return 'No cloud data for the coming hours.';
+  const meanFrom = (at: number) =>
+    (total(hours.slice(at, at + LASTING_HOURS), 'cloud') ?? NaN) / LASTING_HOURS;
   const firstHour = (matches: (cloud: number) => boolean) =>
     matches(now)
       ? undefined
-      : hours.find(
-          (_, at) =>
-            at > 0 && hours.slice(at, at + LASTING_HOURS).every(({ cloud }) => matches(cloud ?? NaN)),
-        );
+      : hours
+          .slice(0, 1 - LASTING_HOURS)
+          .find(({ cloud }, at) => at > 0 && matches(cloud ?? NaN) && matches(meanFrom(at)));
 
   const clears = firstHour((cloud) => cloud < CLEAR_UNDER_PCT);
   const cloudsOver = firstHour((cloud) => cloud >= CLOUDY_FROM_PCT);

@@ -1,4 +1,4 @@
-import { formatMetric } from '@/core/cards/metric-display';
+import { formatMetric, isMostlySnow } from '@/core/cards/metric-display';
 import { sayAround, sayDay, sayHours, sayValue, type Outlook } from '@/core/cards/outlook';
 import { highest, total, whileKnown } from '@/core/cards/series';
 import { peakFact, type Fact, type Topic } from '@/core/cards/topic';
@@ -10,11 +10,6 @@ import { HOUR_MS } from '@/core/time';
 const WORTH_MENTIONING_PCT = 20;
 const TRACE_MM = 0.1;
 const WET_DAY_MM = 0.5;
-/** Even wet snow lies this many times deeper than its water. Any less, and most of what falls is rain. */
-const LEAST_SNOW_RATIO = 4;
-
-export const isMostlySnow = (waterMm: number | null, snowMm: number | null): boolean =>
-  Boolean(snowMm && snowMm >= LEAST_SNOW_RATIO * (waterMm ?? 0));
 
 /** What is expected to fall, over as many of the next 24 hours as are known. */
 export function expectedFall({ hourly }: Outlook) {

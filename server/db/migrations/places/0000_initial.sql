@@ -13,7 +13,6 @@ CREATE TABLE "towns" (
 	"lat" double precision NOT NULL,
 	"lon" double precision NOT NULL,
 	"elevation_m" integer,
-	"time_zone" text NOT NULL,
 	"population" integer NOT NULL,
 	"is_neighbourhood" boolean NOT NULL
 );

@@ -1,14 +1,13 @@
-import { createPrivateKey } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import * as z from 'zod';
 import type { Platform } from '@/server/platform/platform';
 import { readSettings } from '@/server/platform/settings';
 import { StartupError } from '@/server/platform/startup-error';
+import { createApnsSender } from './apns';
 import { withCoolOff } from './cool-off';
+import { createFcmSender } from './fcm';
 import { serviceAccountSchema } from './google-access';
-import type { ServiceOptions } from './push-sender.worker';
-import type { PushSenders } from './sender';
-import { createSenderThread } from './sender-thread';
+import type { PushSender, PushSenders } from './sender';
 
 const APNS_KEY_SETTINGS = ['APNS_KEY_FILE', 'APNS_KEY_ID', 'APNS_TEAM_ID'];
 const together = z.string({ error: `is required: ${APNS_KEY_SETTINGS.join(', ')} go together` });
@@ -23,19 +22,15 @@ const apnsSettings = z.object({
     .default('https://api.push.apple.com'),
 });
 
-const appleKey = z
-  .string()
-  .refine((pem) => createPrivateKey(pem).asymmetricKeyDetails?.namedCurve === 'prime256v1');
-
 const fcmSettings = z.object({
   FCM_KEY_FILE: z.string().optional(),
   FCM_URL: z.url({ protocol: /^https?$/, error: 'must be an address' }).default('https://fcm.googleapis.com'),
 });
 
 /** The fault itself is not shown, since it may quote the key. */
-function fromKeyFile<T>(setting: string, path: string, expected: string, parse: (key: string) => T): T {
+function fromKeyFile<T>(setting: string, path: string, expected: string, create: (key: string) => T): T {
   try {
-    return parse(readFileSync(path, 'utf8'));
+    return create(readFileSync(path, 'utf8'));
   } catch {
     throw new StartupError(
       `Check the settings. ${setting}: must name a readable file that holds ${expected}`,
@@ -43,34 +38,32 @@ function fromKeyFile<T>(setting: string, path: string, expected: string, parse: 
   }
 }
 
-function configuredApns({ environment }: Platform): ServiceOptions | undefined {
+function configuredApns({ environment }: Platform) {
   if (!APNS_KEY_SETTINGS.some((name) => environment[name]?.trim())) return undefined;
   const settings = readSettings(apnsSettings, environment);
-  return {
-    apns: {
-      key: fromKeyFile('APNS_KEY_FILE', settings.APNS_KEY_FILE, 'the .p8 key from Apple', appleKey.parse),
+  return fromKeyFile('APNS_KEY_FILE', settings.APNS_KEY_FILE, 'the .p8 key from Apple', (key) =>
+    createApnsSender({
+      key,
       keyId: settings.APNS_KEY_ID,
       teamId: settings.APNS_TEAM_ID,
       bundleId: settings.APNS_BUNDLE_ID,
       url: settings.APNS_URL,
-    },
-  };
+    }),
+  );
 }
 
-function configuredFcm({ environment }: Platform): ServiceOptions | undefined {
+function configuredFcm({ environment, clock }: Platform) {
   const { FCM_KEY_FILE, FCM_URL } = readSettings(fcmSettings, environment);
   if (!FCM_KEY_FILE) return undefined;
-  const account = fromKeyFile('FCM_KEY_FILE', FCM_KEY_FILE, "a service account's JSON key", (key) =>
-    serviceAccountSchema.parse(JSON.parse(key)),
+  return fromKeyFile('FCM_KEY_FILE', FCM_KEY_FILE, "a service account's JSON key", (key) =>
+    createFcmSender({ url: FCM_URL, account: serviceAccountSchema.parse(JSON.parse(key)) }, clock),
   );
-  return { fcm: { url: FCM_URL, account } };
 }
 
 /** A sender for each service that the settings hold a key for. */
 export function createConfiguredSenders(platform: Platform): PushSenders {
-  function adopt(service: ServiceOptions | undefined, whenOff: string) {
-    if (!service) return void platform.log.warn(whenOff);
-    const sender = createSenderThread(service, { standsReady: platform.settings.ROLE !== 'api' });
+  function adopt(sender: (PushSender & { close(): unknown }) | undefined, whenOff: string) {
+    if (!sender) return void platform.log.warn(whenOff);
     platform.onStop(sender.close);
     return withCoolOff(sender, platform.clock);
   }

@@ -9,7 +9,7 @@ import { SEND_TIMEOUT_MS } from './sender';
 export const serviceAccountSchema = z.object({
   project_id: z.string().min(1),
   client_email: z.string().min(1),
-  private_key: z.string().refine((pem) => createPrivateKey(pem).asymmetricKeyType === 'rsa'),
+  private_key: z.string().min(1),
   token_uri: z.url(),
 });
 export type ServiceAccount = z.infer<typeof serviceAccountSchema>;

@@ -5,7 +5,6 @@ import { createApnsSender } from '@/server/push/apns';
 import { createConfiguredSenders } from '@/server/push/configured-senders';
 import { withCoolOff } from '@/server/push/cool-off';
 import { createFcmSender } from '@/server/push/fcm';
-import { createSenderThread } from '@/server/push/sender-thread';
 import { startApnsServer } from '@/test/support/apns-server';
 import { startFcmServer } from '@/test/support/fcm-server';
 import { newEcKeys, newRsaKeys } from '@/test/support/key-files';
@@ -187,21 +186,10 @@ it('both services accept any text, however long, and keep its beginning', async 
   );
 });
 
-it("a sender's thread gives each push of a batch its own result", async () => {
-  const ios = createSenderThread({ apns: apns.options });
-  onTestFinished(ios.close);
-  const [dead, alive] = ['de', 'a1'].map((byte) => byte.repeat(32));
-  script.mockImplementation(({ token }) =>
-    token === dead ? { status: 410, reason: 'Unregistered' } : undefined,
-  );
-  const results = await Promise.all([alive, dead, alive].map((token) => ios.send(deliveryOf({}, token))));
-  expect(results.map(({ outcome }) => outcome)).toEqual(['sent', 'dead-token', 'sent']);
-});
-
 describe('settings', () => {
   const warn = vi.fn();
   const configure = (environment) =>
-    createConfiguredSenders({ environment, clock, settings: {}, log: { warn }, onStop: onTestFinished });
+    createConfiguredSenders({ environment, clock, log: { warn }, onStop: onTestFinished });
 
   it('leave push off without keys, and say so', async () => {
     const senders = configure(fcm.environment);

@@ -13,6 +13,7 @@ CREATE TABLE "towns" (
 	"lat" double precision NOT NULL,
 	"lon" double precision NOT NULL,
 	"elevation_m" integer,
+	"time_zone" text NOT NULL,
 	"population" integer NOT NULL,
 	"is_neighbourhood" boolean NOT NULL
 );
@@ -27,5 +28,4 @@ CREATE TABLE "zip_codes" (
 --> statement-breakpoint
 CREATE INDEX "town_names_by_key" ON "town_names" USING btree ("key");--> statement-breakpoint
 CREATE INDEX "city_names_by_key" ON "town_names" USING btree ("key") WHERE population >= 50000;--> statement-breakpoint
-CREATE INDEX "towns_by_position" ON "towns" USING gist (point("lon", "lat"));--> statement-breakpoint
-CREATE INDEX "towns_by_population" ON "towns" USING btree ("population");
+CREATE INDEX "towns_by_position" ON "towns" USING gist (point("lon", "lat"));

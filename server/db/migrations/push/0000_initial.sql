@@ -22,7 +22,7 @@ CREATE TABLE "devices" (
 --> statement-breakpoint
 CREATE TABLE "push_outbox" (
 	"precedence" smallint NOT NULL,
-	"id" bigserial PRIMARY KEY NOT NULL,
+	"id" bigserial NOT NULL,
 	"device_id" uuid NOT NULL,
 	"key" text NOT NULL,
 	"place_ids" text NOT NULL,
@@ -31,7 +31,8 @@ CREATE TABLE "push_outbox" (
 	"raised_at" timestamp with time zone NOT NULL,
 	"expires_at" timestamp with time zone NOT NULL,
 	"due_at" timestamp with time zone NOT NULL,
-	"attempts" smallint DEFAULT 0 NOT NULL
+	"attempts" smallint DEFAULT 0 NOT NULL,
+	CONSTRAINT "push_outbox_precedence_id_pk" PRIMARY KEY("precedence","id")
 );
 --> statement-breakpoint
 CREATE TABLE "push_records" (
@@ -52,5 +53,4 @@ CREATE TABLE "push_reviews" (
 );
 --> statement-breakpoint
 CREATE INDEX "device_places_by_position" ON "device_places" USING btree ("band","lon","device_id","lat","kinds");--> statement-breakpoint
-CREATE INDEX "device_places_by_zone" ON "device_places" USING gin ("zones") WHERE zones is not null;--> statement-breakpoint
-CREATE INDEX "push_outbox_by_precedence" ON "push_outbox" USING btree ("precedence","id");
+CREATE INDEX "device_places_by_zone" ON "device_places" USING gin ("zones") WHERE zones is not null;

@@ -56,3 +56,6 @@ export const airQualitySchema = pollutantReadingSchema.extend({
   pollutants: z.array(pollutantReadingSchema),
 });
 export type AirQuality = z.infer<typeof airQualitySchema>;
+
+/** Unhealthy for Sensitive Groups, from an index of 101. */
+export const FIRST_UNHEALTHY_CATEGORY = 3;

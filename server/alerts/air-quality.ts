@@ -1,4 +1,4 @@
-import { aqiCategory, POLLUTANT_NAMES, type AirQuality } from '@/core/air/aqi';
+import { aqiCategory, FIRST_UNHEALTHY_CATEGORY, POLLUTANT_NAMES, type AirQuality } from '@/core/air/aqi';
 import type { ForecastSnapshot } from '@/core/forecast/snapshot';
 import type { Coordinates } from '@/core/geo';
 import { placePath } from '@/core/links';
@@ -15,8 +15,6 @@ import type { Push } from '@/server/push/push';
 
 export const AIR_QUALITY_JOB = 'alerts-air-quality';
 
-/** Unhealthy for Sensitive Groups, from an index of 101. */
-const FIRST_NOTIFIED_CATEGORY = 3;
 /** An episode is over only once the index has stayed under this, well clear of 101, for some hours. */
 const CLEARED_BELOW_INDEX = 85;
 const CLEARED_AFTER_MS = 7 * HOUR_MS;
@@ -98,8 +96,8 @@ export function watchAirQuality(
     for await (const devices of push.devicesWanting('air', inPoorAir)) {
       await inPoorAir(devices.flatMap(({ places }) => places));
       const notices = devices.flatMap(noticesOf);
-      await push.notify(notices.filter(({ rank }) => rank >= FIRST_NOTIFIED_CATEGORY));
-      await push.markTold(notices.filter(({ rank }) => rank < FIRST_NOTIFIED_CATEGORY));
+      await push.notify(notices.filter(({ rank }) => rank >= FIRST_UNHEALTHY_CATEGORY));
+      await push.markTold(notices.filter(({ rank }) => rank < FIRST_UNHEALTHY_CATEGORY));
     }
   });
 }

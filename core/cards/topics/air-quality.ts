@@ -1,4 +1,10 @@
-import { aqiCategory, POLLUTANT_NAMES, type AirQuality, type PollutantReading } from '@/core/air/aqi';
+import {
+  aqiCategory,
+  FIRST_UNHEALTHY_CATEGORY,
+  POLLUTANT_NAMES,
+  type AirQuality,
+  type PollutantReading,
+} from '@/core/air/aqi';
 import { formatMetric } from '@/core/cards/metric-display';
 import { sayHour, type Outlook } from '@/core/cards/outlook';
 import { highest } from '@/core/cards/series';
@@ -16,8 +22,6 @@ const AIR_ADVICE = {
   5: 'Avoid effort outside. Sensitive groups should stay in.',
   6: 'Stay inside and keep windows closed.',
 };
-
-const FIRST_UNHEALTHY = 3;
 
 /** The snapshot's own reading, which a model's forecast replaces only once it is outdated. */
 const airReading = ({ snapshot, nowMs }: Outlook): AirQuality | null =>
@@ -54,9 +58,10 @@ function airQualitySentence(outlook: Outlook): string {
     const hour = outlook.hourly.slice(1).find(({ aqi }) => aqi !== null && aqiCategory(aqi).usEpa >= usEpa);
     return hour ? `${aqiCategory(hour.aqi ?? 0).name.toLowerCase()} by ${sayHour(outlook, hour.timeMs)}` : [];
   }
-  const turns = [Math.max(FIRST_UNHEALTHY, category.usEpa + 1), aqiCategory(worst.value).usEpa].flatMap(
-    turnTo,
-  );
+  const turns = [
+    Math.max(FIRST_UNHEALTHY_CATEGORY, category.usEpa + 1),
+    aqiCategory(worst.value).usEpa,
+  ].flatMap(turnTo);
   return `${advice} Turning ${[...new Set(turns)].join(', and ')}.`;
 }
 

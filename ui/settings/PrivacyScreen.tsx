@@ -9,7 +9,7 @@ const WHAT_LEAVES_THE_PHONE = {
   'To show the weather':
     'Petrel’s server receives the position of each place you look at, the part of the map you view and what you type in Search. It keeps weather for those areas with no record of who asked, and its logs hold no positions.',
   'To send notifications':
-    'If you turn them on, the server keeps a random id, this phone’s push tokens, your places, alert choices, rules, tracked storms and fires, units, time zone and whether you have Premium. Turning them off above deletes all of it. Without Premium, so does not opening Petrel for 270 days.',
+    'If you turn them on, the server keeps a random id, this phone’s push tokens, your places, alert choices, rules, tracked storms and fires, units, time zone and whether you have Premium. Turning them off above deletes all of it. Without Premium, so do 270 days with no contact from this phone.',
   'Your location':
     'Petrel reads it only while the app is open. Weather that was saved for where you were is cleared after a week. You can turn it off in your device’s settings and add places by name instead. On an iPhone, only Never removes your last position.',
   'Who else sees something':

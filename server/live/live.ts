@@ -1,4 +1,4 @@
-import { inArray } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { quietUntil } from '@/core/alerts/quiet-hours';
 import { liveContent } from '@/core/live/content';
 import { hasPremium } from '@/core/push/registration';
@@ -79,6 +79,12 @@ export async function createLivePrecipitation(
 
   const driveAlone = (devices: Device[]) => locks.waitFor('live-activities', () => drive(devices));
   push.onReview(driveAlone);
+  push.onDeadToken((deviceId, token) =>
+    db
+      .update(liveActivities)
+      .set({ endedToken: token })
+      .where(and(eq(liveActivities.deviceId, deviceId), eq(liveActivities.token, token))),
+  );
   jobs.every(LIVE_JOB, CHECK_EVERY_MS, async (stopping) => {
     for await (const devices of push.devicesUsing('live')) {
       if (stopping.aborted) return;

@@ -58,9 +58,11 @@ export function planStep(
   }
 
   const isUsersDoing = !live.enabled || placeId !== kept?.placeId;
+  // A dismissed one runs its course unsent, so that the same shower starts no other.
+  const sendTo = token === endedToken ? null : token;
   const end: Step = {
     event: 'end',
-    token,
+    token: sendTo,
     after: {
       deviceId,
       placeId,
@@ -73,7 +75,7 @@ export function planStep(
   if (!live.enabled || nowMs - startedAt >= LONGEST_ACTIVITY_MS) return end;
   // One that cannot be reached cannot be ended, so it counts as showing and no second one starts.
   if (platform === 'ios' && token === null) return null;
-  if (verdict === 'show' && overdueMs >= 0) return { event: 'update', token, after: showing };
+  if (verdict === 'show' && overdueMs >= 0) return { event: 'update', token: sendTo, after: showing };
   if (verdict === 'end' || overdueMs >= LONGEST_STALE_MS) return end;
   // The phone forgets the token of one that is dismissed, which could then never be ended.
   return kept && token !== kept.token ? { event: null, token, after: { ...kept, token } } : null;

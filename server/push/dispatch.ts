@@ -22,8 +22,19 @@ const tokenOf = ({ message, token }: Claimed) =>
 
 const backoffMs = (attempts: number) => Math.min(FIRST_RETRY_MS * 2 ** (attempts - 1), LONGEST_RETRY_MS);
 
+export type DeadTokenListener = (deviceId: string, token: string) => Promise<unknown>;
+
+interface Needs {
+  senders: PushSenders;
+  reviews: PromptJob;
+  deadTokenListeners: DeadTokenListener[];
+}
+
 /** Empties the outbox into the senders. */
-export function createDispatch(platform: Platform, senders: PushSenders, reviews: PromptJob): PromptJob {
+export function createDispatch(
+  platform: Platform,
+  { senders, reviews, deadTokenListeners }: Needs,
+): PromptJob {
   const { db, clock, log } = platform;
   const metrics = createPushMetrics(platform);
 
@@ -41,6 +52,12 @@ export function createDispatch(platform: Platform, senders: PushSenders, reviews
     }
   }
 
+  async function retireToken(row: Claimed, deadSince: number) {
+    const token = tokenOf(row)!;
+    await dropToken(db, row.deviceId, token, deadSince);
+    for (const listener of deadTokenListeners) await listener(row.deviceId, token);
+  }
+
   async function settle(rows: Claimed[], results: Result[]) {
     const now = clock.now();
     const finished: Claimed[] = [];
@@ -51,8 +68,7 @@ export function createDispatch(platform: Platform, senders: PushSenders, reviews
       const result = results[index]!;
       if ('reason' in result) reasons[result.reason] = (reasons[result.reason] ?? 0) + 1;
       if (result.outcome === 'sent') metrics.noteDelay(now - row.raisedAt);
-      if (result.outcome === 'dead-token')
-        await dropToken(db, row.deviceId, tokenOf(row), result.since ?? now);
+      if (result.outcome === 'dead-token') await retireToken(row, result.since ?? now);
       if (result.outcome === 'retry') {
         const waitMs = Math.max(result.notBeforeMs ?? 0, backoffMs(row.attempts));
         byWaitMs.set(waitMs, [...(byWaitMs.get(waitMs) ?? []), row]);

@@ -2,7 +2,7 @@ import type { RegisteredPlace } from '@/core/push/registration';
 import type { Platform } from '@/server/platform/platform';
 import { serveDevices } from './device-routes';
 import { createDirectory, type Directory } from './directory';
-import { createDispatch } from './dispatch';
+import { createDispatch, type DeadTokenListener } from './dispatch';
 import type { Notice } from './notice';
 import { queueNotices, recordsOf, type NotifyOutcome } from './notify';
 import { enqueue, expire, type Outgoing } from './outbox';
@@ -31,6 +31,8 @@ export interface Push extends Directory {
   onRegister(listener: PlacesListener): void;
   /** Called on a worker with devices that have just registered, or whose quiet hours held something. */
   onReview(reviewer: Reviewer): void;
+  /** Called on a worker when APNs or FCM says that a token is dead. */
+  onDeadToken(listener: DeadTokenListener): void;
   /** Does in this process what workers do by themselves, and waits: due reviews, then the outbox. */
   flush(): Promise<void>;
 }
@@ -41,8 +43,9 @@ export async function createPush(platform: Platform, { senders }: { senders: Pus
   const directory = createDirectory(db);
   const placesListeners: PlacesListener[] = [];
   const reviewers: Reviewer[] = [];
+  const deadTokenListeners: DeadTokenListener[] = [];
   const reviews = createReviews(platform, directory, reviewers);
-  const dispatch = createDispatch(platform, senders, reviews);
+  const dispatch = createDispatch(platform, { senders, reviews, deadTokenListeners });
 
   async function send(outgoing: Outgoing[]) {
     if (outgoing.length === 0) return;
@@ -75,6 +78,7 @@ export async function createPush(platform: Platform, { senders }: { senders: Pus
     withdraw: (keys) => expire(db, keys),
     onRegister: (listener) => void placesListeners.push(listener),
     onReview: (reviewer) => void reviewers.push(reviewer),
+    onDeadToken: (listener) => void deadTokenListeners.push(listener),
     async flush() {
       await reviews.run();
       await dispatch.run();

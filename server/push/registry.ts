@@ -123,7 +123,7 @@ export function deleteDevices(db: Database, ids: string[]): Promise<void> {
 }
 
 /** Forgets a token that its service calls dead, unless the phone has registered it since. */
-export async function dropToken(db: Database, id: string, token: string | null, deadSince: number) {
+export async function dropToken(db: Database, id: string, token: string, deadSince: number) {
   const [device] = await db.select().from(devices).where(eq(devices.id, id));
   if (!device || device.registeredAt > deadSince) return;
   const unchanged = and(eq(devices.id, id), eq(devices.registeredAt, device.registeredAt));

@@ -18,10 +18,10 @@ const START = Date.parse('2026-06-10T20:00:00Z');
 const [START_TOKEN, FIRST_TOKEN] = ['a', 'b'].map((digit) => digit.repeat(64));
 const LIVE = { enabled: true, startToken: START_TOKEN, activityToken: null };
 
-async function serverWith(showers, fields = {}) {
+async function serverWith(showers, fields = {}, apnsScript = undefined) {
   const clock = stoppedClock(START);
   const radar = { isUp: true };
-  const [apns, platform] = await Promise.all([startApnsServer(), createTestPlatform({ clock })]);
+  const [apns, platform] = await Promise.all([startApnsServer(apnsScript), createTestPlatform({ clock })]);
   onTestFinished(() => platform.stop().then(apns.close));
 
   const hourAt = ({ id }) =>
@@ -118,6 +118,24 @@ describe('live precipitation with the app closed', () => {
     }
     await pass(23);
     expect(pushes().at(-1)).toBe('24 start: Rain starts in 42 min');
+  });
+
+  it('sends nothing more to one that Apple calls gone, and starts afresh only for the next shower', async () => {
+    const refused = [];
+    const refuseFirst = ({ token, payload }) => {
+      if (token !== FIRST_TOKEN) return undefined;
+      refused.push(payload.aps.event);
+      return { status: 410, reason: 'ExpiredToken' };
+    };
+    const showers = [
+      [12, 24],
+      [90, 99],
+    ];
+    const { phone, pass, pushes } = await serverWith(showers, {}, refuseFirst);
+    await phone.update({ live: { ...LIVE, activityToken: FIRST_TOKEN } });
+    await pass(45);
+    expect(refused).toEqual(['update']);
+    expect(pushes()).toEqual(['0 start: Rain starts in 12 min', '44 start: Rain starts in 46 min']);
   });
 
   it('takes over one that the phone started, and ends it when it is switched off', async () => {

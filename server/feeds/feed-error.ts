@@ -18,12 +18,14 @@ export class FeedError extends Error {
 export const hasStatus = (error: unknown, status: number): boolean =>
   error instanceof FeedError && error.failure.status === status;
 
-function describeFault(error: unknown): string {
+function faultOf(error: unknown): string {
   const issue = error instanceof z.ZodError ? error.issues[0] : undefined;
   if (issue) return `${issue.path.join('.')}: ${issue.message}`;
   if (error instanceof SyntaxError) return 'it is cut short or in another format';
   return error instanceof Error ? error.message : String(error);
 }
+
+export const describeFault = (error: unknown): string => faultOf(error).slice(0, 200);
 
 /** Reads a body, reporting whatever the reader throws as an invalid reply. */
 export async function readOrFail<T>(body: Buffer, read: ReadReply<T>): Promise<T> {
@@ -31,9 +33,6 @@ export async function readOrFail<T>(body: Buffer, read: ReadReply<T>): Promise<T
     return await read(body);
   } catch (error) {
     if (error instanceof FeedError) throw error;
-    throw new FeedError({
-      kind: 'invalid',
-      message: `Unreadable reply: ${describeFault(error).slice(0, 200)}`,
-    });
+    throw new FeedError({ kind: 'invalid', message: `Unreadable reply: ${describeFault(error)}` });
   }
 }

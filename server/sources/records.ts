@@ -1,5 +1,5 @@
-import * as z from 'zod';
-import { FeedError } from '@/server/feeds/feed-error';
+import type * as z from 'zod';
+import { describeFault, FeedError } from '@/server/feeds/feed-error';
 
 export interface Reading<Record> {
   records: Record[];
@@ -8,16 +8,20 @@ export interface Reading<Record> {
 }
 
 /** Reads each record alone, so that a bad one costs only itself. All of them bad is a failure, not calm. */
-export function readEach<Schema extends z.ZodType>(
+export function readApart<Raw, Record>(raw: Raw[], read: (record: Raw) => Record): Reading<Record> {
+  const reading: Reading<Record> = { records: [], skipped: 0 };
+  for (const record of raw) {
+    try {
+      reading.records.push(read(record));
+    } catch (error) {
+      if (++reading.skipped === raw.length)
+        throw new FeedError({ kind: 'invalid', message: `No record could be read: ${describeFault(error)}` });
+    }
+  }
+  return reading;
+}
+
+export const readEach = <Schema extends z.ZodType>(
   schema: Schema,
   raw: unknown[],
-): Reading<z.output<Schema>> {
-  const results = raw.map((record) => schema.safeParse(record));
-  const records = results.flatMap((result) => (result.success ? [result.data] : []));
-  const fault = results[0]?.error?.issues[0];
-  if (records.length === 0 && fault) {
-    const message = `No record could be read: ${z.core.toDotPath(fault.path)}: ${fault.message}`;
-    throw new FeedError({ kind: 'invalid', message });
-  }
-  return { records, skipped: raw.length - records.length };
-}
+): Reading<z.output<Schema>> => readApart(raw, (record) => schema.parse(record));

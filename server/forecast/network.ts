@@ -9,6 +9,7 @@ import { siteReadings } from './tables';
 export interface Nearby<Reading> {
   reading: Reading;
   distanceKm: number;
+  isFresh: boolean;
 }
 
 interface NetworkOptions<Reading extends SiteReading> {
@@ -92,7 +93,8 @@ export function followNetwork<Reading extends SiteReading>(
       for (const reading of bands.get(band) ?? []) {
         if (Math.abs(wrapLongitude(reading.lon - point.lon)) > reachLonDeg) continue;
         const distanceKm = kmBetween(point, reading);
-        if (distanceKm <= withinKm && isKept(reading)) found.push({ reading, distanceKm });
+        if (distanceKm <= withinKm && isKept(reading))
+          found.push({ reading, distanceKm, isFresh: isFresh(reading) });
       }
     }
     return found.sort((a, b) => a.distanceKm - b.distanceKm);

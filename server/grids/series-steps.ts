@@ -34,16 +34,15 @@ function uvBefore({ steps }: StoredSeries, { valueAt }: CellSeries, index: numbe
   return Math.max(0, dose) / (step.validAt - earlier.validAt);
 }
 
-function uvFromMeans(series: StoredSeries, cell: CellSeries, index: number): number | null {
-  const [before, after] = [uvBefore(series, cell, index), uvBefore(series, cell, index + 1)];
-  return before === null || after === null ? null : roundTo((before + after) / 2, 1);
-}
+const uvBetween = (before: number | null = null, after: number | null = null) =>
+  before === null || after === null ? null : roundTo((before + after) / 2, 1);
 
 /** A cell's stored variables, as the weather of each step. */
 export function stepsOf(series: StoredSeries, cell: CellSeries): SeriesStep[] {
   const { valueAt } = cell;
   const kindAt = (index: number) =>
     valueAt('precipMmHr', index) ? KINDS_BY_CODE[valueAt('precipKind', index) ?? -1] : undefined;
+  const uvMeans = series.steps.map((_, index) => uvBefore(series, cell, index));
   return series.steps.map(({ validAt }, index) => {
     const next = series.steps[index + 1];
     const east = valueAt('windEastKph', index);
@@ -65,8 +64,8 @@ export function stepsOf(series: StoredSeries, cell: CellSeries): SeriesStep[] {
       windDeg: hasWind ? windFromDeg(east, north) : null,
       gustKph: valueAt('gustKph', index),
       visKm: valueAt('visKm', index),
-      uv: valueAt('uv', index) ?? uvFromMeans(series, cell, index),
-      uvMean: uvBefore(series, cell, index + 1),
+      uv: valueAt('uv', index) ?? uvBetween(uvMeans[index], uvMeans[index + 1]),
+      uvMean: uvMeans[index + 1] ?? null,
       smokeUgM3: valueAt('smokeUgM3', index),
       pm25: valueAt('pm25', index),
       ozonePpb: valueAt('ozonePpb', index),

@@ -65,6 +65,12 @@ function chooseStation(nearby: Nearby<StationReport>[], elevationM: number | nul
   return candidates.sort((a, b) => b.trust - a.trust)[0] ?? null;
 }
 
+const chooseFresh: typeof chooseStation = (nearby, elevationM) =>
+  chooseStation(
+    nearby.filter(({ isFresh }) => isFresh),
+    elevationM,
+  );
+
 /** A report with the hour's rain beats a special one that came nearer to the routine time. */
 const misfitOf = (row: string) =>
   sql.raw(`(${row}.report #> '{values,precipMm}' is null, ${row}.minutes_off)`);
@@ -111,14 +117,11 @@ export async function createStations(
   });
   signals.on(STATION_REPORTS, () => hoursByStation.clear());
 
-  const isFresh = ({ reading }: Nearby<StationReport>) => clock.now() - reading.observedAt <= FRESH_MS;
-
   return {
-    closeTo: async (point, elevationM) =>
-      chooseStation((await reportsNear(point, FURTHEST_KM)).filter(isFresh), elevationM),
+    closeTo: async (point, elevationM) => chooseFresh(await reportsNear(point, FURTHEST_KM), elevationM),
     async observationsAt(point, elevationM) {
       const nearby = await reportsNear(point, FURTHEST_KM);
-      const current = chooseStation(nearby.filter(isFresh), elevationM);
+      const current = chooseFresh(nearby, elevationM);
       const station = current ?? chooseStation(nearby, elevationM);
       return (
         station && {

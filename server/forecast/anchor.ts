@@ -5,7 +5,7 @@ import type { MetricId, Readings } from '@/core/forecast/metrics';
 import { wrapLongitude } from '@/core/geo';
 import { floorTo, HOUR_MS, MINUTE_MS } from '@/core/time';
 import { momentAt, reconcile, type Correction, type Moment } from './moments';
-import { changeBetween, type Outlook } from './outlook';
+import { changeBetween, type CellOutlook } from './outlook';
 import { valueAt, type HourlySeries } from './series';
 import type { StationReport } from './source';
 
@@ -53,7 +53,12 @@ export const feelsByFormula = ({ tempC, humidity, windKph }: Readings): number =
   feelsLikeC(tempC ?? NaN, humidity ?? NaN, windKph ?? NaN);
 
 /** Corrections that draw the first hours to a report: the whole way at `trust` 1. */
-export function stationCorrections(outlook: Outlook, report: StationReport, trust: number, nowMs: number) {
+export function stationCorrections(
+  outlook: CellOutlook,
+  report: StationReport,
+  trust: number,
+  nowMs: number,
+) {
   // Earlier hours may be left from another blend, so an earlier report is held against this hour, less the warming since.
   const sinceMs = Math.max(report.observedAt, floorTo(nowMs, HOUR_MS) + 1);
   const modelled = momentAt(outlook.blend, sinceMs).values;

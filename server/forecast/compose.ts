@@ -13,14 +13,14 @@ import { followStation, STATION_METRICS, stationCorrections } from './anchor';
 import { summariseDay } from './days';
 import { followRadar } from './follow-radar';
 import { momentAt } from './moments';
-import { changeBetween, FORECAST_DAYS, type Outlook } from './outlook';
+import { changeBetween, FORECAST_DAYS, type CellOutlook } from './outlook';
 import { forecastSourceUses, sourceUse } from './source-uses';
 import { asColumns, asHour } from './wire';
 
 interface SnapshotParts {
   point: Coordinates;
   nowMs: number;
-  outlook: Outlook;
+  outlook: CellOutlook;
   credits: Credit[];
   radarCredit: Credit;
   observations: Observations | null;
@@ -32,7 +32,7 @@ const TREND_MS = 3 * HOUR_MS;
 /** A rule's window may have begun before midnight. */
 const LEAST_PAST_MS = (RULE_LIMITS.shortestHours - 1) * HOUR_MS;
 
-function pressureTrendMb(outlook: Outlook, nowMs: number): number | null {
+function pressureTrendMb(outlook: CellOutlook, nowMs: number): number | null {
   const changeFrom = (fromMs: number) => changeBetween(outlook, 'pressureMb', fromMs, fromMs + TREND_MS);
   const change = changeFrom(nowMs - TREND_MS) ?? changeFrom(nowMs);
   return change === null ? null : roundTo(change, 1);

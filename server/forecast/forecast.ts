@@ -22,7 +22,7 @@ import { forecastCell, type Cell } from './cell';
 import { composeSnapshot } from './compose';
 import { createMinuteCache } from './minute-cache';
 import { modelSources } from './models';
-import type { Outlook } from './outlook';
+import type { CellOutlook } from './outlook';
 import { createOutlooks, OUTLOOKS_EXPIRED, type Asker } from './outlooks';
 import type { ForecastSources } from './source';
 import { eachSourceAlone } from './source-uses';
@@ -86,21 +86,21 @@ export async function createForecasts(platform: Platform, needs: Needs): Promise
   for (const topic of [NOWCAST_UPDATED, STATION_REPORTS, AIR_MONITORS, OUTLOOKS_EXPIRED])
     for (const { forgetAll } of caches) signals.on(topic, forgetAll);
 
-  async function outlookOf(cell: Cell, asker: Asker): Promise<Outlook> {
+  async function outlookOf(cell: Cell, asker: Asker): Promise<CellOutlook> {
     const outlook = await outlooks.of(cell, asker);
     if (!outlook)
       throw new Problem(503, 'No forecast source has answered for this place. Try again shortly.');
     return outlook;
   }
 
-  async function observe(cell: Cell, { blend }: Outlook) {
+  async function observe(cell: Cell, { blend }: CellOutlook) {
     const observations = await stations.observationsAt(cell, blend.elevationM);
     if (!observations) return null;
     const { report, isCurrent } = observations;
     return isBelievable(report, blend, isCurrent ? clock.now() : report.observedAt) ? observations : null;
   }
 
-  async function compose(point: Cell, outlook: Outlook): Promise<ForecastSnapshot> {
+  async function compose(point: Cell, outlook: CellOutlook): Promise<ForecastSnapshot> {
     const [observations, air, nextHour] = await Promise.all([
       observe(point, outlook),
       airNear(point),

@@ -2,11 +2,11 @@ import { deserialize, serialize } from 'node:v8';
 import { eq, gt, lt, sql } from 'drizzle-orm';
 import { DAY_MS } from '@/core/time';
 import { UNFLUSHED, type Database } from '@/server/db/connection';
-import { FORECAST_DAYS, type Outlook } from './outlook';
+import { FORECAST_DAYS, type CellOutlook } from './outlook';
 import { outlooks } from './tables';
 
 export interface KeptOutlook {
-  outlook: Outlook;
+  outlook: CellOutlook;
   /** From when a person's look asks the agencies again. */
   askAgainAt: number;
 }
@@ -42,7 +42,7 @@ export function createOutlookStore(db: Database) {
   return {
     async read(cell: string): Promise<KeptOutlook | undefined> {
       const [row] = await find.execute({ cell });
-      return row && { outlook: deserialize(row.body) as Outlook, askAgainAt: row.askAgainAt };
+      return row && { outlook: deserialize(row.body) as CellOutlook, askAgainAt: row.askAgainAt };
     },
 
     async write(cell: string, { outlook, askAgainAt }: KeptOutlook): Promise<void> {

@@ -14,7 +14,7 @@ import type { ForecastSource } from './source';
 export const FORECAST_DAYS = 7;
 
 /** The slow-changing part of a cell's forecast. A snapshot adds this minute's stations and radar to it. */
-export interface Outlook {
+export interface CellOutlook {
   blendedAt: number;
   timeZone: string;
   /** One more than a snapshot shows, in case midnight passes. */
@@ -25,12 +25,12 @@ export interface Outlook {
   blend: HourlySeries;
 }
 
-export const outlookBytes = ({ answers, blend }: Outlook): number =>
+export const outlookBytes = ({ answers, blend }: CellOutlook): number =>
   answers.reduce((sum, { series }) => sum + seriesBytes(series), seriesBytes(blend) + 8000);
 
 /** How much a metric changes between two times. One source says, or the gap between two would pass for a change. */
 export function changeBetween(
-  { answers }: Outlook,
+  { answers }: CellOutlook,
   metric: MetricId,
   fromMs: number,
   toMs: number,
@@ -43,7 +43,7 @@ export function changeBetween(
 }
 
 /** Past hours stay as they stood while under way, and an older forecast fills those that sources have dropped. */
-function keepPast(blend: HourlySeries, earlier: Outlook, nowMs: number): void {
+function keepPast(blend: HourlySeries, earlier: CellOutlook, nowMs: number): void {
   const shift = indexAt(earlier.blend, blend.startMs);
   const [lastSettled, nowHour] = [indexAt(blend, earlier.blendedAt), indexAt(blend, nowMs)];
   for (const [field, before] of Object.entries(earlier.blend.columns)) {
@@ -62,10 +62,10 @@ interface OutlookParts {
   answers: Answer[];
   elevationM: number | null;
   skill?: Skill;
-  earlier?: Outlook;
+  earlier?: CellOutlook;
 }
 
-export function makeOutlook(parts: OutlookParts): Outlook {
+export function makeOutlook(parts: OutlookParts): CellOutlook {
   const { point, nowMs, sources, answers, elevationM, skill, earlier } = parts;
   const ingredients = sources
     .flatMap((source) => {

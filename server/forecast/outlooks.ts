@@ -7,7 +7,7 @@ import type { Platform } from '@/server/platform/platform';
 import type { Scoring } from '@/server/scoring/scoring';
 import type { Cell } from './cell';
 import { gather, hasForecast, type Answer, type Gathered } from './gather';
-import { makeOutlook, outlookBytes, type Outlook } from './outlook';
+import { makeOutlook, outlookBytes, type CellOutlook } from './outlook';
 import { createOutlookStore, type KeptOutlook } from './outlook-store';
 import type { ForecastSource } from './source';
 
@@ -23,7 +23,7 @@ const MEMORY_BYTES = 96 * 2 ** 20;
 
 interface Outlooks {
   /** Null when no source has anything for the cell. */
-  of(cell: Cell, asker: Asker): Promise<Outlook | null>;
+  of(cell: Cell, asker: Asker): Promise<CellOutlook | null>;
   expire(): Promise<void>;
 }
 
@@ -47,7 +47,7 @@ export function createOutlooks(
     sizeCalculation: ({ outlook }) => outlookBytes(outlook),
   });
   const sourcesFor = { person: sources, background: sources.filter(({ spendsBudget }) => !spendsBudget) };
-  const underWay = new Map<string, Promise<Outlook | null>>();
+  const underWay = new Map<string, Promise<CellOutlook | null>>();
   const saving = new Set<Promise<unknown>>();
   /** Work begun in an earlier generation still answers its asker, but is not kept. */
   let generation = 0;
@@ -72,7 +72,7 @@ export function createOutlooks(
     saving.add(saved);
   }
 
-  async function refresh(cell: Cell, asker: Asker): Promise<Outlook | null> {
+  async function refresh(cell: Cell, asker: Asker): Promise<CellOutlook | null> {
     const begunIn = generation;
     const [stored, skill] = await Promise.all([store.read(cell.key), scoring.skillAt(cell)]);
     if (stored && isFresh(stored, 'person')) {
@@ -81,7 +81,7 @@ export function createOutlooks(
     }
     const earlier = (stored ?? memory.peek(cell.key))?.outlook;
 
-    async function blend({ answers, isWhole }: Gathered): Promise<Outlook | null> {
+    async function blend({ answers, isWhole }: Gathered): Promise<CellOutlook | null> {
       const nowMs = clock.now();
       if (!hasForecast(answers, nowMs)) return null;
       const elevationM = await heightOf(cell, answers);

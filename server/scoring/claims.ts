@@ -4,7 +4,7 @@ import { tidy } from '@/core/forecast/metrics';
 import { wrapLongitude, type Coordinates } from '@/core/geo';
 import { DAY_MS, floorTo, HOUR_MS, MINUTE_MS } from '@/core/time';
 import type { Database, Transaction } from '@/server/db/connection';
-import type { Outlook } from '@/server/forecast/outlook';
+import type { CellOutlook } from '@/server/forecast/outlook';
 import { hourValue, type HourlySeries } from '@/server/forecast/series';
 import { stationHours } from '@/server/history/tables';
 import { claims, regionScores } from './tables';
@@ -29,7 +29,7 @@ const claimOf = (series: HourlySeries, hour: number) =>
     SCORED_METRICS.map((metric) => [metric, tidy(metric, hourValue(series, metric, hour)) ?? undefined]),
   );
 
-export async function noteClaims(db: Database, station: Coordinates & { id: string }, outlook: Outlook) {
+export async function noteClaims(db: Database, station: Coordinates & { id: string }, outlook: CellOutlook) {
   const { blendedAt, blend, answers } = outlook;
   const claimants = [
     { sourceId: BLEND_ID, series: blend },

@@ -3,7 +3,7 @@ import { accuracySchema, BLEND_ID, SCORED_METRICS } from '@/core/forecast/accura
 import type { Credit } from '@/core/forecast/snapshot';
 import type { Coordinates } from '@/core/geo';
 import { floorTo, MINUTE_MS } from '@/core/time';
-import type { Outlook } from '@/server/forecast/outlook';
+import type { CellOutlook } from '@/server/forecast/outlook';
 import type { Stations } from '@/server/history/stations';
 import { pointQuery } from '@/server/http/query';
 import type { Platform } from '@/server/platform/platform';
@@ -24,7 +24,7 @@ const BYTES_PER_SKILL = SCORED_METRICS.length * 2 * (SKILL_HOURS * Float32Array.
 export interface Scoring {
   skillAt(point: Coordinates): Promise<Skill>;
   /** Remembers what each source forecast, if a station there can check it later. */
-  note(point: Coordinates, outlook: Outlook): Promise<void>;
+  note(point: Coordinates, outlook: CellOutlook): Promise<void>;
 }
 
 export async function createScoring(

@@ -1,7 +1,9 @@
 import { sql } from 'drizzle-orm';
 import { bulkInsert } from '@/server/db/bulk-insert';
 import type { Database } from '@/server/db/connection';
+import { censusZipCodes } from './census-zips';
 import { packagedTowns, packagedZipCodes } from './geonames';
+import { createNearbyTowns } from './nearby';
 import { townNames, towns, zipCodes } from './tables';
 
 const TOWNS_PER_BATCH = 10_000;
@@ -24,7 +26,9 @@ export async function fillIndexIfEmpty(db: Database): Promise<void> {
       if (batch.towns.push(town) === TOWNS_PER_BATCH) await flush();
     }
     await flush();
-    await bulkInsert(transaction, zipCodes, await packagedZipCodes());
+    const zips = await packagedZipCodes();
+    zips.push(...(await censusZipCodes(zips, createNearbyTowns(transaction).nearestTown)));
+    await bulkInsert(transaction, zipCodes, zips);
     await transaction.execute(sql`analyze ${towns}, ${townNames}, ${zipCodes}`);
   });
 }

@@ -9,6 +9,8 @@ import { writePosition } from './typed-coordinates';
 
 export interface NearbyTown extends Coordinates {
   name: string;
+  /** GeoNames' country and region, such as US.CO. */
+  area: string;
   /** ISO 3166, such as US. */
   countryCode: string;
   elevationM: number | null;
@@ -18,7 +20,7 @@ export interface NearbyTown extends Coordinates {
 const CANDIDATES = 16;
 const NAMES_WITHIN_KM = 80;
 
-export function createNearbyTowns(db: Database) {
+export function createNearbyTowns(db: Pick<Database, 'select'>) {
   const closest = db
     .select()
     .from(towns)

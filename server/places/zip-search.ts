@@ -25,7 +25,7 @@ export async function placesWithZip(db: Database, { code, neighbours }: TypedZip
   const found = await db.select().from(zipCodes).where(eq(zipCodes.code, code));
   return found.flatMap(({ name, area, lat, lon }) => {
     const { region, country } = describeArea(area);
-    const fitting = [...wordsOf(`${name} ${area} ${region}`), ...AMERICAN_WORDS];
+    const fitting = [...wordsOf(`${name} ${area} ${region} ${country}`), ...AMERICAN_WORDS];
     if (!neighbours.every((word) => fitting.includes(word))) return [];
     return { name, region, country, lat, lon, timeZone: timeZoneAt({ lat, lon }) };
   });

@@ -65,6 +65,15 @@ describe('searching for a place', () => {
     ]);
   });
 
+  it.each([
+    ['00901', 'San Juan', 'America/Puerto_Rico'],
+    ['San Juan, PR 00901', 'San Juan', 'America/Puerto_Rico'],
+    ['Puerto Rico 00717', 'Ponce', 'America/Puerto_Rico'],
+    ['00802', 'Charlotte Amalie', 'America/St_Thomas'],
+  ])("finds a territory's ZIP code in %s", async (q, name, timeZone) => {
+    expect((await search(q)).places).toMatchObject([{ name, timeZone }]);
+  });
+
   it("gives a town the forecast's own time zone, and a position a name from its own side of a border", async () => {
     expect((await search('Rockwood TN')).places[0].timeZone).toBe('America/New_York');
     expect((await get('/v1/places/nearest', { lat: 31.78, lon: -106.36 })).json().name).toBe('El Paso');

@@ -85,7 +85,7 @@ export const CREDITS: Record<string, Credit[]> = {
     },
     {
       name: 'Natural Earth',
-      credit: 'Borders. US states and counties are from the US Census Bureau.',
+      credit: 'Borders. US states, counties and the territories’ ZIP codes are from the US Census Bureau.',
       url: 'https://www.naturalearthdata.com',
     },
   ],

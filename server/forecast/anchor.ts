@@ -87,6 +87,10 @@ export function stationCorrections(
   return [...corrections, { metric: 'feelsC' as const, offset, atMs, fadeHours: FADE_HOURS.tempC }];
 }
 
+/** How much warmer than the place a station is, where the place was drawn only part of the way to it. */
+export const stationWarmerByC = (corrections: Correction[], trust = 1): number =>
+  (corrections.find(({ metric }) => metric === 'tempC')?.offset ?? 0) * (1 / trust - 1);
+
 export function reportedCode(
   { condCode, values }: Pick<StationReport, 'condCode' | 'values'>,
   moment: Moment,

@@ -9,7 +9,7 @@ import { airCorrections, airQualityNow } from '@/server/air/air-now';
 import type { MeasuredAir } from '@/server/air/monitors';
 import { pastMoments, summarisePast } from '@/server/history/past';
 import { describeStation, type Observations } from '@/server/history/stations';
-import { followStation, STATION_METRICS, stationCorrections } from './anchor';
+import { followStation, STATION_METRICS, stationCorrections, stationWarmerByC } from './anchor';
 import { summariseDay } from './days';
 import { followRadar } from './follow-radar';
 import { momentAt } from './moments';
@@ -110,7 +110,7 @@ export function composeSnapshot(parts: SnapshotParts): ForecastSnapshot {
     daily: days.map((day) => summariseDay(day, hours, now, recentRuns)),
     aqi,
     ...nextHour,
-    past: summarisePast(past, nowMs),
+    past: summarisePast(past, nowMs, stationWarmerByC(corrections, observations?.trust)),
     sources: [...forecastSourceUses(outlook, parts.credits, nowMs), ...instrumentUses(parts)],
   };
 }

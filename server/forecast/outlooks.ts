@@ -64,9 +64,9 @@ export function createOutlooks(
     return town && town.distanceKm <= TOWN_HEIGHT_SERVES_KM ? town.elevationM : null;
   }
 
-  function saveLater(cell: Cell, kept: KeptOutlook) {
+  function saveLater(save: () => Promise<void>) {
     const saved = nextTurn()
-      .then(() => Promise.all([store.write(cell.key, kept), scoring.note(cell, kept.outlook)]))
+      .then(save)
       .catch((err: unknown) => log.warn({ err }, 'a forecast could not be saved'))
       .finally(() => saving.delete(saved));
     saving.add(saved);
@@ -90,7 +90,7 @@ export function createOutlooks(
       if (asker === 'person') {
         const kept = { outlook, askAgainAt: nowMs + (isWhole ? FRESH_MS : RETRY_FAILED_AFTER_MS) };
         memory.set(cell.key, kept);
-        saveLater(cell, kept);
+        saveLater(() => store.write(cell.key, kept));
       } else if ((memory.peek(cell.key)?.askAgainAt ?? 0) <= nowMs) {
         memory.set(cell.key, { outlook, askAgainAt: 0 });
       }
@@ -102,9 +102,10 @@ export function createOutlooks(
     const outlook = await blend(first);
     atLast
       .then(async (last) => {
-        if (last.answers.every((answer) => first.answers.includes(answer))) return;
-        await blend(last);
-        onLateSource(cell);
+        const hasNews = last.answers.some((answer) => !first.answers.includes(answer));
+        const final = hasNews ? await blend(last) : outlook;
+        if (hasNews) onLateSource(cell);
+        if (final && asker === 'person' && begunIn === generation) saveLater(() => scoring.note(cell, final));
       })
       .catch((err: unknown) => log.error({ err }, 'a late source could not be blended'));
     return outlook;

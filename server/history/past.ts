@@ -60,10 +60,17 @@ export function pastMoments(
 const basisOf = (moments: PastMoment[], metric: MetricId): Basis =>
   moments.every(({ measured }) => measured.includes(metric)) ? 'measured' : 'modelled';
 
-export function summarisePast(past: PastMoment[], nowMs: number): ForecastSnapshot['past'] {
+/** Yesterday's reading is moved from the station to the place, as "now" is, so that the two compare. */
+export function summarisePast(
+  past: PastMoment[],
+  nowMs: number,
+  stationWarmerByC: number,
+): ForecastSnapshot['past'] {
   const lastDay = past.slice(-24);
   const around = lastDay.slice(0, 2);
-  const [before = null, after = null] = around.map(({ values }) => values.tempC);
+  const [before = null, after = null] = around.map(({ values, measured }) =>
+    measured.includes('tempC') ? values.tempC! - stationWarmerByC : values.tempC,
+  );
   const tempC =
     before === null || after === null ? null : between('tempC', before, after, (nowMs % HOUR_MS) / HOUR_MS);
 

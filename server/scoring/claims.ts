@@ -14,6 +14,8 @@ import { errorsOf, faded, merged, type Tally } from './tallies';
 export const ROUND_MS = 6 * HOUR_MS;
 
 const LEADS_HOURS = [2, 5, 8, 11, 16, 21, 27, 34, 42, 55, 68, 81, 100, 123, 146];
+/** An older answer only stands in for a source that is down. */
+const CLAIM_STANDS_MS = HOUR_MS;
 const REPORTS_ARE_IN_AFTER_MS = 40 * MINUTE_MS;
 const FORGOTTEN_AFTER_MS = 60 * DAY_MS;
 
@@ -33,7 +35,9 @@ export async function noteClaims(db: Database, station: Coordinates & { id: stri
   const { blendedAt, blend, answers } = outlook;
   const claimants = [
     { sourceId: BLEND_ID, series: blend },
-    ...answers.filter(({ series }) => series.columns.tempC),
+    ...answers.filter(
+      ({ series, fetchedAt }) => series.columns.tempC && blendedAt - fetchedAt < CLAIM_STANDS_MS,
+    ),
   ];
   const rows = LEADS_HOURS.map((leadHours) => {
     const hour = floorTo(blendedAt, HOUR_MS) + leadHours * HOUR_MS;

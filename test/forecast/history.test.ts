@@ -128,6 +128,13 @@ describe('history', () => {
     });
   });
 
+  it('finds no change since yesterday in a distant station that is always warmer', async () => {
+    const distant = (back) => reportOf({ tempC: 20 }, { lat: DENVER.lat + 0.2, observedAt: hoursAgo(back) });
+    await receive(...[24, 23, 0].map(distant));
+    const { current, past } = await server.get('/v1/forecast');
+    expect([current.tempC, past.yesterdayTempC.value]).toEqual([16, 16]);
+  });
+
   it('keeps what was modelled at the time, marked as such', async () => {
     await server.get('/v1/forecast');
     await server.forecasts.expire();

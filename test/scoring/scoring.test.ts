@@ -75,6 +75,34 @@ it("within a simulated week, the blend's error falls below every source's althou
   expect(Math.min(...waiting.map(({ hour }) => hour))).toBeGreaterThanOrEqual(clock.now() - 6 * HOUR_MS);
 });
 
+it('waits for a slow source before noting claims, and holds no source to the run that stands in for it', async () => {
+  const clock = stoppedClock(NOON);
+  const forecasting = (tempC) => seriesOf({ tempC }, { from: clock.now(), elevationM: 1600 });
+  const [slow, failing] = [vi.fn(() => forecasting(1)), vi.fn(() => forecasting(1))];
+  const points = [
+    sourceOf('quick', () => forecasting(10)),
+    sourceOf('slow', slow),
+    sourceOf('failing', failing),
+  ];
+  const reports = () => [reportOf({ tempC: 10 }, { observedAt: clock.now() })];
+  const { platform, forecasts, get } = await startForecasts({ clock, points, reports });
+  onTestFinished(platform.stop);
+  await get('/v1/forecast');
+  await forecasts.expire();
+
+  clock.advance(3 * DAY_MS);
+  await platform.jobs.runNow(STATION_REPORTS);
+  let arrive;
+  slow.mockReturnValue(new Promise((resolve) => (arrive = resolve)));
+  failing.mockRejectedValue(new Error('answered 503'));
+  await get('/v1/forecast');
+  arrive(forecasting(12));
+
+  await vi.waitFor(async () => expect(await platform.db.$count(claims)).toBeGreaterThan(0), 10_000);
+  const [{ claimed }] = await platform.db.select().from(claims);
+  expect(claimed).toEqual({ [BLEND_ID]: expect.anything(), quick: { tempC: 10 }, slow: { tempC: 12 } });
+});
+
 describe('a record of errors', () => {
   const recordOf = (reports, errorsAt) =>
     merged(

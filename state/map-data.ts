@@ -43,14 +43,20 @@ export function useMapField(field: FieldId, enabled: boolean) {
   };
 }
 
-/** A layer's value at a point in each frame. Empty while unknown. */
+/** A layer's value at a point in each of the frames given. Empty while unknown. */
 export function useReadings(layer: LayerManifest | undefined, point: Coordinates | null): TimedReading[] {
   const { api } = useApp().services;
+  const frames = layer?.frames ?? [];
   const subject = `${layer?.id} ${point?.lat} ${point?.lon}`;
   const { data } = useQuery<TimedReading[]>({
-    queryKey: ['map', 'readings', subject, layer?.frames.map(({ id }) => id).join()],
+    queryKey: ['map', 'readings', subject, frames.map(({ id }) => id).join()],
     async queryFn({ signal }) {
-      const query = { lat: point?.lat, lon: point?.lon };
+      const query = {
+        lat: point?.lat,
+        lon: point?.lon,
+        from: frames[0]?.time,
+        to: frames[frames.length - 1]?.time,
+      };
       const series = await api.get(`/v1/map/layers/${layer?.id}/point`, {
         query,
         signal,
@@ -58,7 +64,7 @@ export function useReadings(layer: LayerManifest | undefined, point: Coordinates
       });
       return series.readings.map((reading) => ({ ...reading, timeMs: Date.parse(reading.time) }));
     },
-    enabled: Boolean(layer && point),
+    enabled: frames.length > 0 && point !== null,
     staleTime: Infinity,
     gcTime: MINUTE_MS,
     refetchInterval: untilItWorks,

@@ -12,4 +12,8 @@ export const numberBetween = (low: number, high: number) =>
 export const integerBetween = (low: number, high: number) =>
   numberBetween(low, high).pipe(z.int('must be a whole number'));
 
+export const instantQuery = z.iso
+  .datetime('must be a UTC time such as 2027-01-31T12:00:00Z')
+  .transform(Date.parse);
+
 export const pointQuery = z.object({ lat: numberBetween(-90, 90), lon: numberBetween(-180, 180) });

@@ -6,7 +6,7 @@ import { floorTo, MINUTE_MS } from '@/core/time';
 import type { Catalog } from '@/server/grids/catalog';
 import type { Grids } from '@/server/grids/grids';
 import { prepareJson, sendPrepared, type PreparedJson } from '@/server/http/prepared-json';
-import { pointQuery } from '@/server/http/query';
+import { instantQuery, pointQuery } from '@/server/http/query';
 import type { Platform } from '@/server/platform/platform';
 import { buildManifest } from './manifest';
 import { createPainter } from './painter';
@@ -40,14 +40,16 @@ export async function createMapLayers(platform: Platform, { grids }: { grids: Gr
     '/v1/map/layers/:layer/point',
     {
       schema: {
-        summary: "A layer's values at a point, one for each frame",
+        summary: "A layer's values at a point, one for each frame within a span",
         params: z.object({ layer: fieldLayerIdSchema }),
-        querystring: pointQuery,
+        querystring: pointQuery.extend({ from: instantQuery.optional(), to: instantQuery.optional() }),
         response: { 200: layerSeriesSchema },
       },
     },
-    async ({ params: { layer }, query: point }) => {
-      const scenes = scenesOf(await grids.catalog.current(), layer, clock.now());
+    async ({ params: { layer }, query: { from = 0, to = Infinity, ...point } }) => {
+      const scenes = scenesOf(await grids.catalog.current(), layer, clock.now()).filter(
+        ({ time }) => time >= from && time <= to,
+      );
       return paint({ dataSet, layer, scenes, point });
     },
   );

@@ -314,7 +314,16 @@ describe('the other layers', () => {
     for (const [lon, lat] of points) expect(kmBetween({ lat, lon }, ICELAND_LOW)).toBeCloseTo(950, -2.2);
   });
 
-  it.each(['lat=91&lon=0', 'lat=&lon=0', 'lat=40'])('refuse the point %s', async (query) => {
-    expect((await get(`/v1/map/layers/wind/point?${query}`)).statusCode).toBe(400);
+  it('read only the frames within a span that is asked for', async () => {
+    const span = `from=${toIso(NOON)}&to=${toIso(NOON)}`;
+    const reply = await get(`/v1/map/layers/precipitation/point?lat=${DENVER.lat}&lon=${DENVER.lon}&${span}`);
+    expect(reply.json().readings).toEqual([await readingAt('precipitation', DENVER)]);
   });
+
+  it.each(['lat=91&lon=0', 'lat=&lon=0', 'lat=40', 'lat=40&lon=0&from=noon'])(
+    'refuse the point %s',
+    async (query) => {
+      expect((await get(`/v1/map/layers/wind/point?${query}`)).statusCode).toBe(400);
+    },
+  );
 });

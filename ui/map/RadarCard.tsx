@@ -38,8 +38,8 @@ function RadarPicture({ place, outlook: { nowMs, units, timeZone }, level, width
 
   const radar = useMapField('precipitation', hasStarted && isWatched && online);
   const layer = hasStarted && online ? radar.layer : undefined;
-  const readings = useReadings(layer, isWatched ? place : null);
   const frames = layer ? lastHourOf(framesWithin(layer, nowMs, 0)) : [];
+  const readings = useReadings(layer && { ...layer, frames }, isWatched ? place : null);
   const newest = frames[frames.length - 1];
   const height = PICTURE_HEIGHTS[level];
   const picture = useMemo(() => ({ center: place, zoom: ZOOM, width, height }), [place, width, height]);

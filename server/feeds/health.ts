@@ -11,6 +11,8 @@ type FeedStatus = typeof feedHealth.$inferSelect;
 export interface FeedHealth {
   /** Runs a call to a source and records how it went. The outcome passes through. */
   watch<T>(feed: string, call: () => Promise<T>): Promise<T>;
+  /** Records a fault that did not fail the call. */
+  noteFault(feed: string, error: unknown): Promise<void>;
   list(): Promise<FeedStatus[]>;
   /** Up to a minute old, so that it is cheap to ask often. */
   lastSuccessOf(feed: string): Promise<number | undefined>;
@@ -48,6 +50,10 @@ export function createFeedHealth(db: Database, clock: Clock, log: Logger): FeedH
       .catch((err: unknown) => log.warn({ err, feed }, "a feed's health could not be saved"));
   }
 
+  async function noteFault(feed: string, error: unknown) {
+    if (!isOurOwn(error)) await record(feed, describeError(error));
+  }
+
   return {
     async watch(feed, call) {
       try {
@@ -55,10 +61,11 @@ export function createFeedHealth(db: Database, clock: Clock, log: Logger): FeedH
         await record(feed);
         return result;
       } catch (error) {
-        if (!isOurOwn(error)) await record(feed, describeError(error));
+        await noteFault(feed, error);
         throw error;
       }
     },
+    noteFault,
     list,
     async lastSuccessOf(name) {
       const statuses = await listByMinute.forceFetch(floorTo(clock.now(), MINUTE_MS));

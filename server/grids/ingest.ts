@@ -1,10 +1,11 @@
-import { MINUTE_MS, SECOND_MS } from '@/core/time';
+import { SECOND_MS } from '@/core/time';
 import type { Platform } from '@/server/platform/platform';
 import { createThreadPool, GIVING_WAY } from '@/server/platform/threads';
 import { layOutSeries } from './lay-out-series';
 import type { Catalog, SharedCatalog } from './catalog';
 import { frameIdOf, nameRun } from './frame';
 import type { IngestTask } from './grid-ingest.worker';
+import { checkPass, type Failure } from './ingest-health';
 import { nextWork, type RunProgress, type Work } from './ingest-plan';
 import { isRadar, type ProductId } from './products';
 import type { GridSource, OfferedRun } from './source';
@@ -12,7 +13,6 @@ import { queryingThreads } from './thread-database';
 
 /** One bad step is skipped, but a feed that keeps failing is left until its next turn. */
 const MOST_FAILURES = 4;
-const RADAR_OVERDUE_MS = 15 * MINUTE_MS;
 
 function progressOf(product: ProductId, offer: OfferedRun, catalog: Catalog): RunProgress {
   const { runAt, edition = '', times } = offer;
@@ -32,17 +32,9 @@ function unlistedRadar(product: ProductId, offers: OfferedRun[], catalog: Catalo
     .map(({ runAt, edition }) => ({ runAt, edition, times: [runAt] }));
 }
 
-/** A feed that answers, but has stopped publishing, is failing too. */
-function checkFreshness(product: ProductId, runs: RunProgress[], now: number) {
-  const newest = runs.find(({ stored }) => stored.size > 0);
-  if (!newest || (isRadar({ product }) && now - newest.run.runAt > RADAR_OVERDUE_MS)) {
-    throw new Error('No recent run has been published');
-  }
-}
-
 /** Brings the store up to date with a source. It keeps no state of its own, so any pass resumes the last. */
 export function createIngest(platform: Platform, catalog: SharedCatalog) {
-  const { db, clock } = platform;
+  const { db, clock, feedHealth } = platform;
   const threads = createThreadPool<IngestTask, void>(import.meta.url, 'grid-ingest', {
     ...queryingThreads(platform.settings),
     ...GIVING_WAY,
@@ -83,7 +75,7 @@ export function createIngest(platform: Platform, catalog: SharedCatalog) {
     const runs = [...offers, ...unlistedRadar(product, offers, known)].map((offer) =>
       progressOf(product, offer, known),
     );
-    const failures: unknown[] = [];
+    const failures: Failure[] = [];
 
     while (!stopping.aborted && failures.length < MOST_FAILURES) {
       const work = nextWork(product, runs, clock.now());
@@ -95,11 +87,11 @@ export function createIngest(platform: Platform, catalog: SharedCatalog) {
       } catch (error) {
         // A run that fails twice gives way, for this pass, to the one before it.
         if (++work.progress.failures > 1) work.progress.open.clear();
-        failures.push(error);
+        failures.push({ work, error });
       }
     }
     if (stopping.aborted) return;
-    if (failures.length > 0) throw failures[0];
-    checkFreshness(product, runs.slice(0, offers.length), clock.now());
+    checkPass(source, runs.slice(0, offers.length), failures, clock.now());
+    if (failures[0]) await feedHealth.noteFault(product, failures[0].error);
   };
 }

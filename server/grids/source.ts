@@ -29,6 +29,8 @@ export interface OfferedRun {
 
 export interface GridSource {
   product: ProductId;
+  /** A feed that answers, but whose newest run is older than this, is failing too. */
+  overdueMs?: number;
   /** Recent runs, newest first, including any that may be under way. */
   listRuns(): Promise<OfferedRun[]>;
   /** Null while the step is not published. */

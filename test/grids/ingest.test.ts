@@ -35,6 +35,7 @@ const hourOf = (time: number) => (time - midnight) / HOUR_MS;
 
 const sourceOf = (product: ProductId): GridSource => ({
   product,
+  overdueMs: product === 'radar-conus' ? 15 * MINUTE_MS : 4 * HOUR_MS,
   listRuns: async () => published.filter((run) => run.product === product).sort((a, b) => b.runAt - a.runAt),
   async fetchStep(offer, validAt) {
     const { publishedUntil, brokenAt, runAt } = offer as PublishedRun;
@@ -47,6 +48,9 @@ const sourceOf = (product: ProductId): GridSource => ({
 const sources = [
   { name: 'test', everyMs: HOUR_MS, sources: (['radar-conus', 'hrrr', 'gfs'] as const).map(sourceOf) },
 ];
+
+const healthOf = async (product: ProductId) =>
+  (await platform.feedHealth.list()).find(({ feed }) => feed === product);
 
 function publishRun(hour: number, hours: number, details: Partial<PublishedRun> = {}) {
   const times = countFrom(at(hour + 1), at(hour + hours), HOUR_MS);
@@ -130,19 +134,34 @@ describe('ingesting a model', () => {
     publishRun(11, 3, { brokenAt: at(13) });
     await ingestAt(at(12, 10));
     expect(await mapRuns()).toEqual({ 11: 10, 12: 11, 13: 10, 14: 11 });
-    const fault = {
-      feed: 'hrrr',
+    expect(await healthOf('hrrr')).toMatchObject({
+      lastSuccessAt: clock.now(),
       lastErrorAt: clock.now(),
       lastError: 'precipMmHr does not fit a grid of 3 by 3',
-    };
-    expect(await platform.feedHealth.list()).toContainEqual(expect.objectContaining(fault));
+    });
+  });
+
+  it('counts as failing when a broken step leaves point forecasts no recent run', async () => {
+    publishRun(6, 10);
+    publishRun(11, 3, { brokenAt: at(13) });
+    await ingestAt(at(12, 10));
+    expect((await healthOf('hrrr')).lastSuccessAt).not.toBe(clock.now());
+  });
+
+  it('counts as failing when its newest run is overdue', async () => {
+    publishRun(11, 10);
+    await ingestAt(at(12));
+    await ingestAt(at(15, 10));
+    expect(await healthOf('hrrr')).toMatchObject({ lastSuccessAt: at(12), lastErrorAt: at(15, 10) });
   });
 
   it('reports a feed that has gone silent', async () => {
     publishRun(11, 3, { publishedUntil: 0 });
     await ingestAt(at(12, 10));
-    const fault = { feed: 'hrrr', lastErrorAt: clock.now(), lastError: 'No recent run has been published' };
-    expect(await platform.feedHealth.list()).toContainEqual(expect.objectContaining(fault));
+    expect(await healthOf('hrrr')).toMatchObject({
+      lastErrorAt: clock.now(),
+      lastError: 'No recent run has been published',
+    });
   });
 
   it('drops a replaced run whole, once open maps have had time to move on', async () => {
@@ -222,9 +241,17 @@ describe('ingesting radar', () => {
   it('reports a radar whose newest frame is overdue', async () => {
     publishRadar(at(12), at(12));
     await ingestAt(at(12, 30));
-    expect(await platform.feedHealth.list()).toContainEqual(
-      expect.objectContaining({ feed: 'radar-conus', lastErrorAt: clock.now() }),
-    );
+    expect(await healthOf('radar-conus')).toMatchObject({ lastErrorAt: clock.now() });
+  });
+
+  it('counts as working again once a good frame follows a broken one', async () => {
+    publishRadar(at(12), at(12, 10));
+    published.at(-1).brokenAt = at(12, 10);
+    await ingestAt(at(12, 11));
+    expect((await healthOf('radar-conus')).lastSuccessAt).not.toBe(clock.now());
+    publishRadar(at(12, 12), at(12, 12));
+    await ingestAt(at(12, 13));
+    expect((await healthOf('radar-conus')).lastSuccessAt).toBe(clock.now());
   });
 });
 

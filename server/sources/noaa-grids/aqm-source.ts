@@ -49,6 +49,7 @@ export function aqmSource(fetcher: Fetcher, clock: Clock): GridSource {
 
   return {
     product: 'aqm',
+    overdueMs: 32 * HOUR_MS,
     listRuns: async () =>
       recentCycles(SCHEDULE, clock.now()).map((runAt) => ({
         runAt,

@@ -9,6 +9,7 @@ import { dayStamp, hourStamp, recentCycles } from './stamps';
 
 export const modelSource = (model: Model, fetcher: Fetcher, clock: Clock): GridSource => ({
   product: model.product,
+  overdueMs: model.overdueMs,
 
   listRuns: async () =>
     recentCycles(model, clock.now()).map((runAt) => ({

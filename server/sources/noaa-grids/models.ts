@@ -16,6 +16,7 @@ interface ModelFile {
 /** A model whose steps are files with an inventory. */
 export interface Model extends Schedule {
   product: ProductId;
+  overdueMs: number;
   /** The bucket first, then the agency's own server. */
   roots: Root[];
   leadHours(cycleHour: number): number[];
@@ -43,6 +44,7 @@ export const HRRR: Model = {
   roots: [bucket('noaa-hrrr-bdp-pds'), nomads('hrrr/prod')],
   runsAt: () => true,
   delayMs: 50 * MINUTE_MS,
+  overdueMs: 4 * HOUR_MS,
   lookBackMs: 15 * HOUR_MS,
   leadHours: (cycle) => countFrom(1, isSynoptic(cycle) ? 48 : 18, 1),
   spellings: { pressureMb: 'MSLMA:mean sea level' },
@@ -79,6 +81,7 @@ export const GFS: Model = {
   roots: [bucket('noaa-gfs-bdp-pds'), nomads('gfs/prod')],
   runsAt: isSynoptic,
   delayMs: 3.5 * HOUR_MS,
+  overdueMs: 18 * HOUR_MS,
   lookBackMs: 24 * HOUR_MS,
   // Seven days from the last moment before the next run is whole.
   leadHours: () => [...countFrom(1, 120, 1), ...countFrom(123, 180, 3)],
@@ -93,6 +96,7 @@ export const GEFS_AEROSOLS: Model = {
   roots: [bucket('noaa-gefs-pds')],
   runsAt: isSynoptic,
   delayMs: 4 * HOUR_MS,
+  overdueMs: 18 * HOUR_MS,
   lookBackMs: 24 * HOUR_MS,
   leadHours: () => countFrom(3, 120, 3),
   files: [

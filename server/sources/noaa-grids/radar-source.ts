@@ -76,6 +76,7 @@ export function radarSource(region: RadarRegion, fetcher: Fetcher, clock: Clock)
 
   return {
     product: `radar-${region}`,
+    overdueMs: 15 * MINUTE_MS,
     async listRuns() {
       const now = clock.now();
       const since = now - LOOK_BACK_MS;

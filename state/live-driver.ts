@@ -1,7 +1,7 @@
 import { quietUntil } from '@/core/alerts/quiet-hours';
 import { liveContent, type LiveContent } from '@/core/live/content';
 import { readLiveData } from '@/core/live/data-message';
-import { liveVerdict } from '@/core/live/verdict';
+import { liveVerdict, LONGEST_ACTIVITY_MS } from '@/core/live/verdict';
 import type { Place } from '@/core/places/place';
 import type { NextHour } from '@/core/precipitation/minutes';
 import { precipitationTiming } from '@/core/precipitation/timing';
@@ -26,9 +26,10 @@ const wetSince = definePerApp((): { ms?: number } => ({}));
 const isWanted = (app: App) => liveStore(app).getState().enabled && canUseNow(app, 'live-precipitation');
 
 function mayStartHere(app: App, place: Place, nowMs: number): boolean {
-  const serverCanStart =
-    liveStore(app).getState().startToken !== null &&
-    MAY_BE_PUSHED_TO.includes(pushStore(app).getState().status);
+  const { startToken, shownUntil } = liveStore(app).getState();
+  const serverCanStart = startToken !== null && MAY_BE_PUSHED_TO.includes(pushStore(app).getState().status);
+  // With no dry hour seen since the last one, only the server knows whether this is a new shower.
+  if (serverCanStart && nowMs < shownUntil + LONGEST_ACTIVITY_MS) return false;
   if (serverCanStart && nowMs - (wetSince(app).ms ??= nowMs) < WAIT_FOR_SERVER_MS) return false;
   const prefs = prefsIn(alertSettingsStore(app).getState(), place.id);
   return quietUntil(prefs, nowMs, (timeMs) => -new Date(timeMs).getTimezoneOffset()) === null;

@@ -1,5 +1,9 @@
 import { coversTheHour } from '@/core/precipitation/sentences';
 import type { PrecipitationTiming } from '@/core/precipitation/timing';
+import { HOUR_MS } from '@/core/time';
+
+/** Apple ends a Live Activity after this long. */
+export const LONGEST_ACTIVITY_MS = 8 * HOUR_MS;
 
 /**
  * What live precipitation should do. It counts minutes, so it needs radar:

@@ -1,4 +1,4 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import { quietUntil } from '@/core/alerts/quiet-hours';
 import { liveContent } from '@/core/live/content';
 import { hasPremium } from '@/core/push/registration';
@@ -10,7 +10,7 @@ import type { Outgoing } from '@/server/push/outbox';
 import { minutesEastIn } from '@/server/push/phone-zone';
 import type { Push } from '@/server/push/push';
 import { liveMessage } from './messages';
-import { CHECK_EVERY_MS, planStep, type Step } from './plan';
+import { afterDeadToken, CHECK_EVERY_MS, planStep, type Step } from './plan';
 import { liveActivities } from './tables';
 
 export const LIVE_JOB = 'live-precipitation';
@@ -79,12 +79,12 @@ export async function createLivePrecipitation(
 
   const driveAlone = (devices: Device[]) => locks.waitFor('live-activities', () => drive(devices));
   push.onReview(driveAlone);
-  push.onDeadToken((deviceId, token) =>
-    db
-      .update(liveActivities)
-      .set({ endedToken: token })
-      .where(and(eq(liveActivities.deviceId, deviceId), eq(liveActivities.token, token))),
-  );
+  push.onDeadToken(async (deviceId, token) => {
+    const ofDevice = eq(liveActivities.deviceId, deviceId);
+    const [kept] = await db.select().from(liveActivities).where(ofDevice);
+    const change = kept && afterDeadToken(kept, token);
+    if (change) await db.update(liveActivities).set(change).where(ofDevice);
+  });
   jobs.every(LIVE_JOB, CHECK_EVERY_MS, async (stopping) => {
     for await (const devices of push.devicesUsing('live')) {
       if (stopping.aborted) return;

@@ -1,7 +1,7 @@
-import { liveVerdict } from '@/core/live/verdict';
+import { liveVerdict, LONGEST_ACTIVITY_MS } from '@/core/live/verdict';
 import { MINUTES_REFRESH_MS } from '@/core/precipitation/minutes';
 import type { PrecipitationTiming } from '@/core/precipitation/timing';
-import { HOUR_MS, MINUTE_MS } from '@/core/time';
+import { MINUTE_MS } from '@/core/time';
 import type { Device } from '@/server/push/directory';
 import type { liveActivities } from './tables';
 
@@ -9,8 +9,6 @@ type Activity = typeof liveActivities.$inferSelect;
 export type LiveEvent = 'start' | 'update' | 'end';
 
 export const CHECK_EVERY_MS = MINUTE_MS;
-/** Apple ends a Live Activity after this long. */
-const LONGEST_ACTIVITY_MS = 8 * HOUR_MS;
 /** A shower at the edge of the hour comes and goes from run to run, and each start alerts. */
 const REST_AFTER_END_MS = 20 * MINUTE_MS;
 const LONGEST_STALE_MS = 30 * MINUTE_MS;
@@ -79,4 +77,10 @@ export function planStep(
   if (verdict === 'end' || overdueMs >= LONGEST_STALE_MS) return end;
   // The phone forgets the token of one that is dismissed, which could then never be ended.
   return kept && token !== kept.token ? { event: null, token, after: { ...kept, token } } : null;
+}
+
+/** Its own token's death means that it was dismissed. Another's, before it has one, means that it never arrived. */
+export function afterDeadToken({ token, endedToken }: Activity, dead: string): Partial<Activity> | null {
+  if (dead === token) return { endedToken: dead };
+  return token === null && dead !== endedToken ? { startedAt: null } : null;
 }

@@ -84,6 +84,7 @@ describe('live precipitation with the app closed', () => {
         aps: { 'attributes-type': 'LiveActivityAttributes', 'stale-date': START / 1000 + 600, alert: {} },
       },
     });
+    expect(rest.filter(({ payload }) => 'alert' in payload.aps)).toEqual([]);
     expect(new Set(rest.map(({ token }) => token))).toEqual(new Set([FIRST_TOKEN]));
     expect(Math.max(...apns.received.map(({ bytes }) => bytes))).toBeLessThan(4096);
   });
@@ -136,6 +137,16 @@ describe('live precipitation with the app closed', () => {
     await pass(45);
     expect(refused).toEqual(['update']);
     expect(pushes()).toEqual(['0 start: Rain starts in 12 min', '44 start: Rain starts in 46 min']);
+  });
+
+  it('starts one with a new start token when Apple refused the old', async () => {
+    const refuseOld = ({ token }) =>
+      token === START_TOKEN ? { status: 410, reason: 'Unregistered' } : undefined;
+    const { phone, pass, pushes } = await serverWith([[12, 24]], {}, refuseOld);
+    await pass(6);
+    await phone.update({ live: { ...LIVE, startToken: 'c'.repeat(64) } });
+    await pass(1);
+    expect(pushes()).toEqual(['7 start: Rain starts in 5 min']);
   });
 
   it('takes over one that the phone started, and ends it when it is switched off', async () => {

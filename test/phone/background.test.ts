@@ -118,6 +118,14 @@ describe('live precipitation with the app open', () => {
     ]);
   });
 
+  it('stays dismissed through hours of rain with the app suspended, where the server starts the next', async () => {
+    const { app, readAfter, screen } = await premiumPhone([[12, 300]]);
+    liveStore(app).setState({ startToken: 'a'.repeat(64) });
+    expect([await readAfter(0), await readAfter(3)]).toEqual([undefined, 'Rain starts in 9 min']);
+    screen.activity = null;
+    expect([await readAfter(90), await readAfter(5)]).toEqual([undefined, undefined]);
+  });
+
   it.each([
     ['it is switched off', ({ app }) => setLiveEnabled(app, false)],
     [

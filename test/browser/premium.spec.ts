@@ -73,6 +73,8 @@ test('a failure shows inline, a cancel is no error, offline stops buying, and a 
   await expect(page.getByText('waiting for approval')).toBeVisible();
   await control('store/approve', {});
   await expect(page.getByRole('heading', { name: 'Free trial' })).toBeVisible();
+  await expect(page.getByText('Pay once and keep Premium')).toBeVisible();
+  await expect(page.getByText('waiting for approval')).toBeHidden();
 });
 
 test('a lapsed trial locks its card, and lifetime beside it is restored and kept without the store', async ({

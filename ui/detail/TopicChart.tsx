@@ -23,6 +23,7 @@ export function TopicChart({ topic, hours, span, ...weather }: TopicChartProps) 
   const [lead] = topic.charted;
   const sourceSeries = useSourceSeries(place).data;
   const highlights = useRuleSpans(weather, topic.charted);
+  const snowHighlights = useRuleSpans(weather, lead === 'precipMm' ? ['snowMm'] : []);
 
   const shown = hoursWithin(hours, span);
   const isAhead = ({ timeMs }: { timeMs: number }) => timeMs >= floorTo(outlook.nowMs, HOUR_MS);
@@ -42,7 +43,7 @@ export function TopicChart({ topic, hours, span, ...weather }: TopicChartProps) 
           highlights={highlights}
         />
       )}
-      {chartsSnow && <MetricChart {...chart} metrics={['snowMm']} height={120} />}
+      {chartsSnow && <MetricChart {...chart} metrics={['snowMm']} height={120} highlights={snowHighlights} />}
       {limit && (
         <Text variant="small" tone="muted">
           {limit}

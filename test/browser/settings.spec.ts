@@ -1,5 +1,5 @@
 import { expect, test } from './fixtures';
-import { back, button, expectAccessible, openApp, setTextScale, title } from './steps';
+import { back, button, conditions, expectAccessible, openApp, setTextScale, title } from './steps';
 
 const row = (page, name) => button(page, new RegExp(`^${name}`));
 
@@ -39,6 +39,16 @@ test('text follows the system size, and a title grows less than body text', asyn
   await expect(body).toHaveCSS('font-size', '32px');
   await expect(title(page, 'Terms of use')).toHaveCSS('font-size', '27.3px');
   await expectAccessible(page);
+});
+
+test('the big temperature grows least of all', async ({ page }) => {
+  await openApp(page);
+  const temperature = conditions(page)
+    .getByText(/^\D?\d+°$/)
+    .first();
+  await expect(temperature).toHaveCSS('font-size', '58px');
+  await setTextScale(page, 2);
+  await expect(temperature).toHaveCSS('font-size', '72.5px');
 });
 
 test('an address that leads nowhere offers the way to Forecast', async ({ page }) => {

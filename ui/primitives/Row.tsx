@@ -38,6 +38,9 @@ export function RowGroup({ title, footer, children }: RowGroupProps) {
   );
 }
 
+/** A long word still fits beside a switch on a small phone. */
+const ROW_MAX_SCALE = 1.8;
+
 interface RowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-label' | 'disabled'> {
   title: string;
   detail?: string;
@@ -72,11 +75,11 @@ export function Row({
         {icon && !isLargeText && <Icon icon={icon} size={22} tone="accent" />}
         <View style={styles.words}>
           <View style={styles.titleAndValue}>
-            <Text weight="semibold" tone="heading" style={styles.shrinking}>
+            <Text weight="semibold" tone="heading" maxScale={ROW_MAX_SCALE} style={styles.shrinking}>
               {title}
             </Text>
             {value ? (
-              <Text tone="muted" style={styles.shrinking}>
+              <Text tone="muted" maxScale={ROW_MAX_SCALE} style={styles.shrinking}>
                 {value}
               </Text>
             ) : null}
@@ -150,5 +153,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.md,
   },
-  shrinking: { flexShrink: 1 },
+  shrinking: { flexShrink: 1, minWidth: 0 },
 });

@@ -1,3 +1,4 @@
+import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useState } from 'react';
@@ -9,7 +10,7 @@ import { RULE_LIMITS } from '@/core/rules/rule';
 import { unitLabel } from '@/core/units/quantities';
 import { useUnits } from '@/state/layout';
 import { space } from '@/theme/metrics';
-import { Button, IconButton } from '@/ui/primitives/Button';
+import { IconButton } from '@/ui/primitives/Button';
 import { ChoicePills } from '@/ui/primitives/ChoicePills';
 import { Row, RowGroup } from '@/ui/primitives/Row';
 import { Sheet } from '@/ui/primitives/Sheet';
@@ -102,11 +103,9 @@ export function ConditionFields({ conditions, faults, onChange }: ConditionField
               conditions.length > 1 ? (
                 <IconButton label={`Remove ${name}`} icon={XIcon} onPress={remove} />
               ) : (
-                <Button
-                  small
-                  kind="secondary"
-                  label="Change"
-                  aria-label={`Change ${name}`}
+                <IconButton
+                  label={`Change ${name}`}
+                  icon={PencilSimpleIcon}
                   onPress={() => setChoosingFor(index)}
                 />
               )

@@ -80,7 +80,7 @@ export function GlanceCard({
         </View>
         <View style={styles.row}>
           {weather && <WeatherGlyph condCode={weather.condCode} isDay={weather.isDay} size={46} />}
-          <View style={styles.figures}>
+          <View style={!isLargeText && styles.figures}>
             <Text variant="title" weight="extrabold">
               {now.text}
             </Text>

@@ -39,7 +39,7 @@ function Picker({ place }: { place: Place }) {
         <TextField
           hideLabel
           label="Search stations by name"
-          placeholder="Search by name"
+          placeholder="Station name"
           icon={MagnifyingGlassIcon}
           value={text}
           onChangeText={setText}

@@ -25,13 +25,17 @@ function remainingShare({ atMs, fadeHours }: Correction, timeMs: number): number
   return 1 - faded * faded * (3 - 2 * faded);
 }
 
+/** Up to here air can only feel colder than it is. */
+const NO_HEAT_INDEX_C = 20;
+
 /** Metrics are blended and corrected apart, which can leave them at odds. */
 export function reconcile(values: Readings): Readings {
-  const { tempC, dewC, windKph, gustKph } = values;
+  const { tempC, feelsC, dewC, windKph, gustKph } = values;
   if (tempC !== null && dewC !== null) {
     values.dewC = Math.min(dewC, tempC);
     values.humidity = humidityFrom(tempC, values.dewC);
   }
+  if (tempC !== null && feelsC !== null && tempC <= NO_HEAT_INDEX_C) values.feelsC = Math.min(feelsC, tempC);
   if (windKph !== null && gustKph !== null) values.gustKph = Math.max(gustKph, windKph);
   return values;
 }

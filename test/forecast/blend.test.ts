@@ -295,6 +295,12 @@ describe("the NWS's formulas", () => {
     expect(humidityFrom(20, dewPointFrom(20, 50))).toBeCloseTo(50);
   });
 
+  it('make no cold day feel warmer than it is when a calm station takes away a chill that only one source had', () => {
+    const sources = [3, 8].map((windKph) => seriesOf({ tempC: -6, windKph }));
+    const observations = observationsOf(reportOf({ tempC: -6, windKph: 3 }));
+    expect(snapshotOf(sources, { observations }).current).toMatchObject({ tempC: -6, feelsC: -6 });
+  });
+
   it("never replace a source's own feels-like", () => {
     expect(snapshotOf([seriesOf({ tempC: -10, windKph: 40, feelsC: -12 })]).current.feelsC).toBe(-12);
   });

@@ -33,10 +33,11 @@ function heatIndexF(f: number, humidity: number): number {
   return humidity > 85 && f <= 87 ? index + ((humidity - 85) / 10) * ((87 - f) / 5) : index;
 }
 
+export const hasHeatIndex = (tempC: number): boolean => tempC * 1.8 + 32 > 80;
+
 /** The NWS's apparent temperature: wind chill up to 50 °F, heat index above 80 °F. NaN in gives NaN out. */
 export function feelsLikeC(tempC: number, humidityPct: number, windKph: number): number {
-  const fahrenheit = tempC * 1.8 + 32;
-  if (fahrenheit > 80) return (heatIndexF(fahrenheit, humidityPct) - 32) / 1.8;
+  if (hasHeatIndex(tempC)) return (heatIndexF(tempC * 1.8 + 32, humidityPct) - 32) / 1.8;
   if (tempC > 10 || windKph <= 4.8) return tempC;
   const windTerm = windKph ** 0.16;
   return 13.12 + 0.6215 * tempC - 11.37 * windTerm + 0.3965 * tempC * windTerm;

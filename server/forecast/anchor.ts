@@ -88,7 +88,7 @@ export function stationCorrections(
 }
 
 /** How much warmer than the place a station is, where the place was drawn only part of the way to it. */
-export const stationWarmerByC = (corrections: Correction[], trust = 1): number =>
+export const stationWarmerByC = (corrections: Correction[], trust: number): number =>
   (corrections.find(({ metric }) => metric === 'tempC')?.offset ?? 0) * (1 / trust - 1);
 
 export function reportedCode(

@@ -110,7 +110,7 @@ export function composeSnapshot(parts: SnapshotParts): ForecastSnapshot {
     daily: days.map((day) => summariseDay(day, hours, now, recentRuns)),
     aqi,
     ...nextHour,
-    past: summarisePast(past, nowMs, stationWarmerByC(corrections, observations?.trust)),
+    past: summarisePast(past, nowMs, observations && stationWarmerByC(corrections, observations.trust)),
     sources: [...forecastSourceUses(outlook, parts.credits, nowMs), ...instrumentUses(parts)],
   };
 }

@@ -1,5 +1,5 @@
 import { conditionCode } from '@/core/forecast/condition-codes';
-import { humidityFrom } from '@/core/forecast/formulas';
+import { hasHeatIndex, humidityFrom } from '@/core/forecast/formulas';
 import { byMetric, type MetricId, type Readings } from '@/core/forecast/metrics';
 import { clamp } from '@/core/numbers';
 import { HOUR_MS } from '@/core/time';
@@ -25,9 +25,6 @@ function remainingShare({ atMs, fadeHours }: Correction, timeMs: number): number
   return 1 - faded * faded * (3 - 2 * faded);
 }
 
-/** Up to here air can only feel colder than it is. */
-const NO_HEAT_INDEX_C = 20;
-
 /** Metrics are blended and corrected apart, which can leave them at odds. */
 export function reconcile(values: Readings): Readings {
   const { tempC, feelsC, dewC, windKph, gustKph } = values;
@@ -35,7 +32,7 @@ export function reconcile(values: Readings): Readings {
     values.dewC = Math.min(dewC, tempC);
     values.humidity = humidityFrom(tempC, values.dewC);
   }
-  if (tempC !== null && feelsC !== null && tempC <= NO_HEAT_INDEX_C) values.feelsC = Math.min(feelsC, tempC);
+  if (tempC !== null && feelsC !== null && !hasHeatIndex(tempC)) values.feelsC = Math.min(feelsC, tempC);
   if (windKph !== null && gustKph !== null) values.gustKph = Math.max(gustKph, windKph);
   return values;
 }

@@ -60,16 +60,16 @@ export function pastMoments(
 const basisOf = (moments: PastMoment[], metric: MetricId): Basis =>
   moments.every(({ measured }) => measured.includes(metric)) ? 'measured' : 'modelled';
 
-/** Yesterday's reading is moved from the station to the place, as "now" is, so that the two compare. */
+/** Yesterday's reading is moved from the station to the place, as "now" is. A paused station's compares with nothing. */
 export function summarisePast(
   past: PastMoment[],
   nowMs: number,
-  stationWarmerByC: number,
+  stationWarmerByC: number | null,
 ): ForecastSnapshot['past'] {
   const lastDay = past.slice(-24);
   const around = lastDay.slice(0, 2);
   const [before = null, after = null] = around.map(({ values, measured }) =>
-    measured.includes('tempC') ? values.tempC! - stationWarmerByC : values.tempC,
+    measured.includes('tempC') ? orNull(values.tempC! - (stationWarmerByC ?? NaN)) : values.tempC,
   );
   const tempC =
     before === null || after === null ? null : between('tempC', before, after, (nowMs % HOUR_MS) / HOUR_MS);

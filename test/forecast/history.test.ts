@@ -135,6 +135,13 @@ describe('history', () => {
     expect([current.tempC, past.yesterdayTempC.value]).toEqual([16, 16]);
   });
 
+  it('does not hold a modelled now against the reading of a station that has since paused', async () => {
+    await receive(...[22, 21, 0].map((back) => reportOf({ tempC: 20 }, { observedAt: hoursAgo(back) })));
+    clock.advance(2 * HOUR_MS);
+    const { current, past } = await server.get('/v1/forecast');
+    expect([current.tempC, past.yesterdayTempC]).toEqual([10, null]);
+  });
+
   it('keeps what was modelled at the time, marked as such', async () => {
     await server.get('/v1/forecast');
     await server.forecasts.expire();

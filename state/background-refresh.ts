@@ -1,6 +1,6 @@
 import type { App } from './app';
 import { refreshForecasts } from './forecast';
-import { refreshLive } from './live-driver';
+import { isFollowingRain, refreshLive } from './live-driver';
 import { verifyEntitlement } from './premium';
 import { updateRegistration } from './push';
 import { refreshWidgets } from './widgets';
@@ -9,7 +9,7 @@ import { refreshWidgets } from './widgets';
 export async function refreshInBackground(app: App): Promise<boolean> {
   const [areFresh] = await Promise.all([refreshForecasts(app), verifyEntitlement(app)]);
   await refreshWidgets(app);
-  await Promise.allSettled([updateRegistration(app), app.services.live.isShowing() && refreshLive(app)]);
+  await Promise.allSettled([updateRegistration(app), isFollowingRain(app) && refreshLive(app)]);
   await app.storage.settled();
   return areFresh;
 }

@@ -26,6 +26,7 @@ const wetSince = definePerApp((): { ms?: number } => ({}));
 const isWanted = (app: App) => liveStore(app).getState().enabled && canUseNow(app, 'live-precipitation');
 
 function mayStartHere(app: App, place: Place, nowMs: number): boolean {
+  if (!app.services.system.isInForeground()) return false;
   const { startToken, shownUntil } = liveStore(app).getState();
   const serverCanStart = startToken !== null && MAY_BE_PUSHED_TO.includes(pushStore(app).getState().status);
   // With no dry hour seen since the last one, only the server knows whether this is a new shower.
@@ -50,6 +51,10 @@ function end(app: App): Promise<void> {
   if (liveStore(app).getState().shownUntil > 0) liveStore(app).setState({ shownUntil: 0 });
   return app.services.live.end();
 }
+
+/** Whether one is showing, or has shown since the last dry hour that the phone saw. */
+export const isFollowingRain = (app: App): boolean =>
+  app.services.live.isShowing() || liveStore(app).getState().shownUntil > 0;
 
 /** Brings live precipitation in line with the active place's next hour. */
 export async function refreshLive(app: App): Promise<void> {

@@ -79,7 +79,7 @@ export async function createLivePrecipitation(
 
   const driveAlone = (devices: Device[]) => locks.waitFor('live-activities', () => drive(devices));
   push.onReview(driveAlone);
-  push.onDeadToken(async (deviceId, token) => {
+  push.onDeadLiveToken(async (deviceId, token) => {
     const ofDevice = eq(liveActivities.deviceId, deviceId);
     const [kept] = await db.select().from(liveActivities).where(ofDevice);
     const change = kept && afterDeadToken(kept, token);

@@ -79,7 +79,7 @@ export function planStep(
   return kept && token !== kept.token ? { event: null, token, after: { ...kept, token } } : null;
 }
 
-/** Its own token's death means that it was dismissed. Another's, before it has one, means that it never arrived. */
+/** Its own token's death means that it was dismissed. The start token's means that it never arrived. */
 export function afterDeadToken({ token, endedToken }: Activity, dead: string): Partial<Activity> | null {
   if (dead === token) return { endedToken: dead };
   return token === null && dead !== endedToken ? { startedAt: null } : null;

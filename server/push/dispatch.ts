@@ -55,6 +55,7 @@ export function createDispatch(
   async function retireToken(row: Claimed, deadSince: number) {
     const token = tokenOf(row)!;
     await dropToken(db, row.deviceId, token, deadSince);
+    if (row.message.type !== 'live-activity') return;
     for (const listener of deadTokenListeners) await listener(row.deviceId, token);
   }
 

@@ -31,8 +31,8 @@ export interface Push extends Directory {
   onRegister(listener: PlacesListener): void;
   /** Called on a worker with devices that have just registered, or whose quiet hours held something. */
   onReview(reviewer: Reviewer): void;
-  /** Called on a worker when APNs or FCM says that a token is dead. */
-  onDeadToken(listener: DeadTokenListener): void;
+  /** Called on a worker when APNs says that a Live Activity's token, or the one that starts it, is dead. */
+  onDeadLiveToken(listener: DeadTokenListener): void;
   /** Does in this process what workers do by themselves, and waits: due reviews, then the outbox. */
   flush(): Promise<void>;
 }
@@ -78,7 +78,7 @@ export async function createPush(platform: Platform, { senders }: { senders: Pus
     withdraw: (keys) => expire(db, keys),
     onRegister: (listener) => void placesListeners.push(listener),
     onReview: (reviewer) => void reviewers.push(reviewer),
-    onDeadToken: (listener) => void deadTokenListeners.push(listener),
+    onDeadLiveToken: (listener) => void deadTokenListeners.push(listener),
     async flush() {
       await reviews.run();
       await dispatch.run();

@@ -126,6 +126,22 @@ describe('live precipitation with the app open', () => {
     expect([await readAfter(90), await readAfter(5)]).toEqual([undefined, undefined]);
   });
 
+  it('sees in the background that a shower is over, and starts one for the next only once opened', async () => {
+    const { phone, app, readAfter, screen } = await premiumPhone([
+      [12, 30],
+      [150, 200],
+    ]);
+    await readAfter(0);
+    liveStore(app).setState({ startToken: 'a'.repeat(64) });
+    [screen.activity, phone.inForeground] = [null, false];
+    vi.advanceTimersByTime(40 * MINUTE_MS);
+    await refreshInBackground(app);
+    pushStore(app).setState({ status: 'on' });
+    expect([await readAfter(90), await readAfter(5)]).toEqual([undefined, undefined]);
+    phone.inForeground = true;
+    expect([await readAfter(0), await readAfter(3)]).toEqual([undefined, 'Rain starts in 12 min']);
+  });
+
   it.each([
     ['it is switched off', ({ app }) => setLiveEnabled(app, false)],
     [

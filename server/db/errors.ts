@@ -29,13 +29,13 @@ export function isDatabaseUnavailable(error: unknown): boolean {
   );
 }
 
+const ADDRESS_FORM = 'postgres://user:password@host:5432/name';
+
 /** Turns the faults that a newcomer meets into one line that says what to do. */
 export function explainDatabaseError(error: unknown, url: string): unknown {
   const code = errorCode(error);
   if (code === 'ERR_INVALID_URL') {
-    return new StartupError(
-      'DATABASE_URL is not an address. Write it as postgres://user:password@host:5432/name.',
-    );
+    return new StartupError(`DATABASE_URL is not an address. Write it as ${ADDRESS_FORM}.`);
   }
   const { host, port, user, database } = new Client(url);
   if (isDatabaseUnavailable(error)) {
@@ -43,6 +43,8 @@ export function explainDatabaseError(error: unknown, url: string): unknown {
       `PostgreSQL does not answer at ${host}:${port}. Start it, or set DATABASE_URL to a running server.`,
     );
   }
+  if (code.startsWith('28') && !user)
+    return new StartupError(`DATABASE_URL names no user. Write it as ${ADDRESS_FORM}.`);
   if (code.startsWith('28') || (error instanceof Error && error.message.startsWith('SASL'))) {
     return new StartupError(
       `PostgreSQL refused the login of "${user}". Check the user and password in DATABASE_URL, or make the role: sudo -u postgres createuser --createdb ${user}`,
